@@ -1,0 +1,45 @@
+from pathlib import Path
+from typing import Annotated, Literal, Self
+
+from pydantic import Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, model_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+LOOPBACK_HOSTS = frozenset({"localhost", "127.0.0.1", "::1", "[::1]"})
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings of commands that use only the database."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: PostgresDsn
+
+
+class Settings(DatabaseSettings):
+    jwt_secret: Annotated[SecretStr, Field(min_length=32)]
+    public_url: HttpUrl
+    smtp_host: str
+    smtp_port: Annotated[int, Field(ge=1, le=65535)]
+    smtp_tls: Literal["starttls", "tls", "none"]
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str
+    storage_directory: Path
+    redis_url: RedisDsn | None = None
+    trusted_proxies: str = "127.0.0.1"
+    metrics_token: Annotated[SecretStr, Field(min_length=32)] | None = None
+    relay_phone_number: str | None = None
+    relay_api_key: Annotated[SecretStr, Field(min_length=32)] | None = None
+    billing_name: str | None = None
+    billing_address: str | None = None
+    billing_business_id: str | None = None
+    billing_iban: str | None = None
+    billing_bic: str | None = None
+
+    @model_validator(mode="after")
+    def require_tls_outside_loopback(self) -> Self:
+        if self.public_url.scheme != "https" and self.public_url.host not in LOOPBACK_HOSTS:
+            raise ValueError("PUBLIC_URL must use https unless its host is a loopback address")
+        if self.smtp_tls == "none" and self.smtp_host not in LOOPBACK_HOSTS:
+            raise ValueError("SMTP_TLS=none is accepted only when SMTP_HOST is a loopback address")
+        return self

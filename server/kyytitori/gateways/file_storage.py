@@ -1,0 +1,19 @@
+import asyncio
+from pathlib import Path
+
+
+class DirectoryFileStorage:
+    """Stores each file as `directory/key`. Keys come from the server, never from a client."""
+
+    def __init__(self, directory: Path) -> None:
+        directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+        self._directory = directory
+
+    async def write(self, key: str, content: bytes) -> None:
+        await asyncio.to_thread((self._directory / key).write_bytes, content)
+
+    async def read(self, key: str) -> bytes:
+        return await asyncio.to_thread((self._directory / key).read_bytes)
+
+    async def delete(self, key: str) -> None:
+        await asyncio.to_thread((self._directory / key).unlink, missing_ok=True)

@@ -1,0 +1,91 @@
+"""Everything outside the database that a use case can reach."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Literal, Protocol
+from uuid import UUID
+
+from pydantic import BaseModel
+
+from kyytitori.core.clock import Clock
+from kyytitori.core.database import Transaction
+from kyytitori.models.notifications import DeviceToken, NotificationType
+
+EventName = Literal[
+    "offer:new",
+    "offer:update",
+    "request:new",
+    "request:closed",
+    "request:expired",
+    "trip:status",
+    "driver:position",
+    "notification:new",
+]
+
+
+class EventPublisher(Protocol):
+    async def publish(
+        self, name: EventName, payload: BaseModel, *, user_ids: Collection[UUID]
+    ) -> None: ...
+
+    async def join_request_room(self, *, rider_id: UUID, request_id: UUID) -> None: ...
+
+    async def disconnect_sessions(self, auth_session_ids: Collection[UUID]) -> None: ...
+
+
+@dataclass(frozen=True)
+class Attachment:
+    file_name: str
+    content_type: str
+    content: bytes
+
+
+@dataclass(frozen=True)
+class Mail:
+    recipient: str
+    subject: str
+    text: str
+    attachments: tuple[Attachment, ...] = ()
+
+
+class MailGateway(Protocol):
+    async def send(self, mail: Mail) -> None:
+        """Raise ServiceUnavailableError when the mail server does not accept `mail`."""
+
+
+@dataclass(frozen=True)
+class PushPayload:
+    created_at: datetime
+    request_id: UUID | None = None
+    trip_id: UUID | None = None
+
+
+class PushGateway(Protocol):
+    async def register(self, transaction: Transaction, token: DeviceToken) -> None: ...
+
+    async def send(
+        self,
+        transaction: Transaction,
+        user_id: UUID,
+        notification_type: NotificationType,
+        payload: PushPayload,
+    ) -> None:
+        """Deliver the notification only if `transaction` commits."""
+
+
+class FileStorage(Protocol):
+    async def write(self, key: str, content: bytes) -> None: ...
+
+    async def read(self, key: str) -> bytes: ...
+
+    async def delete(self, key: str) -> None: ...
+
+
+@dataclass(frozen=True)
+class Gateways:
+    clock: Clock
+    events: EventPublisher
+    mail: MailGateway
+    push: PushGateway
+    files: FileStorage

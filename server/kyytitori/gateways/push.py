@@ -1,0 +1,38 @@
+from functools import partial
+from uuid import UUID, uuid4
+
+from kyytitori.core.database import Transaction
+from kyytitori.gateways.interfaces import EventPublisher, PushPayload
+from kyytitori.models.notifications import DeviceToken, Notification, NotificationType
+from kyytitori.schemas.notifications import PushNotification
+
+
+class SocketPushGateway:
+    """Stores a notification until the app acknowledges it, and delivers it over the socket."""
+
+    def __init__(self, events: EventPublisher) -> None:
+        self._events = events
+
+    async def register(self, transaction: Transaction, token: DeviceToken) -> None:
+        await transaction.session.merge(token)
+
+    async def send(
+        self,
+        transaction: Transaction,
+        user_id: UUID,
+        notification_type: NotificationType,
+        payload: PushPayload,
+    ) -> None:
+        notification = Notification(
+            id=uuid4(),
+            user_id=user_id,
+            type=notification_type,
+            request_id=payload.request_id,
+            trip_id=payload.trip_id,
+            created_at=payload.created_at,
+        )
+        transaction.session.add(notification)
+        event = PushNotification.model_validate(notification)
+        transaction.call_after_commit(
+            partial(self._events.publish, "notification:new", event, user_ids=[user_id])
+        )

@@ -1,0 +1,81 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, column, func, text
+from sqlalchemy.dialects.postgresql import ExcludeConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from kyytitori.models.base import Base, UuidPrimaryKey
+
+
+class TripStatus(StrEnum):
+    ASSIGNED = "assigned"
+    ARRIVED = "arrived"
+    ONBOARD = "onboard"
+    COMPLETED = "completed"
+    CANCELLED_BY_RIDER = "cancelledByRider"
+    CANCELLED_BY_DRIVER = "cancelledByDriver"
+    NO_SHOW = "noShow"
+
+
+UNFINISHED_STATUSES = (TripStatus.ASSIGNED, TripStatus.ARRIVED, TripStatus.ONBOARD)
+
+
+def build_overlap_constraint(column_name: str) -> ExcludeConstraint:
+    return ExcludeConstraint(
+        (column(column_name), "="),
+        (func.tstzrange(column("departure_at"), column("estimated_drop_at")), "&&"),
+        name=f"ex_trips_{column_name}_overlap",
+        where=text("ended_at IS NULL"),
+    )
+
+
+class Trip(Base):
+    __tablename__ = "trips"
+    __table_args__ = (
+        build_overlap_constraint("driver_id"),
+        build_overlap_constraint("vehicle_id"),
+        CheckConstraint(
+            "(status IN ('assigned', 'arrived', 'onboard')) = (ended_at IS NULL)",
+            name="ended_when_finished",
+        ),
+        CheckConstraint(
+            "(status = 'completed') = (final_price_cents IS NOT NULL)", name="priced_when_completed"
+        ),
+        CheckConstraint("final_price_cents BETWEEN 1 AND price_cents", name="final_price_range"),
+        Index(None, "rider_id", "created_at"),
+        Index(None, "driver_id", "created_at"),
+        Index(None, "driver_id", "completed_at"),
+        Index(None, "company_id", "completed_at"),
+        Index(None, "promised_pickup_at", postgresql_where=text("ended_at IS NULL")),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    request_id: Mapped[UUID] = mapped_column(ForeignKey("trip_requests.id"), unique=True)
+    offer_id: Mapped[UUID] = mapped_column(ForeignKey("offers.id"), unique=True)
+    rider_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("drivers.user_id"))
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
+    vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"))
+    status: Mapped[TripStatus] = mapped_column(default=TripStatus.ASSIGNED)
+    version: Mapped[int] = mapped_column()
+    price_cents: Mapped[int]
+    final_price_cents: Mapped[int | None]
+    high_price_agreed_at: Mapped[datetime | None]
+    # The trip occupies its driver and vehicle from departure_at to estimated_drop_at.
+    departure_at: Mapped[datetime]
+    promised_pickup_at: Mapped[datetime]
+    estimated_drop_at: Mapped[datetime]
+    # Before this time the trip is a booking.
+    active_from: Mapped[datetime]
+    confirmed_at: Mapped[datetime | None]
+    arrived_at: Mapped[datetime | None]
+    arrived_on_time: Mapped[bool | None]
+    onboard_at: Mapped[datetime | None]
+    completed_at: Mapped[datetime | None]
+    ended_at: Mapped[datetime | None]
+    cancellation_reason: Mapped[str | None]
+    created_at: Mapped[datetime]
+
+    __mapper_args__ = {"version_id_col": version}  # noqa: RUF012

@@ -1,0 +1,126 @@
+import pytest
+from sqlalchemy import text
+
+from dev.databases import create_temporary_database
+from kyytitori.core.database import Database
+from kyytitori.core.migrations import upgrade_schema
+from kyytitori.core.settings import Settings
+from kyytitori.gateways.file_storage import DirectoryFileStorage
+from kyytitori.gateways.interfaces import Gateways
+from kyytitori.gateways.push import SocketPushGateway
+from kyytitori.main import create_api
+from kyytitori.models.base import Base
+from kyytitori.services.unit_of_work import Runtime
+from tests.support.factory import Factory
+from tests.support.stand_ins import ManualClock, RecordingEventPublisher, RecordingMailGateway
+
+
+@pytest.fixture(scope="session")
+async def database_url():
+    async with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def migrated_database(database_url):
+    database = Database(database_url)
+    await upgrade_schema(database.engine)
+    yield database
+    await database.dispose()
+
+
+@pytest.fixture
+async def database(migrated_database):
+    """The database with only its place data. Tests commit for real."""
+    deletes = "".join(
+        f"DELETE FROM {table.name};"
+        for table in reversed(Base.metadata.sorted_tables)
+        if not table.name.startswith("place")
+    )
+    async with migrated_database.engine.begin() as connection:
+        await connection.execute(text(f"DO $$ BEGIN {deletes} END $$"))
+    return migrated_database
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        jwt_secret="test-secret-of-at-least-32-characters",
+        public_url="http://127.0.0.1:8000",
+        smtp_host="127.0.0.1",
+        smtp_port=1025,
+        smtp_tls="none",
+        mail_from="Kyytitori <noreply@example.com>",
+        storage_directory=tmp_path / "storage",
+    )
+
+
+@pytest.fixture
+def clock():
+    return ManualClock()
+
+
+@pytest.fixture
+def events():
+    return RecordingEventPublisher()
+
+
+@pytest.fixture
+def mail():
+    return RecordingMailGateway()
+
+
+@pytest.fixture
+def gateways(settings, clock, events, mail):
+    files = DirectoryFileStorage(settings.storage_directory)
+    return Gateways(
+        clock=clock, events=events, mail=mail, push=SocketPushGateway(events), files=files
+    )
+
+
+@pytest.fixture
+def runtime(settings, gateways, database):
+    return Runtime(settings, gateways, database)
+
+
+@pytest.fixture(scope="session")
+def api():
+    return create_api()
+
+
+@pytest.fixture
+def app(api, runtime):
+    api.state.runtime = runtime
+    return api
+
+
+@pytest.fixture
+def factory(app):
+    return Factory(app)
+
+
+@pytest.fixture
+def anonymous(factory):
+    return factory.create_client()
+
+
+@pytest.fixture
+async def rider(factory):
+    return await factory.create_rider()
+
+
+@pytest.fixture
+async def driver(factory):
+    return await factory.create_driver()
+
+
+@pytest.fixture
+async def admin(factory, driver):
+    """The admin of `driver`'s company."""
+    return await factory.create_admin(driver.company_id)
+
+
+@pytest.fixture
+async def operator(factory):
+    return await factory.create_operator()
