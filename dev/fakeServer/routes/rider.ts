@@ -1,0 +1,6 @@
+import type {FakeRouter} from '../fakeRouter';
+import type {TripRecords} from './trips';
+
+export function addRiderRoutes(_router: FakeRouter, _trips: TripRecords) {
+  return {};
+}

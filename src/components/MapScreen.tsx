@@ -1,0 +1,111 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {
+  useContext,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import type {MapCamera} from '../services/map';
+import {createStyleHook} from '../theme/ThemeContext';
+import {floatingShadow, radii, sizes, spacing} from '../theme/tokens';
+import {ConnectionBanner} from './ConnectionBanner';
+import {BackButton} from './Header';
+
+const COLLAPSED_SNAP_POINTS = [120];
+const MIN_VISIBLE_MAP_HEIGHT = sizes.touchTarget + spacing.lg;
+
+interface MapScreenProps extends PropsWithChildren {
+  /** Renders the map; `padding` is the area that the buttons and the sheet cover. */
+  renderMap: (padding: MapCamera['padding']) => ReactNode;
+  hasBackButton?: boolean;
+  /** Floats at the right edge above the sheet. */
+  mapButton?: ReactNode;
+}
+
+/** A full-screen map under a draggable sheet that fits its children. */
+export function MapScreen({
+  renderMap,
+  hasBackButton,
+  mapButton,
+  children,
+}: MapScreenProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [screenHeight, setScreenHeight] = useState(0);
+  const [sheetLayout, setSheetLayout] = useState({index: 1, top: 0});
+  const sheetHeight = sheetLayout.top && screenHeight - sheetLayout.top;
+  const topPadding = insets.top + MIN_VISIBLE_MAP_HEIGHT;
+
+  return (
+    <View
+      style={styles.screen}
+      onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}>
+      {renderMap({top: topPadding, bottom: sheetHeight})}
+      <View style={[styles.top, {top: insets.top}]}>
+        <ConnectionBanner />
+        {hasBackButton && (
+          <View style={styles.backButton}>
+            <BackButton variant="floating" />
+          </View>
+        )}
+      </View>
+      {mapButton && sheetHeight > 0 && (
+        <View style={[styles.mapButton, {bottom: sheetHeight + spacing.lg}]}>
+          {mapButton}
+        </View>
+      )}
+      <BottomSheet
+        index={1}
+        snapPoints={COLLAPSED_SNAP_POINTS}
+        topInset={topPadding}
+        animateOnMount={false}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={t('common.detailsSheet')}
+        backgroundStyle={styles.sheet}
+        handleIndicatorStyle={styles.handle}
+        onChange={(index, position) =>
+          setSheetLayout({index, top: position + topPadding})
+        }>
+        <BottomSheetScrollView
+          contentContainerStyle={[
+            styles.content,
+            !isAboveTabBar && {paddingBottom: insets.bottom + spacing.md},
+          ]}>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  screen: {flex: 1, backgroundColor: colors.inset},
+  top: {position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none'},
+  backButton: {
+    alignSelf: 'flex-start',
+    marginLeft: spacing.lg,
+    marginTop: spacing.sm,
+  },
+  mapButton: {position: 'absolute', right: spacing.lg},
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    backgroundColor: colors.card,
+    boxShadow: floatingShadow,
+  },
+  handle: {width: 40, backgroundColor: colors.border},
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+}));

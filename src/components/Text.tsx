@@ -1,0 +1,40 @@
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import {useTheme} from '../theme/ThemeContext';
+import {typography, type ColorName} from '../theme/tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  /** Digits of equal width, for timers and columns of figures. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  isTabular,
+  style,
+  ...props
+}: TextProps) {
+  const {colors} = useTheme();
+  const textStyle: TextStyle = {
+    ...typography[variant],
+    color: colors[color],
+    textAlign: align,
+    fontVariant: isTabular ? ['tabular-nums'] : undefined,
+    flexShrink: 1,
+  };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'hero' ? 1.4 : 2}
+      style={[textStyle, style]}
+      {...props}
+    />
+  );
+}

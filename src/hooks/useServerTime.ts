@@ -1,0 +1,30 @@
+import {useEffect, useState} from 'react';
+import {getServerTime} from '../lib/serverClock';
+
+/** Re-renders every `intervalMs`, so call it in the smallest component that shows time. */
+export function useServerTime(intervalMs = 1000): number {
+  const [, setTickCount] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(
+      () => setTickCount(count => count + 1),
+      intervalMs,
+    );
+    return () => clearInterval(timer);
+  }, [intervalMs]);
+  return getServerTime();
+}
+
+/** Re-renders only when `instant` passes. False for null. */
+export function useHasPassed(instant: string | null | undefined): boolean {
+  const deadline = instant ? Date.parse(instant) : Infinity;
+  const [, setHasPassed] = useState(false);
+  useEffect(() => {
+    // A single timeout would miss corrections of the clock and time spent suspended.
+    const timer = setInterval(
+      () => setHasPassed(getServerTime() >= deadline),
+      1000,
+    );
+    return () => clearInterval(timer);
+  }, [deadline]);
+  return getServerTime() >= deadline;
+}

@@ -1,0 +1,4 @@
+export type AccountRoutes = {
+  Welcome: undefined;
+  Legal: {document: 'terms' | 'privacy' | 'credits'};
+};

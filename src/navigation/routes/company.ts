@@ -1,0 +1,4 @@
+export type CompanyRoutes = {
+  Company: undefined;
+  Vehicles: undefined;
+};

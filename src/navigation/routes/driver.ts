@@ -1,0 +1,4 @@
+export type DriverRoutes = {
+  MakeOffer: {requestId: string};
+  DriverTrip: {tripId: string};
+};
