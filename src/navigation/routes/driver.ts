@@ -1,4 +1,6 @@
 export type DriverRoutes = {
   MakeOffer: {requestId: string};
   DriverTrip: {tripId: string};
+  ReturnTo: undefined;
+  DriverReviews: undefined;
 };
