@@ -1,3 +1,4 @@
+import {nanoid} from 'nanoid/non-secure';
 import type {
   LocationAccess,
   TrackingOptions,
@@ -48,10 +49,12 @@ export function createFakeDevice(initialState: Partial<DeviceState> = {}) {
     errors: [] as Error[],
     reviewRequestCount: 0,
     settingsOpenCount: 0,
+    isSplashHidden: false,
   };
   const storedItems = new Map<string, string>();
   const networkListeners = new Set<(isConnected: boolean) => void>();
   const pressListeners = new Set<(target: NotificationTarget) => void>();
+  const installationId = nanoid();
   let token: string | null = null;
   let tracking: TrackingOptions | null = null;
   let trackingTimer: ReturnType<typeof setInterval> | undefined;
@@ -149,6 +152,9 @@ export function createFakeDevice(initialState: Partial<DeviceState> = {}) {
         return () => pressListeners.delete(listener);
       },
     },
+    push: {
+      getDeviceToken: async () => ({token: installationId, platform: 'ios'}),
+    },
     crashReports: {recordError: error => log.errors.push(error)},
     haptics: {trigger: () => {}},
     files: {
@@ -159,7 +165,9 @@ export function createFakeDevice(initialState: Partial<DeviceState> = {}) {
     },
     system: {
       getLanguageCodes: () => [state.languageCode],
-      hideSplashScreen: () => {},
+      hideSplashScreen: () => {
+        log.isSplashHidden = true;
+      },
       openUrl: async url => {
         log.openedUrls.push(url);
       },

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {ApiClient} from '../api/client';
+import type {Schemas} from '../api/types';
 import type {AddressSearch} from './addressSearch';
 import type {LocationService} from './location';
 import type {MapViewProps} from './map';
@@ -21,6 +22,11 @@ export interface TokenStore {
 export interface NetworkMonitor {
   /** Calls `listener` with the current state and with each change. */
   subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export interface PushService {
+  /** The address at which the server's PushGateway reaches this installation. */
+  getDeviceToken(): Promise<Schemas['RegisterDeviceTokenBody']>;
 }
 
 export interface CrashReporter {
@@ -67,6 +73,7 @@ export interface DeviceServices {
   network: NetworkMonitor;
   location: LocationService;
   notifications: NotificationService;
+  push: PushService;
   crashReports: CrashReporter;
   haptics: Haptics;
   files: FileService;
