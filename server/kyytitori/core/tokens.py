@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from typing import Literal
 from uuid import UUID
 
@@ -20,9 +21,15 @@ class TokenClaims:
     expires_at: datetime
 
 
+@cache
+def load_key(secret: SecretStr) -> jwt.Key:
+    """Cached, because every authenticated call needs the key."""
+    return jwt.Key.from_secret(secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(claims: TokenClaims, *, audience: Audience, secret: SecretStr) -> str:
     payload = {"sid": str(claims.session_id), "exp": claims.expires_at, "aud": audience}
-    return jwt.encode(payload, secret.get_secret_value(), algorithm=ALGORITHM)
+    return jwt.encode(payload, load_key(secret), algorithm=ALGORITHM)
 
 
 def decode_token(
@@ -31,7 +38,7 @@ def decode_token(
     try:
         payload = jwt.decode(
             token,
-            secret.get_secret_value(),
+            load_key(secret),
             algorithms=[ALGORITHM],
             audience=audience,
             # Expiry is compared with `now`, because PyJWT reads only the system clock.

@@ -1,6 +1,8 @@
 from functools import partial
 from uuid import UUID, uuid4
 
+from sqlalchemy.dialects.postgresql import insert
+
 from kyytitori.core.database import Transaction
 from kyytitori.gateways.interfaces import EventPublisher, PushPayload
 from kyytitori.models.notifications import DeviceToken, Notification, NotificationType
@@ -14,7 +16,17 @@ class SocketPushGateway:
         self._events = events
 
     async def register(self, transaction: Transaction, token: DeviceToken) -> None:
-        await transaction.session.merge(token)
+        # A token moves to whoever signed in on its device last.
+        values = {
+            "user_id": token.user_id,
+            "auth_session_id": token.auth_session_id,
+            "platform": token.platform,
+        }
+        await transaction.session.execute(
+            insert(DeviceToken)
+            .values(token=token.token, **values)
+            .on_conflict_do_update(constraint="pk_device_tokens", set_=values)
+        )
 
     async def send(
         self,

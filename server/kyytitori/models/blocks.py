@@ -11,5 +11,7 @@ class DriverBlock(Base):
     __tablename__ = "driver_blocks"
 
     rider_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
-    driver_id: Mapped[UUID] = mapped_column(ForeignKey("drivers.user_id"), primary_key=True)
+    driver_id: Mapped[UUID] = mapped_column(
+        ForeignKey("drivers.user_id"), primary_key=True, index=True
+    )
     created_at: Mapped[datetime]

@@ -22,12 +22,13 @@ class Company(Base):
             "uq_companies_business_id",
             "business_id",
             unique=True,
-            postgresql_where=text("status <> 'pending'"),
+            postgresql_where=text("status <> 'pending' AND business_id <> ''"),
         ),
     )
 
     id: Mapped[UuidPrimaryKey]
     name: Mapped[str]
+    # Empty when data deletion has closed a company that was never approved.
     business_id: Mapped[str]
     status: Mapped[CompanyStatus] = mapped_column(default=CompanyStatus.PENDING)
     status_reason: Mapped[str | None]

@@ -46,7 +46,7 @@ def upgrade() -> None:
         "companies",
         ["business_id"],
         unique=True,
-        postgresql_where=sa.text("status <> 'pending'"),
+        postgresql_where=sa.text("status <> 'pending' AND business_id <> ''"),
     )
     op.create_table(
         "idempotency_records",
@@ -71,6 +71,22 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
         sa.UniqueConstraint("email", name=op.f("uq_operators_email")),
+    )
+    op.create_table(
+        "queued_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_mails")),
+    )
+    op.create_index(
+        op.f("ix_queued_mails_next_attempt_at"), "queued_mails", ["next_attempt_at"], unique=False
     )
     op.create_table(
         "rate_limit_events",
@@ -108,6 +124,21 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_table(
+        "queued_attachments",
+        sa.Column("mail_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["mail_id"],
+            ["queued_mails.id"],
+            name=op.f("fk_queued_attachments_mail_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("mail_id", "position", name=op.f("pk_queued_attachments")),
     )
     op.create_table(
         "users",
@@ -376,6 +407,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["rider_id"], ["users.id"], name=op.f("fk_driver_blocks_rider_id")),
         sa.PrimaryKeyConstraint("rider_id", "driver_id", name=op.f("pk_driver_blocks")),
     )
+    op.create_index(
+        op.f("ix_driver_blocks_driver_id"), "driver_blocks", ["driver_id"], unique=False
+    )
     op.create_table(
         "offers",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -638,6 +672,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_offers_request_id"), table_name="offers")
     op.drop_index(op.f("ix_offers_driver_id_created_at"), table_name="offers")
     op.drop_table("offers")
+    op.drop_index(op.f("ix_driver_blocks_driver_id"), table_name="driver_blocks")
     op.drop_table("driver_blocks")
     op.drop_index(op.f("ix_device_tokens_user_id"), table_name="device_tokens")
     op.drop_index(op.f("ix_device_tokens_auth_session_id"), table_name="device_tokens")
@@ -674,17 +709,20 @@ def downgrade() -> None:
     op.drop_table("vehicles")
     op.drop_index(op.f("ix_users_company_id"), table_name="users")
     op.drop_table("users")
+    op.drop_table("queued_attachments")
     op.drop_index(op.f("ix_audit_entries_created_at"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_rate_limit_events_key_created_at"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
+    op.drop_index(op.f("ix_queued_mails_next_attempt_at"), table_name="queued_mails")
+    op.drop_table("queued_mails")
     op.drop_table("operators")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(
         "uq_companies_business_id",
         table_name="companies",
-        postgresql_where=sa.text("status <> 'pending'"),
+        postgresql_where=sa.text("status <> 'pending' AND business_id <> ''"),
     )
     op.drop_table("companies")
