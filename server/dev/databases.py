@@ -5,9 +5,13 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import uuid4
 
+from asyncpg import DuplicateDatabaseError
 from sqlalchemy import make_url, text
+from sqlalchemy.exc import DBAPIError
 
-from kyytitori.core.database import create_engine
+from kyytitori.core.database import Database, create_engine
+from kyytitori.core.migrations import upgrade_schema
+from kyytitori.models.base import Base
 
 DEFAULT_SERVER_URL = "postgresql://localhost:5432/postgres"
 
@@ -36,3 +40,29 @@ async def create_temporary_database() -> AsyncIterator[str]:
         yield build_database_url(database_name)
     finally:
         await execute_on_server(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+async def create_missing_database(database_name: str) -> None:
+    try:
+        await execute_on_server(f"CREATE DATABASE {database_name}")
+    except DBAPIError as error:
+        if getattr(error.orig, "sqlstate", None) != DuplicateDatabaseError.sqlstate:
+            raise
+
+
+async def prepare_database(database: Database) -> None:
+    from kyytitori.services.place_import import load_bundled_places
+
+    await upgrade_schema(database.engine)
+    await load_bundled_places(database)
+
+
+async def delete_user_data(database: Database) -> None:
+    """Empty every table except those of the places."""
+    statements = "".join(
+        f"DELETE FROM {table.name};"
+        for table in reversed(Base.metadata.sorted_tables)
+        if not table.name.startswith("place")
+    )
+    async with database.engine.begin() as connection:
+        await connection.execute(text(f"DO $$ BEGIN {statements} END $$"))
