@@ -1,15 +1,13 @@
 import pytest
-from sqlalchemy import text
 
-from dev.databases import create_temporary_database
+from dev.databases import create_temporary_database, delete_user_data, prepare_database
 from kyytitori.core.database import Database
-from kyytitori.core.migrations import upgrade_schema
 from kyytitori.core.settings import Settings
+from kyytitori.gateways.call_relay import ExchangeCallRelay
 from kyytitori.gateways.file_storage import DirectoryFileStorage
 from kyytitori.gateways.interfaces import Gateways
 from kyytitori.gateways.push import SocketPushGateway
 from kyytitori.main import create_api
-from kyytitori.models.base import Base
 from kyytitori.services.unit_of_work import Runtime
 from tests.support.factory import Factory
 from tests.support.stand_ins import ManualClock, RecordingEventPublisher, RecordingMailGateway
@@ -24,7 +22,7 @@ async def database_url():
 @pytest.fixture(scope="session")
 async def migrated_database(database_url):
     database = Database(database_url)
-    await upgrade_schema(database.engine)
+    await prepare_database(database)
     yield database
     await database.dispose()
 
@@ -32,13 +30,7 @@ async def migrated_database(database_url):
 @pytest.fixture
 async def database(migrated_database):
     """The database with only its place data. Tests commit for real."""
-    deletes = "".join(
-        f"DELETE FROM {table.name};"
-        for table in reversed(Base.metadata.sorted_tables)
-        if not table.name.startswith("place")
-    )
-    async with migrated_database.engine.begin() as connection:
-        await connection.execute(text(f"DO $$ BEGIN {deletes} END $$"))
+    await delete_user_data(migrated_database)
     return migrated_database
 
 
@@ -75,7 +67,12 @@ def mail():
 def gateways(settings, clock, events, mail):
     files = DirectoryFileStorage(settings.storage_directory)
     return Gateways(
-        clock=clock, events=events, mail=mail, push=SocketPushGateway(events), files=files
+        clock=clock,
+        events=events,
+        mail=mail,
+        push=SocketPushGateway(events),
+        files=files,
+        calls=ExchangeCallRelay(settings.relay_phone_number),
     )
 
 

@@ -1,7 +1,9 @@
+from hmac import compare_digest
 from typing import Annotated
 
 from fastapi import Depends, Query, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from pydantic import SecretStr
 
 from kyytitori.api.routing import claim_idempotency_key
 from kyytitori.core.errors.common import UnauthenticatedError
@@ -23,9 +25,7 @@ async def get_unit_of_work(request: Request) -> UnitOfWork:
 async def get_current_user(
     request: Request, credentials: Annotated[Credentials, Depends(user_bearer)]
 ) -> Principal:
-    if credentials is None:
-        raise UnauthenticatedError
-    user = await authenticate_user(request.state.uow, credentials.credentials)
+    user = await authenticate_user(request.state.uow, get_token(credentials))
     await claim_idempotency_key(request, owner_id=user.user_id)
     return user
 
@@ -33,13 +33,25 @@ async def get_current_user(
 async def get_current_operator(
     request: Request, credentials: Annotated[Credentials, Depends(operator_bearer)]
 ) -> OperatorPrincipal:
-    if credentials is None:
-        raise UnauthenticatedError
-    operator = await authenticate_operator(request.state.uow, credentials.credentials)
+    operator = await authenticate_operator(request.state.uow, get_token(credentials))
     await claim_idempotency_key(request, owner_id=operator.operator_id)
     return operator
 
 
+def get_token(credentials: Credentials) -> str:
+    if credentials is None:
+        raise UnauthenticatedError
+    return credentials.credentials
+
+
+def matches_secret(credentials: Credentials, secret: SecretStr | None) -> bool:
+    """Compare in constant time. An unset `secret` matches nothing."""
+    if credentials is None or secret is None:
+        return False
+    return compare_digest(credentials.credentials.encode(), secret.get_secret_value().encode())
+
+
+UserCredentials = Annotated[Credentials, Depends(user_bearer)]
 Uow = Annotated[UnitOfWork, Depends(get_unit_of_work)]
 CurrentUser = Annotated[Principal, Depends(get_current_user)]
 CurrentOperator = Annotated[OperatorPrincipal, Depends(get_current_operator)]

@@ -1,16 +1,22 @@
+import logging
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
+from kyytitori.core.database import DATABASE_ERRORS, is_database_unavailable
 from kyytitori.core.errors.base import ApiError
 from kyytitori.core.errors.common import (
     BadRequestError,
     NotFoundError,
     PayloadTooLargeError,
+    ServiceUnavailableError,
     ValidationFailedError,
 )
 from kyytitori.schemas.errors import ErrorBody, FieldError
+
+logger = logging.getLogger(__name__)
 
 FRAMEWORK_ERRORS: dict[int, type[ApiError]] = {404: NotFoundError, 413: PayloadTooLargeError}
 
@@ -42,3 +48,12 @@ def add_error_handlers(app: FastAPI) -> None:
         return JSONResponse(
             {"code": code, "detail": error.detail}, error.status_code, error.headers
         )
+
+    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+        if not is_database_unavailable(error):
+            raise error
+        logger.warning("database unavailable: %s", type(error).__name__)
+        return build_error_response(ServiceUnavailableError())
+
+    for error_class in DATABASE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_error)

@@ -1,49 +1,14 @@
-from kyytitori.api import (
-    auth,
-    blocks,
-    calls,
-    companies,
-    deletions,
-    drivers,
-    earnings,
-    exports,
-    invite_codes,
-    memberships,
-    notifications,
-    offers,
-    places,
-    ratings,
-    reports,
-    requests,
-    saved_places,
-    statements,
-    trip_summaries,
-    trips,
-    users,
-    vehicles,
-)
+from importlib import import_module
+from pkgutil import walk_packages
 
-ROUTERS = [
-    auth.router,
-    blocks.router,
-    calls.router,
-    companies.router,
-    deletions.router,
-    drivers.router,
-    earnings.router,
-    exports.router,
-    invite_codes.router,
-    memberships.router,
-    notifications.router,
-    offers.router,
-    places.router,
-    ratings.router,
-    reports.router,
-    requests.router,
-    saved_places.router,
-    statements.router,
-    trip_summaries.router,
-    trips.router,
-    users.router,
-    vehicles.router,
-]
+from fastapi import APIRouter
+
+from kyytitori import api
+
+
+def collect_routers() -> list[APIRouter]:
+    """Return the `router` of every module under kyytitori.api, in module name order."""
+    modules = [
+        import_module(module.name) for module in walk_packages(api.__path__, f"{api.__name__}.")
+    ]
+    return [module.router for module in modules if hasattr(module, "router")]

@@ -1,8 +1,18 @@
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, model_validator
+from pydantic import (
+    Field,
+    HttpUrl,
+    PostgresDsn,
+    RedisDsn,
+    SecretStr,
+    ValidationError,
+    model_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from kyytitori.core.billing import Bic, Iban, YTunnus
 
 LOOPBACK_HOSTS = frozenset({"localhost", "127.0.0.1", "::1", "[::1]"})
 
@@ -27,14 +37,15 @@ class Settings(DatabaseSettings):
     storage_directory: Path
     redis_url: RedisDsn | None = None
     trusted_proxies: str = "127.0.0.1"
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     metrics_token: Annotated[SecretStr, Field(min_length=32)] | None = None
-    relay_phone_number: str | None = None
+    relay_phone_number: Annotated[str, Field(pattern=r"^\+[0-9]{6,15}$")] | None = None
     relay_api_key: Annotated[SecretStr, Field(min_length=32)] | None = None
     billing_name: str | None = None
     billing_address: str | None = None
-    billing_business_id: str | None = None
-    billing_iban: str | None = None
-    billing_bic: str | None = None
+    billing_business_id: YTunnus | None = None
+    billing_iban: Iban | None = None
+    billing_bic: Bic | None = None
 
     @model_validator(mode="after")
     def require_tls_outside_loopback(self) -> Self:
@@ -43,3 +54,17 @@ class Settings(DatabaseSettings):
         if self.smtp_tls == "none" and self.smtp_host not in LOOPBACK_HOSTS:
             raise ValueError("SMTP_TLS=none is accepted only when SMTP_HOST is a loopback address")
         return self
+
+    @model_validator(mode="after")
+    def require_complete_relay(self) -> Self:
+        if (self.relay_phone_number is None) != (self.relay_api_key is None):
+            raise ValueError("RELAY_PHONE_NUMBER and RELAY_API_KEY must be set together")
+        return self
+
+
+def describe_settings_error(error: ValidationError) -> str:
+    """Return one line that names each invalid environment variable, but not its value."""
+    return "; ".join(
+        f"{str(item['loc'][0]).upper()}: {item['msg']}" if item["loc"] else item["msg"]
+        for item in error.errors()
+    ).replace("Value error, ", "")

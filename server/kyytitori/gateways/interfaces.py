@@ -11,6 +11,7 @@ from pydantic import BaseModel
 from kyytitori.core.clock import Clock
 from kyytitori.core.database import Transaction
 from kyytitori.models.notifications import DeviceToken, NotificationType
+from kyytitori.schemas.trips import RelayCall
 
 EventName = Literal[
     "offer:new",
@@ -32,6 +33,9 @@ class EventPublisher(Protocol):
     async def join_request_room(self, *, rider_id: UUID, request_id: UUID) -> None: ...
 
     async def disconnect_sessions(self, auth_session_ids: Collection[UUID]) -> None: ...
+
+    async def is_connected(self, user_id: UUID) -> bool:
+        """Return whether `user_id` has a socket on any worker."""
 
 
 @dataclass(frozen=True)
@@ -74,6 +78,13 @@ class PushGateway(Protocol):
         """Deliver the notification only if `transaction` commits."""
 
 
+class CallRelay(Protocol):
+    async def open_call(
+        self, transaction: Transaction, *, trip_id: UUID, callee_id: UUID
+    ) -> RelayCall:
+        """Return what to dial to reach `callee_id`, or raise CallingUnavailableError."""
+
+
 class FileStorage(Protocol):
     async def write(self, key: str, content: bytes) -> None: ...
 
@@ -89,3 +100,4 @@ class Gateways:
     mail: MailGateway
     push: PushGateway
     files: FileStorage
+    calls: CallRelay

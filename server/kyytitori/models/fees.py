@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kyytitori.models.base import Base, UuidPrimaryKey
@@ -11,6 +11,12 @@ class FeeEntry(Base):
     __table_args__ = (
         CheckConstraint("amount_cents >= 50", name="minimum_amount"),
         Index(None, "company_id", "month"),
+        Index(
+            "ix_fee_entries_uninvoiced",
+            "company_id",
+            "month",
+            postgresql_where=text("NOT invoiced"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

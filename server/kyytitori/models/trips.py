@@ -1,8 +1,8 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, column, func, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, column, false, func, text
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -20,6 +20,15 @@ class TripStatus(StrEnum):
 
 
 UNFINISHED_STATUSES = (TripStatus.ASSIGNED, TripStatus.ARRIVED, TripStatus.ONBOARD)
+
+# Measured from promised_pickup_at.
+STUCK_TRIP_AGE = timedelta(hours=24)
+CONFIRMATION_WARNING_LEAD_TIME = timedelta(minutes=30)
+PUNCTUALITY_TOLERANCE = timedelta(minutes=3)
+# Measured from active_from, so that a long approach moves the reminder earlier.
+REMINDER_LEAD_TIME = timedelta(minutes=90)
+# Measured from completed_at.
+RATING_PERIOD = timedelta(days=7)
 
 
 def build_overlap_constraint(column_name: str) -> ExcludeConstraint:
@@ -44,10 +53,13 @@ class Trip(Base):
             "(status = 'completed') = (final_price_cents IS NOT NULL)", name="priced_when_completed"
         ),
         CheckConstraint("final_price_cents BETWEEN 1 AND price_cents", name="final_price_range"),
-        Index(None, "rider_id", "created_at"),
-        Index(None, "driver_id", "created_at"),
+        Index(None, "rider_id", "promised_pickup_at"),
+        Index(None, "driver_id", "promised_pickup_at"),
+        Index(None, "rider_id", "ended_at"),
+        Index(None, "driver_id", "ended_at"),
         Index(None, "driver_id", "completed_at"),
         Index(None, "company_id", "completed_at"),
+        Index(None, "completed_at"),
         Index(None, "promised_pickup_at", postgresql_where=text("ended_at IS NULL")),
     )
 
@@ -69,13 +81,17 @@ class Trip(Base):
     estimated_drop_at: Mapped[datetime]
     # Before this time the trip is a booking.
     active_from: Mapped[datetime]
+    reminder_sent_at: Mapped[datetime | None]
     confirmed_at: Mapped[datetime | None]
+    confirmation_warning_sent_at: Mapped[datetime | None]
     arrived_at: Mapped[datetime | None]
     arrived_on_time: Mapped[bool | None]
     onboard_at: Mapped[datetime | None]
     completed_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
     cancellation_reason: Mapped[str | None]
+    # A suspension, a removal or an operator ended the trip with status cancelledByDriver.
+    cancelled_by_platform: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]
 
     __mapper_args__ = {"version_id_col": version}  # noqa: RUF012

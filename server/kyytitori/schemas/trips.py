@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from kyytitori.models.trips import TripStatus
-from kyytitori.schemas.common import MULTILINE, ApiModel, Location, Stop
+from kyytitori.schemas.common import MULTILINE, ApiModel, Location, PageQuery, Stop
 from kyytitori.schemas.drivers import DriverSummary
 from kyytitori.schemas.offers import MAX_PRICE_CENTS
 from kyytitori.schemas.positions import TaxiPosition
@@ -63,6 +63,13 @@ class DriverTrip(TripBase):
 AnyTrip = Annotated[RiderTrip | DriverTrip, Field(discriminator="audience")]
 
 
+TripGroup = Literal["unfinished", "completed", "cancelled"]
+
+
+class TripsQuery(PageQuery):
+    group: TripGroup | None = Field(default=None, description="`cancelled` includes no-shows.")
+
+
 class ChangeTripStatusBody(ApiModel):
     status: TripStatus
     expected_status: TripStatus
@@ -73,3 +80,11 @@ class ChangeTripStatusBody(ApiModel):
 class RelayCall(ApiModel):
     phone_number: str
     access_code: str
+
+
+class ResolveCallBody(ApiModel):
+    access_code: Annotated[str, Field(pattern=r"^[0-9]{1,20}$")]
+
+
+class CallDestination(ApiModel):
+    phone_number: str

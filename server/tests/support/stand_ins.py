@@ -29,6 +29,7 @@ class RecordingEventPublisher:
         self.events = []
         self.request_rooms = []
         self.disconnected_session_ids = []
+        self.connected_user_ids = set()
 
     async def publish(self, name, payload, *, user_ids):
         self.events.append(RecordedEvent(name, payload.model_dump(mode="json"), set(user_ids)))
@@ -38,6 +39,9 @@ class RecordingEventPublisher:
 
     async def disconnect_sessions(self, auth_session_ids):
         self.disconnected_session_ids.extend(auth_session_ids)
+
+    async def is_connected(self, user_id):
+        return user_id in self.connected_user_ids
 
     def get_payloads(self, name, user_id):
         return [

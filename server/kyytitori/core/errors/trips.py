@@ -11,6 +11,16 @@ class TransitionNotAllowedError(ApiError):
     detail = "The caller cannot move the trip to this status"
 
 
+class TripNotActiveError(ApiError):
+    code = "trip_not_active"
+    detail = "A booking cannot be marked arrived before activeFrom"
+
+
+class ConfirmationTooEarlyError(ApiError):
+    code = "confirmation_too_early"
+    detail = "A booking cannot be confirmed before canConfirmFrom"
+
+
 class FinalPriceRequiredError(ApiError):
     status_code = 422
     code = "final_price_required"

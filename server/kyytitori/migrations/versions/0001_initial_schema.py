@@ -49,6 +49,18 @@ def upgrade() -> None:
         postgresql_where=sa.text("status <> 'pending' AND business_id <> ''"),
     )
     op.create_table(
+        "daily_metrics",
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("answered_count", sa.Integer(), nullable=False),
+        sa.Column("immediate_answered_count", sa.Integer(), nullable=False),
+        sa.Column("first_offer_seconds_total", sa.BigInteger(), nullable=False),
+        sa.Column("completed_trip_count", sa.Integer(), nullable=False),
+        sa.Column("fee_cents", sa.Integer(), nullable=False),
+        sa.Column("refreshed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("day", name=op.f("pk_daily_metrics")),
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("route", sa.Text(), nullable=False),
@@ -71,6 +83,93 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
         sa.UniqueConstraint("email", name=op.f("uq_operators_email")),
+    )
+    op.create_table(
+        "place_addresses",
+        sa.Column("street_id", sa.BigInteger(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("letter", sa.Text(collation="C"), nullable=False),
+        sa.Column("postal_code", sa.Text(collation="C"), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "street_id", "number", "letter", "postal_code", name=op.f("pk_place_addresses")
+        ),
+    )
+    op.create_index(
+        "ix_place_addresses_position",
+        "place_addresses",
+        [sa.literal_column("point(lng, degrees(asinh(tand(lat))))")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_table(
+        "place_datasets",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("row_count", sa.Integer(), nullable=False),
+        sa.Column("credits", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_place_datasets")),
+    )
+    op.create_table(
+        "place_terms",
+        sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.Column("place_id", sa.BigInteger(), nullable=False),
+        sa.Column("municipality_code", sa.Text(collation="C"), nullable=False),
+        sa.Column("keywords", sa.Text(), nullable=False),
+        sa.Column("weight", sa.Double(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("term", "place_id", name=op.f("pk_place_terms")),
+    )
+    op.create_index(
+        op.f("ix_place_terms_municipality_code_term"),
+        "place_terms",
+        ["municipality_code", "term"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_place_terms_prominent",
+        "place_terms",
+        ["term"],
+        unique=False,
+        postgresql_where=sa.text("weight >= 26"),
+    )
+    op.create_table(
+        "places",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("dataset", sa.Text(), nullable=False),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("name_fi", sa.Text(), nullable=False),
+        sa.Column("name_sv", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("municipality_code", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("postal_codes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_duplicate", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+    )
+    op.create_index(
+        "ix_places_hub_position",
+        "places",
+        [sa.literal_column("point(lng, degrees(asinh(tand(lat))))")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "category IN ('airport', 'railway_station', 'metro_station', 'bus_station') AND NOT is_duplicate"
+        ),
+    )
+    op.create_index(
+        "ix_places_locality_position",
+        "places",
+        [sa.literal_column("point(lng, degrees(asinh(tand(lat))))")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "category IN ('municipality', 'district', 'locality') AND NOT is_duplicate"
+        ),
     )
     op.create_table(
         "queued_mails",
@@ -114,8 +213,28 @@ def upgrade() -> None:
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("operator_id", sa.Uuid(), nullable=False),
-        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "companyApproved",
+                "companyChangesRequested",
+                "companySuspended",
+                "companyReinstated",
+                "reviewHidden",
+                "tripCompleted",
+                "tripCancelled",
+                "reportResolved",
+                "deletionProcessed",
+                "statementMarkedPaid",
+                "statementMarkedUnpaid",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["operator_id"], ["operators.id"], name=op.f("fk_audit_entries_operator_id")
@@ -123,7 +242,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(
+        op.f("ix_audit_entries_action_created_at"),
+        "audit_entries",
+        ["action", "created_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_target_id"), "audit_entries", ["target_id"], unique=False
     )
     op.create_table(
         "queued_attachments",
@@ -139,6 +267,45 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("mail_id", "position", name=op.f("pk_queued_attachments")),
+    )
+    op.create_table(
+        "statements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("trip_count", sa.Integer(), nullable=False),
+        sa.Column("fare_total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("fee_total_cents", sa.Integer(), nullable=False),
+        sa.Column("vat_percent", sa.Numeric(), nullable=False),
+        sa.Column("vat_cents", sa.Integer(), nullable=False),
+        sa.Column("total_cents", sa.Integer(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column(
+            "payment", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("pdf", sa.LargeBinary(), nullable=False),
+        sa.Column("csv", sa.LargeBinary(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "total_cents = fee_total_cents + vat_cents", name=op.f("ck_statements_total_is_sum")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_statements_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statements")),
+        sa.UniqueConstraint("company_id", "month", name=op.f("uq_statements_company_id_month")),
+        sa.UniqueConstraint("number", name=op.f("uq_statements_number")),
+    )
+    op.create_index(op.f("ix_statements_issued_at"), "statements", ["issued_at"], unique=False)
+    op.create_index(op.f("ix_statements_month"), "statements", ["month"], unique=False)
+    op.create_index(
+        "ix_statements_unpaid",
+        "statements",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NULL"),
     )
     op.create_table(
         "users",
@@ -222,6 +389,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
         sa.UniqueConstraint("user_id", name=op.f("uq_deletion_requests_user_id")),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_status_created_at"),
+        "deletion_requests",
+        ["status", "created_at"],
+        unique=False,
     )
     op.create_table(
         "drivers",
@@ -333,6 +506,9 @@ def upgrade() -> None:
         sa.Column("reached_driver_count", sa.Integer(), nullable=False),
         sa.Column("repeats_trip_id", sa.Uuid(), nullable=True),
         sa.Column(
+            "excluded_driver_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.Column(
             "status",
             sa.Enum(
                 "open",
@@ -363,6 +539,14 @@ def upgrade() -> None:
         ["expires_at"],
         unique=False,
         postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_trip_requests_region_distance_km_created_at"),
+        "trip_requests",
+        ["region", "distance_km", "created_at"],
+        unique=False,
+        postgresql_include=["id"],
+        postgresql_where=sa.text("status = 'accepted'"),
     )
     op.create_index(
         op.f("ix_trip_requests_rider_id_created_at"),
@@ -413,6 +597,7 @@ def upgrade() -> None:
     op.create_table(
         "offers",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("request_id", sa.Uuid(), nullable=False),
         sa.Column("driver_id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
@@ -502,13 +687,18 @@ def upgrade() -> None:
         sa.Column("promised_pickup_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("estimated_drop_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("active_from", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reminder_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirmation_warning_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("arrived_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("arrived_on_time", sa.Boolean(), nullable=True),
         sa.Column("onboard_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cancellation_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "cancelled_by_platform", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         postgresql.ExcludeConstraint(
             (sa.column("driver_id"), "="),
@@ -555,6 +745,7 @@ def upgrade() -> None:
         ["company_id", "completed_at"],
         unique=False,
     )
+    op.create_index(op.f("ix_trips_completed_at"), "trips", ["completed_at"], unique=False)
     op.create_index(
         op.f("ix_trips_driver_id_completed_at"),
         "trips",
@@ -562,7 +753,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_trips_driver_id_created_at"), "trips", ["driver_id", "created_at"], unique=False
+        op.f("ix_trips_driver_id_ended_at"), "trips", ["driver_id", "ended_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_trips_driver_id_promised_pickup_at"),
+        "trips",
+        ["driver_id", "promised_pickup_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_trips_promised_pickup_at"),
@@ -572,7 +769,29 @@ def upgrade() -> None:
         postgresql_where=sa.text("ended_at IS NULL"),
     )
     op.create_index(
-        op.f("ix_trips_rider_id_created_at"), "trips", ["rider_id", "created_at"], unique=False
+        op.f("ix_trips_rider_id_ended_at"), "trips", ["rider_id", "ended_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_trips_rider_id_promised_pickup_at"),
+        "trips",
+        ["rider_id", "promised_pickup_at"],
+        unique=False,
+    )
+    op.create_table(
+        "call_access_codes",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["callee_id"], ["users.id"], name=op.f("fk_call_access_codes_callee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_call_access_codes_trip_id")
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_call_access_codes")),
+        sa.UniqueConstraint(
+            "trip_id", "callee_id", name=op.f("uq_call_access_codes_trip_id_callee_id")
+        ),
     )
     op.create_table(
         "fee_entries",
@@ -595,6 +814,13 @@ def upgrade() -> None:
         "fee_entries",
         ["company_id", "month"],
         unique=False,
+    )
+    op.create_index(
+        "ix_fee_entries_uninvoiced",
+        "fee_entries",
+        ["company_id", "month"],
+        unique=False,
+        postgresql_where=sa.text("NOT invoiced"),
     )
     op.create_table(
         "ratings",
@@ -637,6 +863,14 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["trip_id"], ["trips.id"], name=op.f("fk_reports_trip_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
+    op.create_index(op.f("ix_reports_created_at"), "reports", ["created_at"], unique=False)
+    op.create_index(
+        "ix_reports_open",
+        "reports",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_index(op.f("ix_reports_trip_id"), "reports", ["trip_id"], unique=False)
 
@@ -644,19 +878,32 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_reports_trip_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_index(
+        "ix_reports_open", table_name="reports", postgresql_where=sa.text("resolved_at IS NULL")
+    )
+    op.drop_index(op.f("ix_reports_created_at"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(op.f("ix_ratings_driver_id_created_at"), table_name="ratings")
     op.drop_table("ratings")
+    op.drop_index(
+        "ix_fee_entries_uninvoiced",
+        table_name="fee_entries",
+        postgresql_where=sa.text("NOT invoiced"),
+    )
     op.drop_index(op.f("ix_fee_entries_company_id_month"), table_name="fee_entries")
     op.drop_table("fee_entries")
-    op.drop_index(op.f("ix_trips_rider_id_created_at"), table_name="trips")
+    op.drop_table("call_access_codes")
+    op.drop_index(op.f("ix_trips_rider_id_promised_pickup_at"), table_name="trips")
+    op.drop_index(op.f("ix_trips_rider_id_ended_at"), table_name="trips")
     op.drop_index(
         op.f("ix_trips_promised_pickup_at"),
         table_name="trips",
         postgresql_where=sa.text("ended_at IS NULL"),
     )
-    op.drop_index(op.f("ix_trips_driver_id_created_at"), table_name="trips")
+    op.drop_index(op.f("ix_trips_driver_id_promised_pickup_at"), table_name="trips")
+    op.drop_index(op.f("ix_trips_driver_id_ended_at"), table_name="trips")
     op.drop_index(op.f("ix_trips_driver_id_completed_at"), table_name="trips")
+    op.drop_index(op.f("ix_trips_completed_at"), table_name="trips")
     op.drop_index(op.f("ix_trips_company_id_completed_at"), table_name="trips")
     op.drop_table("trips")
     op.drop_index(
@@ -684,6 +931,12 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_trip_requests_rider_id_created_at"), table_name="trip_requests")
     op.drop_index(
+        op.f("ix_trip_requests_region_distance_km_created_at"),
+        table_name="trip_requests",
+        postgresql_include=["id"],
+        postgresql_where=sa.text("status = 'accepted'"),
+    )
+    op.drop_index(
         op.f("ix_trip_requests_expires_at"),
         table_name="trip_requests",
         postgresql_where=sa.text("status = 'open'"),
@@ -698,6 +951,7 @@ def downgrade() -> None:
     op.drop_table("invite_codes")
     op.drop_index(op.f("ix_drivers_company_id"), table_name="drivers")
     op.drop_table("drivers")
+    op.drop_index(op.f("ix_deletion_requests_status_created_at"), table_name="deletion_requests")
     op.drop_table("deletion_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
@@ -709,17 +963,55 @@ def downgrade() -> None:
     op.drop_table("vehicles")
     op.drop_index(op.f("ix_users_company_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(
+        "ix_statements_unpaid", table_name="statements", postgresql_where=sa.text("paid_at IS NULL")
+    )
+    op.drop_index(op.f("ix_statements_month"), table_name="statements")
+    op.drop_index(op.f("ix_statements_issued_at"), table_name="statements")
+    op.drop_table("statements")
     op.drop_table("queued_attachments")
+    op.drop_index(op.f("ix_audit_entries_target_id"), table_name="audit_entries")
     op.drop_index(op.f("ix_audit_entries_created_at"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_action_created_at"), table_name="audit_entries")
     op.drop_table("audit_entries")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_rate_limit_events_key_created_at"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
     op.drop_index(op.f("ix_queued_mails_next_attempt_at"), table_name="queued_mails")
     op.drop_table("queued_mails")
+    op.drop_index(
+        "ix_places_locality_position",
+        table_name="places",
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "category IN ('municipality', 'district', 'locality') AND NOT is_duplicate"
+        ),
+    )
+    op.drop_index(
+        "ix_places_hub_position",
+        table_name="places",
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "category IN ('airport', 'railway_station', 'metro_station', 'bus_station') AND NOT is_duplicate"
+        ),
+    )
+    op.drop_table("places")
+    op.drop_index(
+        "ix_place_terms_prominent",
+        table_name="place_terms",
+        postgresql_where=sa.text("weight >= 26"),
+    )
+    op.drop_index(op.f("ix_place_terms_municipality_code_term"), table_name="place_terms")
+    op.drop_table("place_terms")
+    op.drop_table("place_datasets")
+    op.drop_index(
+        "ix_place_addresses_position", table_name="place_addresses", postgresql_using="gist"
+    )
+    op.drop_table("place_addresses")
     op.drop_table("operators")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_table("daily_metrics")
     op.drop_index(
         "uq_companies_business_id",
         table_name="companies",

@@ -1,0 +1,82 @@
+"""Socket.IO delivery within one worker."""
+
+import logging
+from collections.abc import AsyncIterator, Collection
+from contextlib import asynccontextmanager
+from uuid import UUID
+
+import socketio
+from pydantic import BaseModel
+
+from kyytitori.gateways.interfaces import EventName
+from kyytitori.schemas.offers import RiderOffer
+
+NAMESPACE = "/"
+MAX_MESSAGE_BYTES = 4096
+
+# At INFO the library logs every packet, with its token or coordinates.
+library_logger = logging.getLogger("socketio")
+library_logger.setLevel(logging.ERROR)
+
+
+def format_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def format_session_room(auth_session_id: UUID) -> str:
+    return f"session:{auth_session_id}"
+
+
+def format_request_room(request_id: UUID) -> str:
+    return f"request:{request_id}"
+
+
+class SocketEventPublisher:
+    def __init__(self, client_manager: socketio.AsyncManager | None = None) -> None:
+        self.server = socketio.AsyncServer(
+            client_manager,
+            async_mode="asgi",
+            transports=["websocket"],
+            # There are no cookies to protect, and React Native's Origin fails the default check.
+            cors_allowed_origins=[],
+            max_http_buffer_size=MAX_MESSAGE_BYTES,
+            # Handling one message at a time per socket gives backpressure and costs no task.
+            async_handlers=False,
+            logger=library_logger,
+            engineio_logger=library_logger,
+        )
+
+    @asynccontextmanager
+    async def run(self) -> AsyncIterator[None]:
+        yield
+        await self.server.shutdown()
+
+    async def publish(
+        self, name: EventName, payload: BaseModel, *, user_ids: Collection[UUID]
+    ) -> None:
+        if isinstance(payload, RiderOffer):
+            rooms = [format_request_room(payload.request_id)]
+        else:
+            rooms = [format_user_room(user_id) for user_id in user_ids]
+        # emit(to=[]) would broadcast to every socket.
+        if rooms:
+            await self.server.emit(name, payload.model_dump(mode="json"), to=rooms)
+
+    async def join_request_room(self, *, rider_id: UUID, request_id: UUID) -> None:
+        for sid in self.list_local_sids(format_user_room(rider_id)):
+            await self.server.enter_room(sid, format_request_room(request_id))
+
+    async def disconnect_sessions(self, auth_session_ids: Collection[UUID]) -> None:
+        for auth_session_id in auth_session_ids:
+            for sid in self.list_local_sids(format_session_room(auth_session_id)):
+                await self.server.disconnect(sid)
+
+    async def is_connected(self, user_id: UUID) -> bool:
+        return bool(self.list_local_sids(format_user_room(user_id)))
+
+    def record_presence(self, user_id: UUID, *, is_connected: bool) -> None:
+        """Note the user's first or last socket on this worker. One worker has nobody to tell."""
+
+    def list_local_sids(self, room: str | None) -> list[str]:
+        """Return this worker's sockets in `room`, or all of them when `room` is None."""
+        return [sid for sid, _ in self.server.manager.get_participants(NAMESPACE, room)]
