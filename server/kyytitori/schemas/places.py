@@ -1,23 +1,11 @@
-from typing import Literal
+from typing import Annotated
 
 from pydantic import Field
 
-from kyytitori.schemas.common import ApiModel, Location
+from kyytitori.core.place_categories import PlaceCategory
+from kyytitori.schemas.common import SINGLE_LINE, ApiModel, Location
 
-PlaceCategory = Literal[
-    "address",
-    "street",
-    "locality",
-    "airport",
-    "station",
-    "port",
-    "stop",
-    "hospital",
-    "hotel",
-    "shop",
-    "restaurant",
-    "other",
-]
+SearchText = Annotated[str, Field(max_length=200), SINGLE_LINE]
 
 
 class PlaceResult(Location):
