@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kyytitori.models.base import Base, UuidPrimaryKey
@@ -16,6 +16,9 @@ class ReportKind(StrEnum):
 
 class Report(Base):
     __tablename__ = "reports"
+    __table_args__ = (
+        Index("ix_reports_open", "created_at", postgresql_where=text("resolved_at IS NULL")),
+    )
 
     id: Mapped[UuidPrimaryKey]
     kind: Mapped[ReportKind]
@@ -25,4 +28,4 @@ class Report(Base):
     description: Mapped[str] = mapped_column(default="")
     resolution_note: Mapped[str | None]
     resolved_at: Mapped[datetime | None]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,0 +1,75 @@
+import re
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, Text, and_, case, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kyytitori.models.companies import Company
+from kyytitori.models.statements import Statement
+from kyytitori.repositories.operator.companies import match_company
+from kyytitori.repositories.pagination import fetch_page
+from kyytitori.schemas.common import Page
+from kyytitori.schemas.operator.statements import OperatorStatement, StatementQuery
+
+IS_UNPAID = Statement.paid_at.is_(None)
+REFERENCE = Statement.payment["reference"].as_string()
+
+
+def match_overdue(today: date) -> ColumnElement[bool]:
+    return and_(IS_UNPAID, Statement.due_date < today)
+
+
+def match_statement(search_text: str) -> ColumnElement[bool]:
+    # A bank prints a reference in groups, with leading zeros or with the RF prefix.
+    digits = re.sub(r"^RF\d\d", "", search_text.upper().replace(" ", "")).lstrip("0")
+    return or_(
+        match_company(search_text), Statement.number.cast(Text) == digits, digits == REFERENCE
+    )
+
+
+def select_statements(today: date) -> Select[Any]:
+    return select(
+        Statement.id,
+        Statement.number,
+        Statement.month,
+        Statement.company_id,
+        Statement.trip_count,
+        Statement.total_cents,
+        Statement.due_date,
+        Statement.paid_at,
+        Company.name.label("company_name"),
+        REFERENCE.label("reference"),
+        case((match_overdue(today), "overdue"), (IS_UNPAID, "unpaid"), else_="paid").label(
+            "status"
+        ),
+    ).join(Company, Company.id == Statement.company_id)
+
+
+async def list_statements(
+    session: AsyncSession, query: StatementQuery, *, today: date
+) -> Page[OperatorStatement]:
+    statement = select_statements(today)
+    if query.status:
+        conditions = {"unpaid": IS_UNPAID, "overdue": match_overdue(today), "paid": ~IS_UNPAID}
+        statement = statement.where(conditions[query.status])
+    if query.month:
+        statement = statement.where(Statement.month == query.month)
+    if query.q:
+        statement = statement.where(match_statement(query.q))
+    return await fetch_page(
+        session,
+        statement,
+        query,
+        time_column=Statement.issued_at,
+        id_column=Statement.id,
+        build_item=OperatorStatement.model_validate,
+    )
+
+
+async def get_statement(
+    session: AsyncSession, statement_id: UUID, *, today: date
+) -> OperatorStatement:
+    result = await session.execute(select_statements(today).where(Statement.id == statement_id))
+    return OperatorStatement.model_validate(result.one())
