@@ -2,6 +2,7 @@ from math import asin, cos, radians, sin, sqrt
 from typing import NamedTuple
 
 EARTH_RADIUS_KM = 6371.0088
+ROUNDING_STEPS_PER_DEGREE = 100
 
 
 class Point(NamedTuple):
@@ -21,4 +22,11 @@ def calculate_haversine_km(start: Point, end: Point) -> float:
 
 def round_point(point: Point) -> Point:
     """Round to 0.01 degrees, the precision that a driver sees outside an accepted trip."""
-    return Point(round(point.lat, 2), round(point.lng, 2))
+    # Scaling gives the same result as the SQL version; round(value, 2) differs on ties.
+    return Point(
+        *(round(value * ROUNDING_STEPS_PER_DEGREE) / ROUNDING_STEPS_PER_DEGREE for value in point)
+    )
+
+
+def build_optional_point(lat: float | None, lng: float | None) -> Point | None:
+    return None if lat is None or lng is None else Point(lat, lng)

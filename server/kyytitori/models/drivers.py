@@ -8,7 +8,10 @@ from kyytitori.models.base import Base
 
 
 class Driver(Base):
-    """A removed driver keeps the row, because trips and ratings refer to it."""
+    """A removed driver keeps the row, because trips and ratings refer to it.
+
+    The position columns have no index, so that their frequent updates stay heap-only.
+    """
 
     __tablename__ = "drivers"
     __table_args__ = (CheckConstraint("radius_km BETWEEN 5 AND 100", name="radius_range"),)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kyytitori.models.base import Base, UuidPrimaryKey
@@ -32,6 +32,8 @@ class Offer(Base):
     )
 
     id: Mapped[UuidPrimaryKey]
+    # The creation order, which created_at cannot give across workers.
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     request_id: Mapped[UUID] = mapped_column(ForeignKey("trip_requests.id"), index=True)
     driver_id: Mapped[UUID] = mapped_column(ForeignKey("drivers.user_id"))
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -30,6 +30,14 @@ class TripRequest(Base):
         ),
         Index(None, "expires_at", postgresql_where=text("status = 'open'")),
         Index(None, "rider_id", "created_at"),
+        Index(
+            None,
+            "region",
+            "distance_km",
+            "created_at",
+            postgresql_include=["id"],
+            postgresql_where=text("status = 'accepted'"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -55,9 +63,16 @@ class TripRequest(Base):
     reached_driver_count: Mapped[int] = mapped_column(default=0)
     # The driver-cancelled trip that this request repeats.
     repeats_trip_id: Mapped[UUID | None]
+    # The drivers who cancelled that trip or one that it repeated.
+    excluded_driver_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
     status: Mapped[RequestStatus] = mapped_column(default=RequestStatus.OPEN)
     version: Mapped[int] = mapped_column()
     expires_at: Mapped[datetime]
     created_at: Mapped[datetime] = mapped_column(index=True)
 
     __mapper_args__ = {"version_id_col": version}  # noqa: RUF012
+
+    def get_status_at(self, now: datetime) -> RequestStatus:
+        """Return the status with expiry applied, whether or not the expiry job has run."""
+        is_overdue = self.status is RequestStatus.OPEN and self.expires_at <= now
+        return RequestStatus.EXPIRED if is_overdue else self.status

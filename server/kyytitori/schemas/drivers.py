@@ -1,8 +1,8 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from kyytitori.models.companies import CompanyStatus
 from kyytitori.schemas.common import ApiModel, Label, Latitude, Longitude
@@ -50,3 +50,11 @@ class UpdateDriverBody(ApiModel):
     return_to_lat: Latitude | None = None
     return_to_lng: Longitude | None = None
     return_to_label: Label | None = None
+
+    @model_validator(mode="after")
+    def require_coordinate_pairs(self) -> Self:
+        if (self.last_lat is None) != (self.last_lng is None):
+            raise ValueError("lastLat and lastLng must be sent together")
+        if (self.return_to_lat is None) != (self.return_to_lng is None):
+            raise ValueError("returnToLat and returnToLng must be sent together")
+        return self

@@ -13,12 +13,13 @@ from kyytitori.schemas.vehicles import VehicleDescription
 
 MIN_PRICE_CENTS = 500
 MAX_PRICE_CENTS = 100_000
+MAX_ETA_MIN = 180
 
 
 class CreateOfferBody(ApiModel):
     vehicle_id: UUID
     price_cents: Annotated[int, Field(ge=MIN_PRICE_CENTS, le=MAX_PRICE_CENTS)]
-    eta_min: Annotated[int, Field(ge=1, le=180)]
+    eta_min: Annotated[int, Field(ge=1, le=MAX_ETA_MIN)]
 
 
 class AcceptOfferBody(ApiModel):

@@ -32,6 +32,14 @@ async def post_acceptance(rider, offer, **fields):
     return await rider.post(f"/offers/{offer['id']}/accept", json=fields)
 
 
+async def post_withdrawal(driver, offer):
+    return await driver.post(f"/offers/{offer['id']}/withdraw")
+
+
+async def post_cancellation(rider, request):
+    return await rider.post(f"/requests/{request['id']}/cancel")
+
+
 async def post_status(actor, trip, status, **fields):
     body = {"status": status, "expectedStatus": PREVIOUS_STATUS.get(status, trip["status"])}
     return await actor.post(f"/trips/{trip['id']}/status", json=body | fields)

@@ -75,3 +75,14 @@ class DriverUnavailableError(ApiError):
 class ScheduleConflictError(ApiError):
     code = "schedule_conflict"
     detail = "The driver or the vehicle has an overlapping trip"
+
+
+class ReturnPointTooCloseError(ApiError):
+    status_code = 422
+    code = "return_point_too_close"
+    detail = "The return-to point must be more than 2 km from the driver's position"
+
+
+class TripNotRepeatableError(ApiError):
+    code = "trip_not_repeatable"
+    detail = "Only a trip with status cancelledByDriver can be repeated"

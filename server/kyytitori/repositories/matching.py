@@ -1,0 +1,242 @@
+"""Which drivers see which requests. One set of expressions serves both directions."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Integer,
+    Label,
+    Row,
+    Select,
+    all_,
+    and_,
+    bindparam,
+    case,
+    exists,
+    func,
+    or_,
+    select,
+)
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kyytitori.core.estimates import ROAD_FACTOR
+from kyytitori.models.blocks import DriverBlock
+from kyytitori.models.drivers import Driver
+from kyytitori.models.offers import Offer, OfferStatus
+from kyytitori.models.requests import TripRequest
+from kyytitori.models.trips import Trip
+from kyytitori.models.vehicles import Vehicle
+from kyytitori.repositories.geometry import (
+    SqlPoint,
+    build_haversine_km,
+    build_near_segment_condition,
+    build_rounded_point,
+    build_within_radius_condition,
+    inline_number,
+)
+from kyytitori.repositories.requests import IS_OPEN
+
+MAX_POSITION_AGE = timedelta(minutes=10)
+MAX_RETURN_LINE_DISTANCE_KM = 10
+MAX_LISTED_REQUESTS = 500
+
+POSITION = SqlPoint(Driver.last_lat, Driver.last_lng)
+RETURN_POINT = SqlPoint(Driver.return_to_lat, Driver.return_to_lng)
+
+
+@dataclass(frozen=True, slots=True)
+class Match:
+    """The values of a request's list row that differ between drivers."""
+
+    distance_to_pickup_km: int
+    empty_km_saved: int | None
+    previous_price_cents: int | None
+
+
+@dataclass(frozen=True, slots=True)
+class RequestForDriver:
+    request: TripRequest
+    match: Match
+    is_visible: bool
+    offer_count: int
+
+
+def build_suitable_vehicle_condition(request: FromClause) -> ColumnElement[bool]:
+    return and_(
+        Vehicle.removed_at.is_(None),
+        Vehicle.seats >= request.c.passengers,
+        Vehicle.features.contains(request.c.required_features),
+    )
+
+
+def build_match_condition(request: FromClause) -> ColumnElement[bool]:
+    """Return whether Driver may see `request`. Suspension and removal end availability."""
+    pickup = SqlPoint(request.c.pickup_lat, request.c.pickup_lng)
+    is_on_return_line = build_near_segment_condition(
+        pickup, POSITION, RETURN_POINT, max_distance_km=MAX_RETURN_LINE_DISTANCE_KM
+    )
+    return and_(
+        Driver.available,
+        Driver.last_seen_at >= bindparam("seen_since"),
+        or_(
+            build_within_radius_condition(pickup, POSITION, Driver.radius_km),
+            and_(Driver.return_to_lat.is_not(None), is_on_return_line),
+        ),
+        Driver.user_id != all_(request.c.excluded_driver_ids),
+        ~exists().where(
+            DriverBlock.rider_id == request.c.rider_id, DriverBlock.driver_id == Driver.user_id
+        ),
+        exists().where(
+            Vehicle.company_id == Driver.company_id, build_suitable_vehicle_condition(request)
+        ),
+    )
+
+
+def build_match_columns(request: FromClause) -> list[Label[Any]]:
+    """Return the fields of Match. They use the rounded points, so they reveal no address."""
+    pickup = build_rounded_point(SqlPoint(request.c.pickup_lat, request.c.pickup_lng))
+    drop = build_rounded_point(SqlPoint(request.c.drop_lat, request.c.drop_lng))
+    approach_km = build_haversine_km(POSITION, pickup)
+    empty_km_without_ride = build_haversine_km(POSITION, RETURN_POINT)
+    empty_km_with_ride = approach_km + build_haversine_km(drop, RETURN_POINT)
+    saved_km = func.round((empty_km_without_ride - empty_km_with_ride) * inline_number(ROAD_FACTOR))
+    positive_saved_km = func.nullif(func.greatest(saved_km, 0), 0).cast(Integer)
+    previous_price_cents = (
+        select(Offer.price_cents)
+        .join(Trip, Trip.request_id == Offer.request_id)
+        .where(
+            Trip.id == request.c.repeats_trip_id,
+            Offer.driver_id == Driver.user_id,
+            Offer.status == OfferStatus.REJECTED,
+        )
+        .scalar_subquery()
+    )
+    return [
+        func.round(approach_km).cast(Integer).label("distance_to_pickup_km"),
+        case((Driver.return_to_lat.is_not(None), positive_saved_km)).label("empty_km_saved"),
+        case((request.c.repeats_trip_id.is_not(None), previous_price_cents)).label(
+            "previous_price_cents"
+        ),
+    ]
+
+
+def build_match(row: Row[Any]) -> Match:
+    return Match(row.distance_to_pickup_km, row.empty_km_saved, row.previous_price_cents)
+
+
+STORED_REQUEST = TripRequest.__table__
+MATCHED_COLUMN_NAMES = (
+    "rider_id",
+    "pickup_lat",
+    "pickup_lng",
+    "drop_lat",
+    "drop_lng",
+    "passengers",
+    "required_features",
+    "repeats_trip_id",
+    "excluded_driver_ids",
+)
+
+
+def build_driver_groups_statement() -> Select[Any]:
+    # The request is passed as parameters, so that it can be matched before it is inserted.
+    request = select(
+        *(
+            bindparam(name, type_=STORED_REQUEST.c[name].type).label(name)
+            for name in MATCHED_COLUMN_NAMES
+        )
+    ).subquery("request")
+    match_columns = build_match_columns(request)
+    return (
+        select(*match_columns, func.array_agg(Driver.user_id).label("driver_ids"))
+        .join_from(request, Driver, build_match_condition(request))
+        .group_by(*match_columns)
+    )
+
+
+def build_visible_requests_statement() -> Select[Any]:
+    distance_km, saved_km, previous_price = build_match_columns(STORED_REQUEST)
+    return (
+        select(TripRequest, distance_km, saved_km, previous_price)
+        .join(Driver, Driver.user_id == bindparam("driver_id"))
+        .where(IS_OPEN, TripRequest.expires_at > bindparam("now"))
+        .where(build_match_condition(STORED_REQUEST))
+        .order_by(
+            previous_price.is_(None),
+            saved_km.desc().nulls_last(),
+            TripRequest.pickup_time.nulls_first(),
+            distance_km,
+            TripRequest.created_at,
+        )
+        .limit(MAX_LISTED_REQUESTS)
+    )
+
+
+SELECT_DRIVER_GROUPS = build_driver_groups_statement()
+SELECT_VISIBLE_REQUESTS = build_visible_requests_statement()
+SELECT_REQUEST_FOR_DRIVER = (
+    select(
+        TripRequest,
+        *build_match_columns(STORED_REQUEST),
+        build_match_condition(STORED_REQUEST).is_(True).label("is_visible"),
+        select(func.count())
+        .where(Offer.request_id == TripRequest.id, Offer.driver_id == Driver.user_id)
+        .label("offer_count"),
+    )
+    .join(Driver, Driver.user_id == bindparam("driver_id"))
+    .where(TripRequest.id == bindparam("request_id"))
+)
+SELECT_SUITABLE_VEHICLE_IDS = (
+    select(Vehicle.id)
+    .join(TripRequest, TripRequest.id == bindparam("request_id"))
+    .where(Vehicle.company_id == bindparam("company_id"))
+    .where(build_suitable_vehicle_condition(STORED_REQUEST))
+    .order_by(Vehicle.created_at, Vehicle.plate)
+)
+
+
+async def match_drivers(
+    session: AsyncSession, request: TripRequest, *, now: datetime
+) -> dict[Match, list[UUID]]:
+    """Return the IDs of the drivers who may see `request`, grouped by what they see."""
+    parameters = {name: getattr(request, name) for name in MATCHED_COLUMN_NAMES}
+    connection = await session.connection()
+    result = await connection.execute(
+        SELECT_DRIVER_GROUPS, parameters | {"seen_since": now - MAX_POSITION_AGE}
+    )
+    return {build_match(row): row.driver_ids for row in result}
+
+
+async def match_requests(
+    session: AsyncSession, driver_id: UUID, *, now: datetime
+) -> list[tuple[TripRequest, Match]]:
+    """Return the open requests that the driver may see, the most relevant first."""
+    result = await session.execute(
+        SELECT_VISIBLE_REQUESTS,
+        {"driver_id": driver_id, "now": now, "seen_since": now - MAX_POSITION_AGE},
+    )
+    return [(row.TripRequest, build_match(row)) for row in result]
+
+
+async def find_request_for_driver(
+    session: AsyncSession, request_id: UUID, driver_id: UUID, *, now: datetime
+) -> RequestForDriver | None:
+    result = await session.execute(
+        SELECT_REQUEST_FOR_DRIVER,
+        {"request_id": request_id, "driver_id": driver_id, "seen_since": now - MAX_POSITION_AGE},
+    )
+    row = result.first()
+    if row is None:
+        return None
+    return RequestForDriver(row.TripRequest, build_match(row), row.is_visible, row.offer_count)
+
+
+async def list_suitable_vehicle_ids(
+    session: AsyncSession, *, request_id: UUID, company_id: UUID
+) -> list[UUID]:
+    parameters = {"request_id": request_id, "company_id": company_id}
+    return list(await session.scalars(SELECT_SUITABLE_VEHICLE_IDS, parameters))

@@ -1,0 +1,109 @@
+from datetime import datetime
+
+from kyytitori.core.border import is_inside_finland
+from kyytitori.core.errors.common import NotFoundError
+from kyytitori.core.errors.companies import CompanyPendingError, CompanySuspendedError
+from kyytitori.core.errors.marketplace import (
+    OutsideFinlandError,
+    PositionRequiredError,
+    ReturnPointTooCloseError,
+    VehicleRequiredError,
+)
+from kyytitori.core.geometry import Point, build_optional_point, calculate_haversine_km
+from kyytitori.models.companies import Company, CompanyStatus
+from kyytitori.models.drivers import Driver
+from kyytitori.models.offers import Offer
+from kyytitori.repositories.drivers import get_own_driver, list_active_vehicles, lock_own_driver
+from kyytitori.repositories.matching import MAX_POSITION_AGE
+from kyytitori.repositories.offers import IS_ON_IMMEDIATE_REQUEST
+from kyytitori.repositories.principals import Principal
+from kyytitori.schemas.drivers import DriverSettings, UpdateDriverBody
+from kyytitori.services.driver_views import build_driver_settings
+from kyytitori.services.offer_withdrawal import withdraw_sent_offers
+from kyytitori.services.unit_of_work import UnitOfWork
+
+RETURN_ARRIVAL_DISTANCE_KM = 2
+
+
+def should_clear_return_to(position: Point, return_to: Point) -> bool:
+    return calculate_haversine_km(position, return_to) <= RETURN_ARRIVAL_DISTANCE_KM
+
+
+def require_approved_company(company: Company) -> None:
+    if company.status is CompanyStatus.PENDING:
+        raise CompanyPendingError
+    if company.status is CompanyStatus.SUSPENDED:
+        raise CompanySuspendedError
+
+
+def require_recent_position(driver: Driver, now: datetime) -> None:
+    if driver.last_seen_at is None or driver.last_seen_at < now - MAX_POSITION_AGE:
+        raise PositionRequiredError
+
+
+async def get_driver_settings(uow: UnitOfWork, user: Principal) -> DriverSettings:
+    driver = await get_own_driver(uow.session, user)
+    company = await uow.session.get_one(Company, driver.company_id)
+    return build_driver_settings(
+        driver, company, await list_active_vehicles(uow.session, company.id)
+    )
+
+
+async def update_driver_settings(
+    uow: UnitOfWork, user: Principal, body: UpdateDriverBody
+) -> DriverSettings:
+    company, driver = await lock_own_driver(uow.session, user)
+    vehicles = await list_active_vehicles(uow.session, company.id)
+    vehicle_ids = [vehicle.id for vehicle in vehicles]
+
+    if body.radius_km is not None:
+        driver.radius_km = body.radius_km
+    if body.vehicle_id is not None:
+        if body.vehicle_id not in vehicle_ids:
+            raise NotFoundError
+        driver.vehicle_id = body.vehicle_id
+    if position := build_optional_point(body.last_lat, body.last_lng):
+        update_position(driver, position, uow.now)
+    if "return_to_lat" in body.model_fields_set:
+        update_return_point(driver, body)
+
+    if body.available:
+        require_approved_company(company)
+        if not vehicle_ids:
+            raise VehicleRequiredError
+        require_recent_position(driver, uow.now)
+        if driver.vehicle_id not in vehicle_ids:
+            driver.vehicle_id = vehicle_ids[0]
+        driver.available = True
+    elif body.available is False:
+        driver.available = False
+        await withdraw_sent_offers(
+            uow, (Offer.driver_id == driver.user_id) & IS_ON_IMMEDIATE_REQUEST
+        )
+    return build_driver_settings(driver, company, vehicles)
+
+
+def update_position(driver: Driver, position: Point, now: datetime) -> None:
+    driver.last_lat, driver.last_lng = position
+    driver.last_seen_at = now
+    return_to = build_optional_point(driver.return_to_lat, driver.return_to_lng)
+    if return_to is not None and should_clear_return_to(position, return_to):
+        clear_return_point(driver)
+
+
+def update_return_point(driver: Driver, body: UpdateDriverBody) -> None:
+    return_to = build_optional_point(body.return_to_lat, body.return_to_lng)
+    if return_to is None:
+        clear_return_point(driver)
+        return
+    if not is_inside_finland(return_to):
+        raise OutsideFinlandError
+    position = build_optional_point(driver.last_lat, driver.last_lng)
+    if position is not None and should_clear_return_to(position, return_to):
+        raise ReturnPointTooCloseError
+    driver.return_to_lat, driver.return_to_lng = return_to
+    driver.return_to_label = body.return_to_label
+
+
+def clear_return_point(driver: Driver) -> None:
+    driver.return_to_lat = driver.return_to_lng = driver.return_to_label = None

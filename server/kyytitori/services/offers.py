@@ -1,0 +1,167 @@
+from uuid import UUID
+
+from kyytitori.core.errors.common import NotFoundError, RateLimitedError
+from kyytitori.core.errors.marketplace import (
+    DriverUnavailableError,
+    OfferExistsError,
+    OfferUnavailableError,
+    ScheduleConflictError,
+    VehicleUnsuitableError,
+)
+from kyytitori.core.money import calculate_fee_cents
+from kyytitori.core.schedule import calculate_schedule
+from kyytitori.models.drivers import Driver
+from kyytitori.models.notifications import NotificationType
+from kyytitori.models.offers import Offer, OfferStatus
+from kyytitori.models.requests import RequestStatus, TripRequest
+from kyytitori.repositories.deletions import require_no_pending_deletion
+from kyytitori.repositories.drivers import get_own_driver, lock_company_vehicle, lock_own_driver
+from kyytitori.repositories.locks import lock_row
+from kyytitori.repositories.matching import (
+    RequestForDriver,
+    find_request_for_driver,
+    list_suitable_vehicle_ids,
+)
+from kyytitori.repositories.offers import (
+    SELECT_DRIVER_OFFERS,
+    find_sent_offer,
+    get_offer,
+    has_offers,
+    list_offer_details,
+)
+from kyytitori.repositories.pagination import fetch_page
+from kyytitori.repositories.principals import Principal
+from kyytitori.repositories.requests import get_request_for_rider
+from kyytitori.repositories.schedules import has_schedule_conflict
+from kyytitori.schemas.common import Page, PageQuery
+from kyytitori.schemas.offers import CreateOfferBody, DriverOffer, FeeEstimate, RiderOffer
+from kyytitori.services.drivers import require_approved_company, require_recent_position
+from kyytitori.services.notifications import email_if_disconnected
+from kyytitori.services.offer_views import build_driver_offer, build_rider_offer, publish_offers
+from kyytitori.services.offer_withdrawal import withdraw_sent_offers
+from kyytitori.services.requests import require_open_request
+from kyytitori.services.unit_of_work import UnitOfWork
+
+MAX_OFFERS_PER_DRIVER_AND_REQUEST = 5
+
+
+async def send_offer(
+    uow: UnitOfWork, user: Principal, request_id: UUID, body: CreateOfferBody
+) -> DriverOffer:
+    # Acceptance takes the same locks in the same order, so it sees this offer or precedes it.
+    driver = await lock_eligible_driver(uow, user)
+    await lock_company_vehicle(uow.session, body.vehicle_id, driver.company_id)
+    request = await lock_row(uow.session, TripRequest, request_id)
+    found = await find_request_for_driver(uow.session, request_id, driver.user_id, now=uow.now)
+    if found is None or not found.is_visible:
+        raise NotFoundError
+    require_open_request(uow, request)
+    await require_remaining_offer(uow, driver, found)
+    await require_usable_vehicle(uow, driver, request, body)
+
+    if request.pickup_time is not None and not await has_offers(uow.session, request_id):
+        context = {
+            "pickup_time": request.pickup_time,
+            "expires_at": request.expires_at,
+            "price_cents": body.price_cents,
+        }
+        await email_if_disconnected(
+            uow, request.rider_id, template="first_offer", context=context, request_id=request_id
+        )
+    offer = Offer(
+        request_id=request_id,
+        driver_id=driver.user_id,
+        company_id=driver.company_id,
+        vehicle_id=body.vehicle_id,
+        price_cents=body.price_cents,
+        eta_min=body.eta_min,
+        empty_km_saved=found.match.empty_km_saved,
+        created_at=uow.now,
+    )
+    uow.session.add(offer)
+    (driver_offer,) = await publish_offers(uow, [offer])
+    await uow.send_push(request.rider_id, NotificationType.NEW_OFFER, request_id=request_id)
+    return driver_offer
+
+
+async def lock_eligible_driver(uow: UnitOfWork, user: Principal) -> Driver:
+    company, driver = await lock_own_driver(uow.session, user)
+    await require_no_pending_deletion(uow.session, user.user_id)
+    require_approved_company(company)
+    if not driver.available:
+        raise DriverUnavailableError
+    require_recent_position(driver, uow.now)
+    return driver
+
+
+async def require_remaining_offer(uow: UnitOfWork, driver: Driver, found: RequestForDriver) -> None:
+    request = found.request
+    if found.offer_count and await find_sent_offer(
+        uow.session, request_id=request.id, driver_id=driver.user_id
+    ):
+        raise OfferExistsError
+    if found.offer_count >= MAX_OFFERS_PER_DRIVER_AND_REQUEST:
+        raise RateLimitedError(request.expires_at - uow.now)
+
+
+async def require_usable_vehicle(
+    uow: UnitOfWork, driver: Driver, request: TripRequest, body: CreateOfferBody
+) -> None:
+    if body.vehicle_id not in await list_suitable_vehicle_ids(
+        uow.session, request_id=request.id, company_id=driver.company_id
+    ):
+        raise VehicleUnsuitableError
+    schedule = calculate_schedule(
+        pickup_time=request.pickup_time,
+        eta_min=body.eta_min,
+        duration_min=request.duration_min,
+        now=uow.now,
+    )
+    if await has_schedule_conflict(
+        uow.session, schedule, driver_id=driver.user_id, vehicle_id=body.vehicle_id
+    ):
+        raise ScheduleConflictError
+
+
+async def withdraw_offer(uow: UnitOfWork, user: Principal, offer_id: UUID) -> DriverOffer:
+    await get_offer(uow.session, offer_id, Offer.driver_id == user.user_id)
+    # Acceptance locks the same row, so only one of the two can read status=sent.
+    withdrawn_offers = await withdraw_sent_offers(uow, Offer.id == offer_id)
+    if not withdrawn_offers:
+        raise OfferUnavailableError
+    return withdrawn_offers[0]
+
+
+async def list_request_offers(
+    uow: UnitOfWork, user: Principal, request_id: UUID
+) -> Page[RiderOffer]:
+    request = await get_request_for_rider(uow.session, request_id, user.user_id)
+    if request.get_status_at(uow.now) is RequestStatus.EXPIRED:
+        return Page(items=[], next_cursor=None)
+    rows = await list_offer_details(
+        uow.session,
+        Offer.request_id == request_id,
+        Offer.status.in_([OfferStatus.SENT, OfferStatus.ACCEPTED]),
+    )
+    return Page(items=[build_rider_offer(row, now=uow.now) for row in rows], next_cursor=None)
+
+
+async def list_driver_offers(
+    uow: UnitOfWork, user: Principal, paging: PageQuery
+) -> Page[DriverOffer]:
+    driver = await get_own_driver(uow.session, user)
+    return await fetch_page(
+        uow.session,
+        SELECT_DRIVER_OFFERS.where(Offer.driver_id == driver.user_id),
+        paging,
+        time_column=Offer.created_at,
+        id_column=Offer.id,
+        build_item=lambda row: build_driver_offer(
+            row.Offer, row.TripRequest, now=uow.now, trip_id=row.trip_id
+        ),
+    )
+
+
+def estimate_fee(price_cents: int) -> FeeEstimate:
+    fee_cents = calculate_fee_cents(price_cents)
+    return FeeEstimate(fee_cents=fee_cents, net_cents=price_cents - fee_cents)
