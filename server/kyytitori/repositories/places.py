@@ -20,7 +20,6 @@ class FoundPlace(NamedTuple):
     name_en: str
     municipality_code: str
     size: int
-    postal_codes: list[str]
     number: int | None
     letter: str | None
     lat: float
@@ -32,7 +31,7 @@ class FoundPlace(NamedTuple):
 
 
 NAME_COLUMNS = "id, category, name_fi, name_sv, name_en, municipality_code, size"
-PLACE_COLUMNS = f"{NAME_COLUMNS}, postal_codes, NULL::integer, NULL::text, lat, lng"
+PLACE_COLUMNS = f"{NAME_COLUMNS}, NULL::integer, NULL::text, lat, lng"
 NEAREST_FIRST = f"ORDER BY {POSITION_SQL} <-> point(origin_lng, degrees(asinh(tand(origin_lat))))"
 
 SELECT_NEIGHBOURS = text(f"""
@@ -44,7 +43,7 @@ SELECT_NEIGHBOURS = text(f"""
         UNION ALL
         (SELECT {PLACE_COLUMNS} FROM places WHERE {IS_HUB_SQL} {NEAREST_FIRST} LIMIT 4)
         UNION ALL
-        SELECT {NAME_COLUMNS}, postal_codes, number, letter, address.lat, address.lng
+        SELECT {NAME_COLUMNS}, number, letter, address.lat, address.lng
         FROM (SELECT * FROM place_addresses {NEAREST_FIRST} LIMIT 1) AS address
         JOIN places ON id = street_id
     ) AS neighbours""")
