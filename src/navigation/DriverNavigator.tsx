@@ -1,10 +1,61 @@
-import {Screen} from '../components/Screen';
-import {Stack, STACK_OPTIONS} from './navigators';
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useDriverSettings} from '../api/driverSettings';
+import {PositionProvider} from '../context/PositionProvider';
+import {StatusQueueProvider} from '../context/StatusQueueProvider';
+import {useDriverUpdates} from '../hooks/useDriverUpdates';
+import {useOpenActiveTrip} from '../hooks/useOpenActiveTrip';
+import {AvailabilityButton} from '../screens/driver/availability/AvailabilityButton';
+import {EarningsScreen} from '../screens/driver/earnings/EarningsScreen';
+import {DriverHomeScreen} from '../screens/driver/home/DriverHomeScreen';
+import {ReturnToScreen} from '../screens/driver/home/ReturnToScreen';
+import {MakeOfferScreen} from '../screens/driver/offer/MakeOfferScreen';
+import {DriverTripScreen} from '../screens/driver/trip/DriverTripScreen';
+import {DriverTripsScreen} from '../screens/driver/trips/DriverTripsScreen';
+import {ProfileScreen} from '../screens/profile/ProfileScreen';
+import {Stack, STACK_OPTIONS, TAB_OPTIONS, Tabs} from './navigators';
+import {renderSharedScreens} from './sharedScreens';
+import {TabBar} from './TabBar';
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} centerButton={<AvailabilityButton />} />;
+}
+
+function DriverTabs() {
+  useOpenActiveTrip();
+  return (
+    <Tabs.Navigator screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>
+      <Tabs.Screen name="DriverHome" component={DriverHomeScreen} />
+      <Tabs.Screen name="DriverTrips" component={DriverTripsScreen} />
+      <Tabs.Screen name="Earnings" component={EarningsScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}
 
 export function DriverNavigator() {
+  const {data: settings} = useDriverSettings();
+  useDriverUpdates();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="Tabs">{() => <Screen />}</Stack.Screen>
-    </Stack.Navigator>
+    <StatusQueueProvider>
+      <PositionProvider isAvailable={settings?.available ?? false}>
+        <Stack.Navigator screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="Tabs" component={DriverTabs} />
+          <Stack.Screen name="ReturnTo" component={ReturnToScreen} />
+          <Stack.Screen
+            name="MakeOffer"
+            component={MakeOfferScreen}
+            getId={({params}) => params.requestId}
+          />
+          <Stack.Screen
+            name="DriverTrip"
+            component={DriverTripScreen}
+            getId={({params}) => params.tripId}
+            // The iOS back gesture starts where the swipe to confirm does.
+            options={{gestureEnabled: false}}
+          />
+          {renderSharedScreens()}
+        </Stack.Navigator>
+      </PositionProvider>
+    </StatusQueueProvider>
   );
 }

@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {useConfirmBooking} from '../../../api/driverTrips';
+import {Button} from '../../../components/Button';
+import {ErrorNotice, Notice} from '../../../components/Notice';
+import {useServices} from '../../../context/ServicesContext';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {useHasPassed} from '../../../hooks/useServerTime';
+import type {DriverTrip} from '../../../lib/trips';
+
+/** Renders nothing for an immediate trip, which needs no confirmation. */
+export function BookingConfirmation({trip}: {trip: DriverTrip}) {
+  const {t} = useTranslation();
+  const {haptics} = useServices();
+  const {formatDayAndTime} = useFormatter();
+  const confirmation = useConfirmBooking(trip.id);
+  const canConfirm = useHasPassed(trip.canConfirmFrom);
+  const confirmBooking = () =>
+    confirmation.mutate(undefined, {
+      onSuccess: () => haptics.trigger('success'),
+    });
+
+  if (trip.status !== 'assigned' || trip.pickupTime === null) {
+    return null;
+  }
+  if (trip.confirmedAt) {
+    return (
+      <Notice
+        tone="success"
+        icon="checkmark-circle"
+        message={t('driver.booking.confirmed')}
+      />
+    );
+  }
+  if (!canConfirm) {
+    return (
+      <Notice
+        icon="alarm-outline"
+        message={t('driver.booking.confirmLater', {
+          time: formatDayAndTime(trip.canConfirmFrom),
+        })}
+      />
+    );
+  }
+  return (
+    <>
+      <ErrorNotice error={confirmation.error} onRetry={confirmBooking} />
+      <Button
+        icon="checkmark-circle-outline"
+        label={t('driver.booking.confirm')}
+        isLoading={confirmation.isPending}
+        onPress={confirmBooking}
+      />
+    </>
+  );
+}

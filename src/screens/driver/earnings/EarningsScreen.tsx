@@ -1,0 +1,117 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  useEarningsEntries,
+  useEarningsSummary,
+  type EarningsEntry,
+  type EarningsPeriod,
+} from '../../../api/earnings';
+import {Chip, ChipGroup} from '../../../components/Chip';
+import {EmptyState} from '../../../components/EmptyState';
+import {TabHeader} from '../../../components/Header';
+import {Column} from '../../../components/Layout';
+import {ListRow} from '../../../components/ListRow';
+import {ErrorNotice} from '../../../components/Notice';
+import {PagedList} from '../../../components/PagedList';
+import {Screen} from '../../../components/Screen';
+import {Skeleton} from '../../../components/Skeleton';
+import {Text} from '../../../components/Text';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {formatRoute} from '../../../lib/stops';
+import {EarningsCard} from './EarningsCard';
+
+const PERIODS: EarningsPeriod[] = ['day', 'week', 'month'];
+
+function EntryRow({entry}: {entry: EarningsEntry}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatAmount, formatTime} = useFormatter();
+  const deletedPlace = t('common.deletedPlace');
+  return (
+    <ListRow
+      icon="checkmark"
+      tone="success"
+      title={formatRoute(
+        entry.pickupArea || deletedPlace,
+        entry.dropArea || deletedPlace,
+      )}
+      subtitle={formatTime(entry.completedAt)}
+      trailing={
+        <Column align="flex-end">
+          <Text variant="heading" maxFontSizeMultiplier={1.2}>
+            {formatAmount(entry.finalPriceCents)}
+          </Text>
+          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
+            {t('driver.earnings.fee', {fee: formatAmount(entry.feeCents)})}
+          </Text>
+        </Column>
+      }
+      onPress={() => navigation.navigate('DriverTrip', {tripId: entry.tripId})}
+    />
+  );
+}
+
+export function EarningsScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatPattern} = useFormatter();
+  const [period, setPeriod] = useState<EarningsPeriod>('week');
+  const summary = useEarningsSummary(period);
+  const entries = useEarningsEntries(period);
+
+  const listHeader = (
+    <Column gap="sm">
+      <ChipGroup
+        options={PERIODS.map(value => ({
+          value,
+          label: t(`driver.earnings.period.${value}`),
+        }))}
+        value={period}
+        onChange={setPeriod}
+      />
+      {summary.isPending && <Skeleton count={1} />}
+      {summary.data && <EarningsCard period={period} summary={summary.data} />}
+      {/* Without entries, the list shows the same failure. */}
+      {!summary.data && entries.data && (
+        <ErrorNotice error={summary.error} onRetry={summary.refetch} />
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader
+          title={t('common.tabs.Earnings')}
+          trailing={
+            <Chip
+              icon="star-outline"
+              label={t('driver.reviews.open')}
+              onPress={() => navigation.navigate('DriverReviews')}
+            />
+          }
+        />
+      }>
+      <PagedList
+        query={entries}
+        shape="row"
+        getKey={entry => entry.tripId}
+        getSectionTitle={entry =>
+          formatPattern(entry.completedAt, t('driver.earnings.sectionPattern'))
+        }
+        renderItem={entry => <EntryRow entry={entry} />}
+        header={listHeader}
+        empty={
+          <EmptyState
+            icon="wallet-outline"
+            title={t('driver.earnings.emptyTitle')}
+            body={t('driver.earnings.emptyBody')}
+          />
+        }
+        onRefresh={() => Promise.all([summary.refetch(), entries.refetch()])}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import {useTranslation} from 'react-i18next';
+import type {DriverSettings} from '../../../api/driverSettings';
+import {useEarningsSummary} from '../../../api/earnings';
+import {Column, Row} from '../../../components/Layout';
+import {NotificationPrompt} from '../../../components/NotificationPrompt';
+import {SummaryCard, SummaryFigures} from '../../../components/SummaryCard';
+import {Tag} from '../../../components/Tag';
+import {Text} from '../../../components/Text';
+import {useDriverSchedule} from '../../../hooks/useDriverSchedule';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {LocationNotice} from '../components/LocationNotice';
+import {QueueNotice} from '../components/QueueNotice';
+import {Greeting} from './Greeting';
+import {NextTripCard} from './NextTripCard';
+import {ServiceAreaChips} from './ServiceAreaChips';
+
+function TodayFigures({ratingAvg}: {ratingAvg: number | null}) {
+  const {t} = useTranslation();
+  const {formatPrice, formatDecimal} = useFormatter();
+  const {data: today} = useEarningsSummary('day');
+  return (
+    <SummaryCard>
+      <SummaryFigures
+        figures={[
+          {
+            label: t('common.time.today'),
+            value: today ? formatPrice(today.fareTotalCents) : '–',
+          },
+          {
+            label: t('driver.home.trips'),
+            value: today ? String(today.tripCount) : '–',
+          },
+          {
+            label: t('driver.home.rating'),
+            value:
+              ratingAvg === null
+                ? t('common.rating.new')
+                : formatDecimal(ratingAvg),
+          },
+        ]}
+      />
+    </SummaryCard>
+  );
+}
+
+export function HomeHeader({
+  settings,
+  requestCount,
+}: {
+  settings: DriverSettings;
+  requestCount: number;
+}) {
+  const {t} = useTranslation();
+  const [nextTrip] = useDriverSchedule().trips;
+  return (
+    <Column gap="md">
+      <Greeting settings={settings} />
+      <TodayFigures ratingAvg={settings.ratingAvg} />
+      <QueueNotice />
+      {nextTrip && <NextTripCard trip={nextTrip} />}
+      <ServiceAreaChips settings={settings} />
+      {settings.available && (
+        <>
+          <LocationNotice message={t('driver.tracking.stoppedOnHome')} />
+          <NotificationPrompt />
+          <Row>
+            <Text variant="heading" role="heading">
+              {t('driver.home.requests')}
+            </Text>
+            <Tag label={String(requestCount)} />
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,82 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Button} from '../../../components/Button';
+import {CancellationSheet} from '../../../components/CancellationSheet';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/Layout';
+import {ReportSheet} from '../../../components/ReportSheet';
+import {useServices} from '../../../context/ServicesContext';
+import {useToast} from '../../../context/ToastContext';
+import {useRelayCall} from '../../../hooks/useRelayCall';
+import {buildDirectionsUrl} from '../../../lib/directions';
+import {getStopPoint} from '../../../lib/stops';
+import type {DriverTrip} from '../../../lib/trips';
+import {radii, sizes} from '../../../theme/tokens';
+import {TripOptionsSheet} from './TripOptionsSheet';
+
+export function TripActions({trip}: {trip: DriverTrip}) {
+  const {t} = useTranslation();
+  const {system} = useServices();
+  const showToast = useToast();
+  const call = useRelayCall(trip.id);
+  const [sheet, setSheet] = useState<'options' | 'cancellation' | 'report'>();
+  const closeSheet = () => setSheet(undefined);
+  const isOnboard = trip.status === 'onboard';
+  const nextStop = getStopPoint(isOnboard ? trip.drop : trip.pickup);
+
+  return (
+    <Row wrap>
+      {nextStop && (
+        <Button
+          fill
+          variant="secondary"
+          icon="navigate"
+          label={t('driver.trip.navigate')}
+          onPress={() =>
+            system
+              .openUrl(buildDirectionsUrl(nextStop))
+              .catch(() => showToast(t('driver.trip.noMapsApp'), 'error'))
+          }
+        />
+      )}
+      <Button
+        fill
+        variant="secondary"
+        icon="call"
+        label={t('common.call')}
+        isLoading={call.isPending}
+        onPress={call.startCall}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('driver.trip.options')}
+        size={sizes.control}
+        style={styles.optionsButton}
+        onPress={() => setSheet('options')}
+      />
+      {sheet === 'options' && (
+        <TripOptionsSheet
+          canCancel={!isOnboard}
+          onCancel={() => setSheet('cancellation')}
+          onReport={() => setSheet('report')}
+          onClose={closeSheet}
+        />
+      )}
+      <CancellationSheet
+        isVisible={sheet === 'cancellation'}
+        trip={trip}
+        onClose={closeSheet}
+      />
+      <ReportSheet
+        isVisible={sheet === 'report'}
+        target={{tripId: trip.id}}
+        onClose={closeSheet}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  optionsButton: {borderRadius: radii.control},
+});
