@@ -2,14 +2,48 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useLanguage} from '../context/LanguageContext';
 import {useSession} from '../context/SessionContext';
+import {getServerTime} from '../lib/serverClock';
+import {ApiError, isTransient} from './ApiError';
+import type {ApiClient} from './client';
 import {ME_KEY} from './me';
+import type {Schemas} from './types';
 import {useWrite} from './useWrite';
 
-export function useRequestCode() {
+const RESEND_DELAY_SECONDS = 30;
+
+/** Resolves with the seconds until the next code may be requested. */
+async function requestCode(
+  api: ApiClient,
+  body: Schemas['RequestCodeBody'],
+): Promise<number> {
+  try {
+    await api.post('/auth/code', {body});
+    return RESEND_DELAY_SECONDS;
+  } catch (error) {
+    // A short Retry-After means that a code was sent moments ago and is still valid.
+    const delaySeconds = error instanceof ApiError && error.retryAfterSeconds;
+    if (
+      delaySeconds &&
+      !isTransient(error) &&
+      delaySeconds <= RESEND_DELAY_SECONDS
+    ) {
+      return delaySeconds;
+    }
+    throw error;
+  }
+}
+
+export function useRequestCode(
+  onSent: (resendAt: string, email: string) => void,
+) {
   const {language} = useLanguage();
-  return useWrite((api, email: string) =>
-    api.post('/auth/code', {body: {email, language}}),
-  );
+  return useWrite((api, email: string) => requestCode(api, {email, language}), {
+    onSuccess: (delaySeconds, email) =>
+      onSent(
+        new Date(getServerTime() + delaySeconds * 1000).toISOString(),
+        email,
+      ),
+  });
 }
 
 export function useVerifyCode(email: string) {

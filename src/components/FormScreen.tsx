@@ -24,6 +24,8 @@ interface FormScreenProps extends PropsWithChildren {
   submission: FormSubmission;
   submitLabel?: string;
   successMessage?: string;
+  /** The write changes the user's role, which replaces the whole navigator. */
+  isReplacedOnSuccess?: boolean;
 }
 
 /** A stack screen that closes after a save, and asks before it discards typed input. */
@@ -32,6 +34,7 @@ export function FormScreen({
   submission,
   submitLabel,
   successMessage,
+  isReplacedOnSuccess,
   children,
 }: FormScreenProps) {
   const {t} = useTranslation();
@@ -51,10 +54,10 @@ export function FormScreen({
     navigation.goBack();
   });
   useEffect(() => {
-    if (isSuccess) {
+    if (isSuccess && !isReplacedOnSuccess) {
       closeAfterSave();
     }
-  }, [isSuccess]);
+  }, [isSuccess, isReplacedOnSuccess]);
 
   function discardInput(): void {
     setBlockedAction(undefined);

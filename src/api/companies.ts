@@ -1,0 +1,88 @@
+import {
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {useApi} from '../context/SessionContext';
+import type {PickedFile} from '../services/types';
+import {storeNewRole, useMe} from './me';
+import type {Schemas} from './types';
+import {usePagedQuery, type PagedQuery} from './usePagedQuery';
+import {useWrite} from './useWrite';
+
+export type Company = Schemas['CompanyDetail'];
+
+const COMPANY_KEY = ['company', 'detail'];
+const APPROVAL_POLL_INTERVAL_MS = 30_000;
+const FILE_TIMEOUT_MS = 120_000;
+
+export const DOWNLOAD_OPTIONS = {
+  responseType: 'blob',
+  timeout: FILE_TIMEOUT_MS,
+} as const;
+
+/** The path parameter of the signed-in admin's company. */
+export function useCompanyPath(): {company_id: string} {
+  return {company_id: useMe().companyId ?? ''};
+}
+
+export function useCompany(): UseQueryResult<Company> {
+  const api = useApi();
+  const path = useCompanyPath();
+  return useQuery({
+    queryKey: COMPANY_KEY,
+    queryFn: () => api.get('/companies/{company_id}', {path}),
+    // No socket event announces an approval.
+    refetchInterval: query =>
+      query.state.data?.status !== 'approved' && APPROVAL_POLL_INTERVAL_MS,
+  });
+}
+
+export function useRegisterCompany() {
+  const queryClient = useQueryClient();
+  return useWrite(
+    async (
+      api,
+      {isDriver, ...body}: Schemas['CreateCompanyBody'] & {isDriver: boolean},
+    ) => {
+      await api.post('/companies', {body});
+      return isDriver ? api.post('/me/driver', {body: {}}) : api.get('/me');
+    },
+    {onSuccess: me => storeNewRole(queryClient, me)},
+  );
+}
+
+export function useUpdateCompany() {
+  const queryClient = useQueryClient();
+  const path = useCompanyPath();
+  return useWrite(
+    (api, body: Schemas['UpdateCompanyBody']) =>
+      api.patch('/companies/{company_id}', {path, body}),
+    {onSuccess: company => queryClient.setQueryData(COMPANY_KEY, company)},
+  );
+}
+
+export function useUploadLicense() {
+  const queryClient = useQueryClient();
+  const path = useCompanyPath();
+  return useWrite(
+    (api, file: PickedFile) => {
+      const body = new FormData();
+      // React Native's FormData also accepts {uri, name, type}.
+      body.append('file', file.formValue as Blob);
+      return api.post('/companies/{company_id}/license', {
+        path,
+        body,
+        timeout: FILE_TIMEOUT_MS,
+      });
+    },
+    {onSuccess: company => queryClient.setQueryData(COMPANY_KEY, company)},
+  );
+}
+
+export function useCompanyTrips(): PagedQuery<Schemas['CompanyTrip']> {
+  const path = useCompanyPath();
+  return usePagedQuery(['company', 'trips'], (api, cursor) =>
+    api.get('/companies/{company_id}/trips', {path, query: {cursor}}),
+  );
+}

@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSignOut} from '../api/auth';
+import {usePendingStatusCount} from '../hooks/usePendingStatusCount';
+import {Button, type ButtonProps} from './Button';
+import {Dialog} from './Dialog';
+
+export function SignOutButton(props: Pick<ButtonProps, 'variant' | 'icon'>) {
+  const {t} = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const {pendingCount, dropQueue} = usePendingStatusCount();
+  const signOut = useSignOut();
+  const hasUnsentTaps = pendingCount > 0;
+
+  async function confirmSignOut(): Promise<void> {
+    await dropQueue();
+    signOut.mutate();
+  }
+
+  return (
+    <>
+      <Button
+        variant="link"
+        label={t('account.signOut.label')}
+        onPress={() => setIsConfirming(true)}
+        {...props}
+      />
+      <Dialog
+        isVisible={isConfirming}
+        icon={hasUnsentTaps ? 'warning-outline' : 'log-out-outline'}
+        tone={hasUnsentTaps ? 'error' : 'accent'}
+        title={t('account.signOut.title')}
+        body={
+          hasUnsentTaps
+            ? t('account.signOut.unsentTaps', {count: pendingCount})
+            : t('account.signOut.body')
+        }
+        action={{
+          label: t('account.signOut.confirm'),
+          isLoading: signOut.isPending,
+          onPress: confirmSignOut,
+        }}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Company} from '../../../api/companies';
+import {useCompanyDrivers} from '../../../api/memberships';
+import {useCurrentStatement} from '../../../api/statements';
+import {Column, Row} from '../../../components/Layout';
+import {SummaryCard, SummaryFigures} from '../../../components/SummaryCard';
+import {Tag} from '../../../components/Tag';
+import {Text} from '../../../components/Text';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {spacing} from '../../../theme/tokens';
+
+const STATUS_LOOKS = {
+  pending: {tone: 'warning', icon: 'time'},
+  approved: {tone: 'success', icon: 'shield-checkmark'},
+  suspended: {tone: 'error', icon: 'pause-circle'},
+} as const;
+
+export function CompanyCard({company}: {company: Company}) {
+  const {t} = useTranslation();
+  const {formatAmount} = useFormatter();
+  const {data: drivers} = useCompanyDrivers();
+  const {data: month} = useCurrentStatement();
+  const availableCount = drivers?.filter(driver => driver.available).length;
+
+  return (
+    <SummaryCard>
+      <Column gap="xs" style={styles.heading}>
+        <Text variant="title" color="onFill" role="heading">
+          {company.name}
+        </Text>
+        <Row wrap>
+          <Text color="onFill">
+            {`${t('company.field.businessIdShort')} ${company.businessId}`}
+          </Text>
+          <Tag
+            label={t(`company.status.${company.status}`)}
+            {...STATUS_LOOKS[company.status]}
+          />
+        </Row>
+      </Column>
+      <SummaryFigures
+        figures={[
+          {
+            label: t('company.figures.available'),
+            value: drivers ? `${availableCount} / ${drivers.length}` : '–',
+          },
+          {
+            label: t('company.figures.trips'),
+            value: month ? String(month.tripCount) : '–',
+          },
+          {
+            label: t('company.figures.fees'),
+            value: month ? formatAmount(month.feeTotalCents) : '–',
+          },
+        ]}
+      />
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({heading: {marginBottom: spacing.md}});

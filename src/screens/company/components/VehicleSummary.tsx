@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import type {Vehicle} from '../../../api/vehicles';
+import {IconBadge} from '../../../components/IconBadge';
+import {Column, Row} from '../../../components/Layout';
+import {Text} from '../../../components/Text';
+import type {ReactNode} from 'react';
+
+interface VehicleSummaryProps {
+  vehicle: Vehicle;
+  trailing?: ReactNode;
+}
+
+export function VehicleSummary({vehicle, trailing}: VehicleSummaryProps) {
+  const {t} = useTranslation();
+  return (
+    <Row gap="md">
+      <IconBadge name="car-sport" size={44} />
+      <Column fill>
+        <Text variant="heading">{vehicle.plate}</Text>
+        <Text variant="caption" color="secondary">
+          {`${vehicle.model} · ${t('common.seats', {count: vehicle.seats})}`}
+        </Text>
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
