@@ -1,0 +1,116 @@
+import {act, screen} from '@testing-library/react-native';
+import type {Schemas, ServerEvents} from '../../src/api/types';
+import type {RiderTrip} from '../../src/lib/trips';
+import {
+  createFakeServer,
+  type FakeServer,
+} from '../fakeServer/createFakeServer';
+import {
+  buildRiderOffer,
+  buildRiderRequest,
+} from '../fakeServer/records/requests';
+import {buildRiderTrip, formatTimeFromNow} from '../fakeServer/records/trips';
+import {createFakeDevice} from '../standIns/fakeDevice';
+import {advanceTime, renderApp, user} from './renderApp';
+
+const SEARCH_DURATION_MS = 500;
+const TRANSITION_DURATION_MS = 1000;
+const MINUTES_PER_WEEK = 7 * 24 * 60;
+
+export async function pressControl(name: string | RegExp, role = 'button') {
+  await user.press(screen.getByRole(role, {name}));
+  await advanceTime();
+}
+
+export async function emitEvent<Name extends keyof ServerEvents>(
+  server: FakeServer,
+  name: Name,
+  payload: ServerEvents[Name],
+) {
+  act(() => server.emit(name, payload));
+  await advanceTime();
+}
+
+export async function typeSearch(fieldLabel: string, text: string) {
+  await user.paste(screen.getByLabelText(fieldLabel), text);
+  await advanceTime(SEARCH_DURATION_MS);
+}
+
+/** Fills the destination from Home. */
+export async function chooseDestination(name = 'Hämeenkatu 1') {
+  await pressControl(/^Destination: /);
+  await typeSearch('Destination', name);
+  await pressControl(new RegExp(`^${name}, .*km$`));
+  await advanceTime(TRANSITION_DURATION_MS);
+}
+
+export function renderRiderHome({
+  deviceState,
+  records,
+}: {
+  deviceState?: Parameters<typeof createFakeDevice>[0];
+  records?: Partial<FakeServer['rider']>;
+} = {}) {
+  const server = createFakeServer();
+  Object.assign(server.rider, records);
+  return renderApp({server, device: createFakeDevice(deviceState)});
+}
+
+/** A launch with an open request opens its offers. */
+export async function renderOffers({
+  request,
+  offers = [],
+  records,
+  deviceState,
+}: {
+  request?: Partial<Schemas['RiderRequest']>;
+  offers?: Partial<Schemas['RiderOffer']>[];
+} & Parameters<typeof renderRiderHome>[0] = {}) {
+  const app = await renderRiderHome({
+    deviceState,
+    records: {
+      requests: [buildRiderRequest(request)],
+      offers: offers.map((offer, index) =>
+        buildRiderOffer({id: `offer-${index + 1}`, ...offer}),
+      ),
+      ...records,
+    },
+  });
+  await advanceTime();
+  return app;
+}
+
+export async function renderWithTrips(...trips: RiderTrip[]) {
+  const server = createFakeServer();
+  server.trips.items = trips;
+  const app = await renderApp({server});
+  await advanceTime();
+  return app;
+}
+
+export function buildCompletedTrip(
+  overrides: Partial<RiderTrip> = {},
+): RiderTrip {
+  return buildRiderTrip({
+    status: 'completed',
+    finalPriceCents: 3800,
+    promisedPickupAt: formatTimeFromNow(-30),
+    onboardAt: formatTimeFromNow(-28),
+    completedAt: formatTimeFromNow(-1),
+    canRateUntil: formatTimeFromNow(MINUTES_PER_WEEK - 1),
+    ...overrides,
+  });
+}
+
+/** Closes the app after its cache has been stored, and launches it again on the same phone. */
+export async function restartApp(
+  {server, device, unmount}: Awaited<ReturnType<typeof renderApp>>,
+  whileClosed?: () => void,
+) {
+  await advanceTime(2000);
+  unmount();
+  whileClosed?.();
+  const app = await renderApp({server, device});
+  await advanceTime();
+  return app;
+}

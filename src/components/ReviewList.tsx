@@ -1,0 +1,72 @@
+import {Fragment, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Schemas} from '../api/types';
+import {Divider} from './Card';
+import {IconButton} from './IconButton';
+import {Column, Row} from './Layout';
+import {ReportSheet} from './ReportSheet';
+import {Text} from './Text';
+import {useFormatter} from '../hooks/useFormatter';
+import {sizes, spacing} from '../theme/tokens';
+import {Stars} from './Stars';
+
+export function ReviewList({reviews}: {reviews: Schemas['Review'][]}) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatter();
+  const [reportedId, setReportedId] = useState<string>();
+
+  return (
+    <Column>
+      <Text variant="heading" role="heading">
+        {t('rider.driver.latestReviews')}
+      </Text>
+      {reviews.length === 0 && (
+        <Text color="secondary" style={styles.empty}>
+          {t('rider.driver.noReviews')}
+        </Text>
+      )}
+      {reviews.map((review, index) => (
+        <Fragment key={review.id}>
+          {index > 0 && <Divider />}
+          <Row gap="none" style={styles.header}>
+            <Stars value={review.stars} />
+            <Column fill>
+              {/* A date without a time would be read in the phone's zone. */}
+              <Text variant="caption" color="secondary" align="right">
+                {formatDate(`${review.createdOn}T00:00:00Z`)}
+              </Text>
+            </Column>
+            {!!review.comment && (
+              <IconButton
+                variant="plain"
+                icon="flag-outline"
+                color="secondary"
+                label={t('rider.driver.reportReview')}
+                style={styles.reportButton}
+                onPress={() => setReportedId(review.id)}
+              />
+            )}
+          </Row>
+          {!!review.comment && (
+            <Text style={styles.comment}>{review.comment}</Text>
+          )}
+        </Fragment>
+      ))}
+      {reportedId && (
+        <ReportSheet
+          isVisible
+          target={{reviewId: reportedId}}
+          onClose={() => setReportedId(undefined)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {marginTop: spacing.sm},
+  header: {minHeight: sizes.touchTarget},
+  reportButton: {marginRight: -spacing.md},
+  comment: {marginTop: -spacing.xs, marginBottom: spacing.md},
+});

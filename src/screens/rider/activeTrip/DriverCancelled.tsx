@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {Card, Divider} from '../../../components/Card';
+import {EmptyState} from '../../../components/EmptyState';
+import {Header} from '../../../components/Header';
+import {RouteTimeline} from '../../../components/RouteTimeline';
+import {Screen} from '../../../components/Screen';
+import {ValueRow} from '../../../components/ValueRow';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import type {RiderTrip} from '../../../lib/trips';
+import {RepeatRequestButton} from '../components/RepeatRequestButton';
+
+export function DriverCancelled({trip}: {trip: RiderTrip}) {
+  const {t} = useTranslation();
+  const title = t('rider.trip.driverCancelled.title', {
+    name: trip.driver.firstName,
+  });
+  useAnnouncement(title);
+  return (
+    <Screen
+      header={<Header title={t('rider.trip.title')} />}
+      footer={<RepeatRequestButton tripId={trip.id} />}>
+      <EmptyState
+        icon="close-circle-outline"
+        tone="error"
+        title={title}
+        body={t('rider.trip.driverCancelled.body')}
+      />
+      <Card variant="inset">
+        <RouteTimeline pickup={trip.pickup.label} drop={trip.drop.label} />
+        {!!trip.cancellationReason && (
+          <>
+            <Divider />
+            <ValueRow
+              label={t('rider.receipt.reason')}
+              value={trip.cancellationReason}
+            />
+          </>
+        )}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type {Schemas} from '../../../api/types';
+import {Avatar} from '../../../components/Avatar';
+import {Column, Row} from '../../../components/Layout';
+import {RatingLabel} from '../../../components/RatingLabel';
+import {Text} from '../../../components/Text';
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../theme/tokens';
+
+interface DriverIdentityProps {
+  driver: Schemas['DriverSummary'];
+  subtitle: string;
+  /** Moves to a line of its own when the name needs the width. */
+  trailing?: ReactNode;
+}
+
+export function DriverIdentity({
+  driver,
+  subtitle,
+  trailing,
+}: DriverIdentityProps) {
+  return (
+    <Row wrap justify="flex-end">
+      <Row gap="md" style={styles.identity}>
+        <Avatar name={driver.firstName} />
+        <Column fill>
+          <Row wrap style={styles.name}>
+            <Text variant="heading">{driver.firstName}</Text>
+            <RatingLabel
+              ratingAvg={driver.ratingAvg}
+              ratingCount={driver.ratingCount}
+            />
+          </Row>
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
+        </Column>
+      </Row>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {flexGrow: 1, flexBasis: 150},
+  name: {columnGap: spacing.sm, rowGap: 0},
+});

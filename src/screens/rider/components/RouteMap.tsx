@@ -1,0 +1,55 @@
+import {useMemo} from 'react';
+import {DestinationPin, PickupPin} from '../../../components/MapPins';
+import {useServices} from '../../../context/ServicesContext';
+import {convertStopToPlace} from '../../../lib/requestDraft';
+import type {RiderTrip} from '../../../lib/trips';
+import type {Coordinates, MapCamera, MapMarker} from '../../../services/map';
+import {useMapCamera} from './mapCamera';
+
+interface RouteMapProps {
+  pickup: Coordinates | null | undefined;
+  drop: Coordinates | null;
+  pickupLabel?: string;
+  padding: MapCamera['padding'];
+  isInteractive?: boolean;
+}
+
+/** The stops that are known, and the line between them. */
+export function RouteMap({
+  pickup,
+  drop,
+  pickupLabel,
+  padding,
+  isInteractive,
+}: RouteMapProps) {
+  const {MapView} = useServices();
+  const camera = useMapCamera(pickup, drop, padding);
+  const markers: MapMarker[] = [];
+  if (pickup) {
+    markers.push({
+      id: 'pickup',
+      position: pickup,
+      content: <PickupPin label={pickupLabel} />,
+    });
+  }
+  if (drop) {
+    markers.push({id: 'drop', position: drop, content: <DestinationPin />});
+  }
+  return (
+    <MapView
+      camera={camera}
+      markers={markers}
+      route={pickup && drop ? [pickup, drop] : undefined}
+      isInteractive={isInteractive}
+    />
+  );
+}
+
+export function TripRouteMap({
+  trip,
+  ...props
+}: {trip: RiderTrip} & Omit<RouteMapProps, 'pickup' | 'drop'>) {
+  const pickup = useMemo(() => convertStopToPlace(trip.pickup), [trip.pickup]);
+  const drop = useMemo(() => convertStopToPlace(trip.drop), [trip.drop]);
+  return <RouteMap pickup={pickup} drop={drop} {...props} />;
+}

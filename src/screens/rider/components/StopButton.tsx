@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import type {StopName} from '../../../navigation/routes/rider';
+import {sizes} from '../../../theme/tokens';
+
+export const STOP_TITLE_KEYS = {
+  pickup: 'common.pickup',
+  drop: 'common.destination',
+} as const;
+
+interface StopButtonProps {
+  stop: StopName;
+  label: string | undefined;
+  /** Replaces the request for an address while `label` is undefined. */
+  placeholder?: string;
+  onPress: () => void;
+}
+
+/** One end of the route in the request form. */
+export function StopButton({
+  stop,
+  label,
+  placeholder,
+  onPress,
+}: StopButtonProps) {
+  const {t} = useTranslation();
+  const title = t(STOP_TITLE_KEYS[stop]);
+  const text = label ?? placeholder ?? t(`rider.home.enter.${stop}`);
+  return (
+    <Touchable
+      aria-label={`${title}: ${text}`}
+      onPress={onPress}
+      style={styles.button}>
+      <Text variant="caption" color="secondary">
+        {title}
+      </Text>
+      <Text
+        variant={label ? 'heading' : 'lead'}
+        color={label ? 'text' : 'secondary'}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {minHeight: sizes.touchTarget, justifyContent: 'center'},
+});

@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import Animated, {LinearTransition} from 'react-native-reanimated';
+import type {RiderOffer} from '../../../api/offers';
+import type {RiderRequest} from '../../../api/requests';
+import {ChipGroup} from '../../../components/Chip';
+import {Column} from '../../../components/Layout';
+import {
+  findBestOffer,
+  OFFER_SORTS,
+  sortOffers,
+  type OfferSort,
+} from '../../../lib/offers';
+import {spacing} from '../../../theme/tokens';
+import {OfferCard} from './OfferCard';
+import {RequestSummary} from './RequestSummary';
+
+interface OfferListProps {
+  request: RiderRequest;
+  offers: RiderOffer[];
+  empty: ReactElement;
+}
+
+export function OfferList({request, offers, empty}: OfferListProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [sort, setSort] = useState<OfferSort>('price');
+  const cheapestOffer = findBestOffer(offers, 'price');
+  // Every offer on a scheduled request promises the same pickup time.
+  const fastestOffer = request.pickupTime
+    ? undefined
+    : findBestOffer(offers, 'arrival');
+
+  const openOffer = useCallback(
+    ({id, requestId, driver}: RiderOffer) =>
+      navigation.navigate('DriverDetail', {
+        requestId,
+        offerId: id,
+        driverId: driver.id,
+      }),
+    [navigation],
+  );
+
+  const header = (
+    <Column gap="sm">
+      <RequestSummary request={request} />
+      {offers.length > 0 && (
+        <ChipGroup
+          options={OFFER_SORTS.map(value => ({
+            value,
+            label: t(`rider.offers.sort.${value}`),
+          }))}
+          value={sort}
+          onChange={setSort}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <Animated.FlatList
+      data={sortOffers(offers, sort)}
+      keyExtractor={offer => offer.id}
+      renderItem={({item}) => (
+        <OfferCard
+          offer={item}
+          pickupTime={request.pickupTime}
+          isCheapest={item === cheapestOffer}
+          isFastest={item === fastestOffer}
+          onPress={openOffer}
+        />
+      )}
+      itemLayoutAnimation={LinearTransition}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
+});

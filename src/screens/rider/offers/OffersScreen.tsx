@@ -1,0 +1,84 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useOffers} from '../../../api/offers';
+import {useRequest, type RiderRequest} from '../../../api/requests';
+import {Countdown} from '../../../components/Countdown';
+import {Header} from '../../../components/Header';
+import {QueryView} from '../../../components/QueryView';
+import {Screen} from '../../../components/Screen';
+import {useServices} from '../../../context/ServicesContext';
+import {useHasPassed} from '../../../hooks/useServerTime';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import type {ScreenProps} from '../../../navigation/types';
+import {useSocketEvent} from '../../../socket/SocketProvider';
+import {useOpenAboveTabs} from '../hooks/useOpenAboveTabs';
+import {CancelRequestButton} from './CancelRequestButton';
+import {ClosedRequest} from './ClosedRequest';
+import {OfferList} from './OfferList';
+import {WaitingForOffers} from './WaitingForOffers';
+
+function RequestOffers({request}: {request: RiderRequest}) {
+  const {t} = useTranslation();
+  const {haptics} = useServices();
+  const offersQuery = useOffers(request.id);
+  const hasExpired = useHasPassed(request.expiresAt);
+  const offers = offersQuery.data ?? [];
+  const sentOffers = offers.filter(offer => offer.status === 'sent');
+  const countText =
+    sentOffers.length > 0
+      ? t('rider.offers.count', {count: sentOffers.length})
+      : undefined;
+  useAnnouncement(countText);
+  useSocketEvent('offer:new', () => haptics.trigger('success'));
+
+  if (hasExpired || request.status !== 'open') {
+    const hadOffers = offers.some(offer => offer.status !== 'withdrawn');
+    return <ClosedRequest request={request} hadOffers={hadOffers} />;
+  }
+  const waiting = <WaitingForOffers request={request} />;
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header
+          title={countText ?? t('rider.offers.title')}
+          trailing={<Countdown deadline={request.expiresAt} />}
+        />
+      }
+      footer={<CancelRequestButton request={request} />}>
+      <OfferList
+        request={request}
+        offers={sentOffers}
+        empty={
+          <QueryView query={offersQuery} skeleton={waiting}>
+            {() => waiting}
+          </QueryView>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function OffersScreen({route}: ScreenProps<'Offers'>) {
+  const {t} = useTranslation();
+  const openAboveTabs = useOpenAboveTabs();
+  const query = useRequest(route.params.requestId);
+  const request = query.data;
+  const tripId = request?.tripId;
+
+  // This screen stays mounted under Driver detail, so it also follows an acceptance made there.
+  useEffect(() => {
+    if (tripId) {
+      openAboveTabs('ActiveTrip', {tripId});
+    }
+  }, [tripId, openAboveTabs]);
+
+  if (request && request.status !== 'accepted') {
+    return <RequestOffers request={request} />;
+  }
+  return (
+    <Screen header={<Header title={t('rider.offers.title')} />}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import type {Place} from '../../../api/places';
+import type {SavedPlaceKind} from '../../../api/savedPlaces';
+import type {IconName} from '../../../components/Icon';
+
+export const KIND_ICONS: Record<SavedPlaceKind, IconName> = {
+  home: 'home-outline',
+  work: 'briefcase-outline',
+  other: 'star-outline',
+};
+
+export const SAVED_PLACE_KINDS = Object.keys(KIND_ICONS) as SavedPlaceKind[];
+
+/** "Mannerheimintie 1" of "Mannerheimintie 1, Helsinki". */
+export function getPlaceName({label}: Pick<Place, 'label'>): string {
+  return label.split(',')[0] ?? label;
+}
