@@ -1,25 +1,44 @@
-from kyytitori.api.dependencies import CurrentUser, Uow
+from typing import Annotated
+
+from fastapi import Depends, Request
+
+from kyytitori.api.dependencies import Credentials, CurrentUser, Uow, user_bearer
 from kyytitori.api.routing import create_router
+from kyytitori.core.errors.common import UnauthenticatedError
 from kyytitori.schemas.auth import RequestCodeBody, SignInResult, VerifyCodeBody
+from kyytitori.services import auth
 
 router = create_router("auth")
 
 
+async def get_ip_address(request: Request) -> str:
+    """Return the client's address, which uvicorn takes from a trusted proxy's header."""
+    return request.client.host if request.client else ""
+
+
+IpAddress = Annotated[str, Depends(get_ip_address)]
+
+
 @router.post("/auth/code", status_code=204)
-async def request_sign_in_code(body: RequestCodeBody, uow: Uow) -> None:
-    raise NotImplementedError
+async def request_sign_in_code(body: RequestCodeBody, ip_address: IpAddress, uow: Uow) -> None:
+    await auth.send_user_code(uow, body, ip_address=ip_address)
 
 
 @router.post("/auth/verify")
 async def verify_sign_in_code(body: VerifyCodeBody, uow: Uow) -> SignInResult:
-    raise NotImplementedError
+    return await auth.sign_in_user(uow, body)
 
 
 @router.post("/auth/renew")
-async def renew_token(user: CurrentUser, uow: Uow) -> SignInResult:
-    raise NotImplementedError
+async def renew_token(
+    credentials: Annotated[Credentials, Depends(user_bearer)], uow: Uow
+) -> SignInResult:
+    # CurrentUser would honor an Idempotency-Key and store the new token in the database.
+    if credentials is None:
+        raise UnauthenticatedError
+    return await auth.renew_token(uow, credentials.credentials)
 
 
 @router.post("/auth/logout", status_code=204)
 async def sign_out(user: CurrentUser, uow: Uow) -> None:
-    raise NotImplementedError
+    await auth.sign_out(uow, user.auth_session_id)

@@ -6,22 +6,23 @@ from kyytitori.schemas.notifications import (
     PushNotification,
     RegisterDeviceTokenBody,
 )
+from kyytitori.services import notifications
 
 router = create_router("notifications")
 
 
 @router.post("/me/device-tokens", status_code=204)
 async def register_device_token(body: RegisterDeviceTokenBody, user: CurrentUser, uow: Uow) -> None:
-    raise NotImplementedError
+    await notifications.register_device_token(uow, user, body)
 
 
 @router.get("/me/notifications")
 async def list_pending_notifications(user: CurrentUser, uow: Uow) -> Page[PushNotification]:
-    raise NotImplementedError
+    return await notifications.list_pending_notifications(uow, user.user_id)
 
 
 @router.post("/me/notifications/acknowledge", status_code=204)
 async def acknowledge_notifications(
     body: AcknowledgeNotificationsBody, user: CurrentUser, uow: Uow
 ) -> None:
-    raise NotImplementedError
+    await notifications.acknowledge_notifications(uow, user.user_id, body.ids)

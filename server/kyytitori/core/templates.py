@@ -1,20 +1,17 @@
 """The Jinja environment of mails and web pages. Every context has a `language`."""
 
 from datetime import datetime
-from decimal import Decimal
 
-from babel.numbers import format_currency
 from jinja2 import Environment, PackageLoader, StrictUndefined, pass_context, select_autoescape
 from jinja2.runtime import Context
 
 from kyytitori.core.clock import HELSINKI
-
-LOCALES = {"fi": "fi_FI", "sv": "sv_FI", "en": "en_GB"}
+from kyytitori.core.formatting import format_money
 
 
 @pass_context
-def format_money(context: Context, cents: int) -> str:
-    return format_currency(Decimal(cents) / 100, "EUR", locale=LOCALES[context["language"]])
+def format_context_money(context: Context, cents: int) -> str:
+    return format_money(cents, context["language"])
 
 
 def format_helsinki_date(instant: datetime) -> str:
@@ -28,13 +25,15 @@ def format_helsinki_time(instant: datetime) -> str:
 
 environment = Environment(
     loader=PackageLoader("kyytitori"),
-    autoescape=select_autoescape(),
+    autoescape=select_autoescape(["html.jinja"]),
     undefined=StrictUndefined,
     trim_blocks=True,
     lstrip_blocks=True,
 )
 environment.filters.update(
-    money=format_money, helsinki_date=format_helsinki_date, helsinki_time=format_helsinki_time
+    money=format_context_money,
+    helsinki_date=format_helsinki_date,
+    helsinki_time=format_helsinki_time,
 )
 
 

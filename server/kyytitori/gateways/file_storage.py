@@ -10,7 +10,10 @@ class DirectoryFileStorage:
         self._directory = directory
 
     async def write(self, key: str, content: bytes) -> None:
-        await asyncio.to_thread((self._directory / key).write_bytes, content)
+        """Replace the file atomically, so that a reader never sees a part of it."""
+        partial_path = self._directory / f"{key}.partial"
+        await asyncio.to_thread(partial_path.write_bytes, content)
+        await asyncio.to_thread(partial_path.replace, self._directory / key)
 
     async def read(self, key: str) -> bytes:
         return await asyncio.to_thread((self._directory / key).read_bytes)

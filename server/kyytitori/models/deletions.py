@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kyytitori.models.base import Base, UuidPrimaryKey
@@ -17,6 +17,7 @@ class DeletionRequest(Base):
     """Withdrawing a pending request deletes its row."""
 
     __tablename__ = "deletion_requests"
+    __table_args__ = (Index(None, "status", "created_at"),)
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), unique=True)

@@ -18,3 +18,8 @@ class VerifyCodeBody(ApiModel):
 class SignInResult(ApiModel):
     token: str
     user: Me
+
+
+class OperatorSignInResult(ApiModel):
+    token: str
+    email: str

@@ -1,13 +1,17 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
 from kyytitori.models.vehicles import VehicleFeature
 from kyytitori.schemas.common import SINGLE_LINE, ApiModel
 from kyytitori.schemas.typed_input import Plate
 
-VehicleFeatures = Annotated[list[VehicleFeature], Field(max_length=len(VehicleFeature))]
+VehicleFeatures = Annotated[
+    list[VehicleFeature],
+    Field(max_length=len(VehicleFeature)),
+    AfterValidator(lambda features: list(dict.fromkeys(features))),
+]
 
 
 class VehicleDescription(ApiModel):

@@ -401,6 +401,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Uuid(), nullable=False),
         sa.Column("vehicle_id", sa.Uuid(), nullable=True),
+        sa.Column("vehicle_seats", sa.Integer(), nullable=True),
         sa.Column("available", sa.Boolean(), nullable=False),
         sa.Column("radius_km", sa.Integer(), nullable=False),
         sa.Column("last_lat", sa.Double(), nullable=True),

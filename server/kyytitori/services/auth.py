@@ -1,0 +1,78 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from kyytitori.core.errors.accounts import CodeInvalidError
+from kyytitori.core.errors.common import UnauthenticatedError
+from kyytitori.models.auth import AuthSession
+from kyytitori.models.operators import Operator
+from kyytitori.models.users import User
+from kyytitori.repositories.users import lock_current_user, lock_user_by_email
+from kyytitori.schemas.auth import (
+    OperatorSignInResult,
+    RequestCodeBody,
+    SignInResult,
+    VerifyCodeBody,
+)
+from kyytitori.services.sessions import (
+    authenticate_user,
+    extend_session,
+    revoke_sessions,
+    start_session,
+)
+from kyytitori.services.sign_in_codes import CodePurpose, consume_code, issue_code
+from kyytitori.services.unit_of_work import UnitOfWork
+from kyytitori.services.users import build_me
+
+
+async def send_user_code(uow: UnitOfWork, body: RequestCodeBody, *, ip_address: str) -> None:
+    await issue_code(uow, body, CodePurpose.SIGN_IN, ip_address=ip_address)
+
+
+async def sign_in_user(uow: UnitOfWork, body: VerifyCodeBody) -> SignInResult:
+    """The first sign-in creates the account."""
+    # Data deletion also locks the user before the code.
+    user = await lock_user_by_email(uow.session, body.email)
+    await consume_code(uow, body.email, CodePurpose.SIGN_IN, body.code)
+    if user is None:
+        user = User(
+            auth_subject=str(uuid4()), email=body.email, language=body.language, created_at=uow.now
+        )
+        uow.session.add(user)
+        await uow.session.flush()
+    return SignInResult(token=start_session(uow, user_id=user.id), user=await build_me(uow, user))
+
+
+async def renew_token(uow: UnitOfWork, token: str) -> SignInResult:
+    principal = await authenticate_user(uow, token)
+    user = await lock_current_user(uow.session, principal.user_id)
+    auth_session = await uow.session.get(
+        AuthSession, principal.auth_session_id, with_for_update={"key_share": True}
+    )
+    if auth_session is None:
+        raise UnauthenticatedError
+    return SignInResult(token=extend_session(uow, auth_session), user=await build_me(uow, user))
+
+
+async def sign_out(uow: UnitOfWork, auth_session_id: UUID) -> None:
+    await revoke_sessions(uow, AuthSession.id == auth_session_id)
+
+
+async def find_operator_id(uow: UnitOfWork, email: str) -> UUID | None:
+    return await uow.session.scalar(select(Operator.id).where(Operator.email == email))
+
+
+async def send_operator_code(uow: UnitOfWork, body: RequestCodeBody, *, ip_address: str) -> None:
+    """An unknown email gets a stored code but no mail, so that its responses look the same."""
+    is_operator = await find_operator_id(uow, body.email) is not None
+    await issue_code(
+        uow, body, CodePurpose.OPERATOR_SIGN_IN, ip_address=ip_address, should_send=is_operator
+    )
+
+
+async def sign_in_operator(uow: UnitOfWork, body: VerifyCodeBody) -> OperatorSignInResult:
+    await consume_code(uow, body.email, CodePurpose.OPERATOR_SIGN_IN, body.code)
+    operator_id = await find_operator_id(uow, body.email)
+    if operator_id is None:
+        raise CodeInvalidError
+    return OperatorSignInResult(token=start_session(uow, operator_id=operator_id), email=body.email)

@@ -1,0 +1,50 @@
+"""What happens to a company when the data of one of its admins is deleted."""
+
+from sqlalchemy import delete, select, update
+
+from kyytitori.models.companies import Company, CompanyStatus, InviteCode
+from kyytitori.models.mail import QueuedMail
+from kyytitori.models.operators import AuditEntry
+from kyytitori.models.users import Role, User
+from kyytitori.repositories.memberships import lock_company_drivers
+from kyytitori.services.trip_closure import stop_drivers
+from kyytitori.services.unit_of_work import UnitOfWork
+
+
+async def remove_admin(uow: UnitOfWork, company: Company, admin: User) -> None:
+    """Close the company if `admin` is its last one. The caller holds the company lock."""
+    successor = await uow.session.scalar(
+        select(User)
+        .where(User.company_id == company.id, User.role == Role.COMPANY_ADMIN, User.id != admin.id)
+        .order_by(User.created_at)
+        .limit(1)
+    )
+    if successor is None:
+        await close_company(uow, company)
+    elif company.billing_email == admin.email:
+        company.billing_email = successor.email
+
+
+async def close_company(uow: UnitOfWork, company: Company) -> None:
+    """Suspend the company. Its fees and issued statements stay, as bookkeeping law requires."""
+    if company.status is CompanyStatus.PENDING:
+        # A suspended company reserves its business ID, which an unverified claim must not do.
+        company.business_id = ""
+    company.status = CompanyStatus.SUSPENDED
+    company.status_reason = None
+    drivers = await lock_company_drivers(uow.session, company.id)
+    await stop_drivers(uow, driver_ids=[driver.user_id for driver in drivers])
+
+    await uow.session.execute(delete(InviteCode).where(InviteCode.company_id == company.id))
+    await uow.session.execute(
+        delete(QueuedMail).where(QueuedMail.recipient == company.billing_email)
+    )
+    company.billing_email = None
+    # An operator's reason for a decision can name the admin.
+    await uow.session.execute(
+        update(AuditEntry).where(AuditEntry.target_id == company.id).values(reason=None)
+    )
+    # Deleted before the commit: a failure then leaves the request pending, not the file behind.
+    if company.license_file_key is not None:
+        await uow.gateways.files.delete(company.license_file_key)
+    company.license_file_key = company.license_content_type = None
