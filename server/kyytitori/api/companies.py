@@ -2,8 +2,8 @@ from uuid import UUID
 
 from fastapi import Response, UploadFile
 
+from kyytitori.api.attachments import build_download_response
 from kyytitori.api.dependencies import CurrentUser, Paging, Uow
-from kyytitori.api.downloads import build_download
 from kyytitori.api.routing import create_router
 from kyytitori.schemas.common import Page
 from kyytitori.schemas.companies import (
@@ -44,7 +44,7 @@ async def upload_license(
 
 @router.get("/companies/{company_id}/license")
 async def download_license(company_id: UUID, user: CurrentUser, uow: Uow) -> Response:
-    return build_download(await licenses.download_license(uow, user, company_id))
+    return build_download_response(await licenses.download_license(uow, user, company_id))
 
 
 @router.get("/companies/{company_id}/trips")
