@@ -13,6 +13,7 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.schema import CreateIndex, CreateTable
 
+from kyytitori.core.database import get_sqlstate
 from kyytitori.core.errors.places import PlaceImportError
 from kyytitori.models.base import Base
 from kyytitori.models.places import Place, PlaceAddress, PlaceTerm
@@ -85,7 +86,7 @@ async def lock_live_tables(staging: Staging, table_names: str) -> None:
                 await staging.execute(f"LOCK TABLE {table_names}")
             return
         except DBAPIError as error:
-            if getattr(error.orig, "sqlstate", None) != LockNotAvailableError.sqlstate:
+            if get_sqlstate(error) != LockNotAvailableError.sqlstate:
                 raise
             await asyncio.sleep(SWAP_RETRY_SECONDS)
     raise PlaceImportError(
