@@ -65,7 +65,10 @@ async def request_deletion_code(
         await deletions.send_deletion_code(uow, body, ip_address=ip_address)
     except ValidationError:
         return render_page("email", language, email=email, error=ValidationFailedError())
-    except (RateLimitedError, ServiceUnavailableError) as error:
+    except RateLimitedError as error:
+        # The code from an earlier request may still be valid.
+        return render_page("code", language, email=email, error=error)
+    except ServiceUnavailableError as error:
         return render_page("email", language, email=email, error=error)
     return render_page("code", language, email=body.email)
 

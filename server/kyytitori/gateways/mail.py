@@ -3,6 +3,7 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 
 import aiosmtplib
+from email_validator import validate_email
 
 from kyytitori.core.errors.common import ServiceUnavailableError
 from kyytitori.core.settings import Settings
@@ -41,7 +42,9 @@ class SmtpMailGateway:
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.mail_from
-        message["To"] = mail.recipient
+        # Punycode lets a domain such as pöllö.fi through a server that lacks SMTPUTF8.
+        recipient = validate_email(mail.recipient, check_deliverability=False)
+        message["To"] = recipient.ascii_email or recipient.normalized
         message["Subject"] = " ".join(mail.subject.splitlines())
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=self._settings.public_url.host)

@@ -3,11 +3,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from kyytitori.core.errors.accounts import CodeInvalidError
-from kyytitori.core.errors.common import UnauthenticatedError
 from kyytitori.models.auth import AuthSession
 from kyytitori.models.operators import Operator
 from kyytitori.models.users import User
-from kyytitori.repositories.users import lock_current_user, lock_user_by_email
+from kyytitori.repositories.users import lock_current_session, lock_current_user, lock_user_by_email
 from kyytitori.schemas.auth import (
     OperatorSignInResult,
     RequestCodeBody,
@@ -46,11 +45,7 @@ async def sign_in_user(uow: UnitOfWork, body: VerifyCodeBody) -> SignInResult:
 async def renew_token(uow: UnitOfWork, token: str) -> SignInResult:
     principal = await authenticate_user(uow, token)
     user = await lock_current_user(uow.session, principal.user_id)
-    auth_session = await uow.session.get(
-        AuthSession, principal.auth_session_id, with_for_update={"key_share": True}
-    )
-    if auth_session is None:
-        raise UnauthenticatedError
+    auth_session = await lock_current_session(uow.session, principal.auth_session_id)
     return SignInResult(token=extend_session(uow, auth_session), user=await build_me(uow, user))
 
 

@@ -6,6 +6,7 @@ from sqlalchemy import delete, select
 from kyytitori.models.notifications import DeviceToken, Notification
 from kyytitori.models.users import User
 from kyytitori.repositories.principals import Principal
+from kyytitori.repositories.users import lock_current_session, lock_current_user
 from kyytitori.schemas.common import Page
 from kyytitori.schemas.notifications import PushNotification, RegisterDeviceTokenBody
 from kyytitori.services.mail import queue_mail
@@ -18,6 +19,8 @@ async def register_device_token(
     uow: UnitOfWork, user: Principal, body: RegisterDeviceTokenBody
 ) -> None:
     """A session is one device, so its new token replaces the earlier one."""
+    await lock_current_user(uow.session, user.user_id)
+    await lock_current_session(uow.session, user.auth_session_id)
     await uow.session.execute(
         delete(DeviceToken).where(
             DeviceToken.auth_session_id == user.auth_session_id, DeviceToken.token != body.token
