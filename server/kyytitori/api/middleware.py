@@ -48,7 +48,8 @@ class RequestContextMiddleware:
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
-            return await self.app(scope, receive, send)
+            await self.app(scope, receive, send)
+            return
         request_id = token_hex(8)
         structlog.contextvars.bind_contextvars(request_id=request_id)
         started_at = perf_counter()
@@ -81,7 +82,8 @@ class BodyLimitMiddleware:
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
-            return await self.app(scope, receive, send)
+            await self.app(scope, receive, send)
+            return
         received_bytes = 0
 
         async def receive_within_limit() -> Message:

@@ -51,7 +51,8 @@ def create_engine(
         pool_size=pool_size,
         max_overflow=max_overflow,
         pool_timeout=CONNECT_TIMEOUT_SECONDS,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        # JIT compilation costs hundreds of milliseconds when the planner overestimates a join.
+        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS, "server_settings": {"jit": "off"}},
         # Bound parameters hold personal data, which must stay out of logged exceptions.
         hide_parameters=True,
     )

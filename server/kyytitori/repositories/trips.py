@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kyytitori.core.errors.common import NotFoundError
 from kyytitori.models.drivers import Driver
 from kyytitori.models.trips import Trip
-from kyytitori.repositories.locks import lock_row
 
 
 def is_party(user_id: UUID | SQLColumnExpression[UUID | None]) -> ColumnElement[bool]:
@@ -19,13 +18,6 @@ async def get_trip_for_party(session: AsyncSession, trip_id: UUID, user_id: UUID
     if trip is None:
         raise NotFoundError
     return trip
-
-
-async def lock_driver_and_trip(session: AsyncSession, trip: Trip) -> Driver:
-    """Lock and re-read `trip`. Its driver is locked first, and holds the trip statistics."""
-    driver = await lock_row(session, Driver, trip.driver_id)
-    await lock_row(session, Trip, trip.id)
-    return driver
 
 
 async def has_unfinished_trip(session: AsyncSession, condition: ColumnElement[bool]) -> bool:
@@ -53,3 +45,26 @@ async def lock_trips(session: AsyncSession, *conditions: ColumnElement[bool]) ->
         .execution_options(populate_existing=True)
     )
     return list(trips)
+
+
+async def lock_trip(session: AsyncSession, *conditions: ColumnElement[bool]) -> Trip:
+    trips = await lock_trips(session, *conditions)
+    if not trips:
+        raise NotFoundError
+    return trips[0]
+
+
+async def lock_driver_and_trip(
+    session: AsyncSession, *conditions: ColumnElement[bool]
+) -> tuple[Driver, Trip]:
+    """Lock the trip that meets `conditions`, after its driver, who holds the trip statistics."""
+    driver = await session.scalar(
+        select(Driver)
+        .join(Trip, Trip.driver_id == Driver.user_id)
+        .where(*conditions)
+        .with_for_update(of=Driver, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if driver is None:
+        raise NotFoundError
+    return driver, await lock_trip(session, *conditions)

@@ -11,17 +11,15 @@ from kyytitori.core.errors.trips import ConfirmationTooEarlyError, TransitionNot
 from kyytitori.models.notifications import NotificationType
 from kyytitori.models.requests import TripRequest
 from kyytitori.models.trips import CONFIRMATION_WARNING_LEAD_TIME, REMINDER_LEAD_TIME, Trip
-from kyytitori.repositories.locks import lock_row
 from kyytitori.repositories.principals import Principal
-from kyytitori.repositories.trips import get_trip_for_party
+from kyytitori.repositories.trips import is_party, lock_trip
 from kyytitori.schemas.trips import DriverTrip
 from kyytitori.services.trip_events import publish_trip
 from kyytitori.services.unit_of_work import Runtime, UnitOfWork
 
 
 async def confirm_booking(uow: UnitOfWork, user: Principal, trip_id: UUID) -> DriverTrip:
-    await get_trip_for_party(uow.session, trip_id, user.user_id)
-    trip = await lock_row(uow.session, Trip, trip_id)
+    trip = await lock_trip(uow.session, Trip.id == trip_id, is_party(user.user_id))
     request = await uow.session.get_one(TripRequest, trip.request_id)
     if user.user_id != trip.driver_id or request.pickup_time is None or trip.ended_at is not None:
         raise TransitionNotAllowedError

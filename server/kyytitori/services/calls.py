@@ -7,17 +7,15 @@ from kyytitori.core.errors.trips import CallingUnavailableError
 from kyytitori.models.calls import CallAccessCode
 from kyytitori.models.trips import Trip
 from kyytitori.models.users import User
-from kyytitori.repositories.locks import lock_row
 from kyytitori.repositories.principals import Principal
-from kyytitori.repositories.trips import get_trip_for_party
+from kyytitori.repositories.trips import is_party, lock_trip
 from kyytitori.schemas.trips import CallDestination, RelayCall
 from kyytitori.services.unit_of_work import UnitOfWork
 
 
 async def start_call(uow: UnitOfWork, user: Principal, trip_id: UUID) -> RelayCall:
-    await get_trip_for_party(uow.session, trip_id, user.user_id)
     # end_trip deletes the access codes under this lock, so no code outlives its trip.
-    trip = await lock_row(uow.session, Trip, trip_id, shared=True)
+    trip = await lock_trip(uow.session, Trip.id == trip_id, is_party(user.user_id))
     if trip.ended_at is not None:
         raise CallingUnavailableError
     callee_id = trip.driver_id if user.user_id == trip.rider_id else trip.rider_id

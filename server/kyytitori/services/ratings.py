@@ -11,7 +11,7 @@ from kyytitori.core.errors.trips import (
 )
 from kyytitori.models.drivers import Driver
 from kyytitori.models.ratings import Rating
-from kyytitori.models.trips import RATING_PERIOD
+from kyytitori.models.trips import RATING_PERIOD, Trip
 from kyytitori.repositories.principals import Principal
 from kyytitori.repositories.ratings import (
     count_ratings_by_stars,
@@ -20,7 +20,7 @@ from kyytitori.repositories.ratings import (
     list_latest_ratings,
 )
 from kyytitori.repositories.trip_views import get_trip_record
-from kyytitori.repositories.trips import get_trip_for_party, lock_driver_and_trip
+from kyytitori.repositories.trips import is_party, lock_driver_and_trip
 from kyytitori.schemas.ratings import CreateRatingBody, DriverProfile, Review
 from kyytitori.schemas.trips import RiderTrip
 from kyytitori.services.driver_views import build_driver_summary
@@ -40,10 +40,11 @@ async def update_rating_average(uow: UnitOfWork, driver: Driver) -> None:
 async def rate_trip(
     uow: UnitOfWork, user: Principal, trip_id: UUID, body: CreateRatingBody
 ) -> RiderTrip:
-    trip = await get_trip_for_party(uow.session, trip_id, user.user_id)
+    driver, trip = await lock_driver_and_trip(
+        uow.session, Trip.id == trip_id, is_party(user.user_id)
+    )
     if user.user_id != trip.rider_id:
         raise WrongRoleError
-    driver = await lock_driver_and_trip(uow.session, trip)
     if trip.completed_at is None:
         raise TripNotCompletedError
     if await has_rating(uow.session, trip.id):

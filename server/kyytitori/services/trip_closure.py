@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
-from kyytitori.core.errors.common import NotFoundError
 from kyytitori.core.errors.trips import StaleStatusError
 from kyytitori.models.drivers import Driver
 from kyytitori.models.offers import Offer
@@ -47,10 +46,7 @@ async def close_stuck_trip(
     uow: UnitOfWork, trip_id: UUID, *, final_price_cents: int | None
 ) -> None:
     """Complete an unfinished trip, or cancel it when `final_price_cents` is None."""
-    trip = await uow.session.get(Trip, trip_id)
-    if trip is None:
-        raise NotFoundError
-    driver = await lock_driver_and_trip(uow.session, trip)
+    driver, trip = await lock_driver_and_trip(uow.session, Trip.id == trip_id)
     if trip.ended_at is not None:
         raise StaleStatusError
     if final_price_cents is None:

@@ -13,7 +13,7 @@ from kyytitori.models.notifications import NotificationType
 from kyytitori.models.requests import TripRequest
 from kyytitori.models.trips import Trip, TripStatus
 from kyytitori.repositories.principals import Principal
-from kyytitori.repositories.trips import get_trip_for_party, lock_driver_and_trip
+from kyytitori.repositories.trips import is_party, lock_driver_and_trip
 from kyytitori.schemas.trips import ChangeTripStatusBody, DriverTrip, RiderTrip
 from kyytitori.services.punctuality import is_arrival_on_time
 from kyytitori.services.trip_endings import cancel_trip, complete_trip
@@ -79,8 +79,9 @@ async def apply_transition(
 async def change_trip_status(
     uow: UnitOfWork, user: Principal, trip_id: UUID, body: ChangeTripStatusBody
 ) -> RiderTrip | DriverTrip:
-    trip = await get_trip_for_party(uow.session, trip_id, user.user_id)
-    driver = await lock_driver_and_trip(uow.session, trip)
+    driver, trip = await lock_driver_and_trip(
+        uow.session, Trip.id == trip_id, is_party(user.user_id)
+    )
     is_rider = user.user_id == trip.rider_id
     if trip.status is not body.expected_status:
         raise StaleStatusError
