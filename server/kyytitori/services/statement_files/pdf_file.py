@@ -37,7 +37,7 @@ def build_vehicle_table(plate: str, lines: list[StatementLine], language: Langua
     header = [plate, *(labels[key] for key in ("trip_id", "driver", "fare", "fee"))]
     rows = [
         [
-            f"{line.completed_at.astimezone(HELSINKI):{DATE_FORMAT} %H:%M}",
+            f"{line.completed_at.astimezone(HELSINKI):{DATE_FORMAT}  %H:%M}",
             line.trip_id.hex[:SHORT_ID_LENGTH],
             build_paragraph(line.driver_name or "–", CELL),
             format_money(line.fare_cents, language),
@@ -72,10 +72,12 @@ def build_vehicle_table(plate: str, lines: list[StatementLine], language: Langua
 
 def draw_footer(document: StatementDocument, canvas: Canvas, template: BaseDocTemplate) -> None:
     labels = get_labels(document.language)
+    canvas.saveState()
     canvas.setFont(REGULAR_FONT.fontName, CAPTION.fontSize)
     canvas.setFillColor(SECONDARY)
     canvas.drawString(MARGIN, MARGIN / 2, f"{PLATFORM_NAME} · {labels['number']} {document.number}")
     canvas.drawRightString(PAGE_WIDTH - MARGIN, MARGIN / 2, f"{labels['page']} {template.page}")
+    canvas.restoreState()
 
 
 def render_statement_pdf(document: StatementDocument) -> bytes:

@@ -35,7 +35,7 @@ BARCODE_HEIGHT = 11 * mm
 
 def build_columns(columns: Sequence[Sequence[Flowable]]) -> Table:
     return Table(
-        [columns],
+        [list(columns)],
         colWidths=CONTENT_WIDTH / len(columns),
         style=[("VALIGN", (0, 0), (-1, -1), "TOP"), ("LEFTPADDING", (0, 0), (-1, -1), 0)],
     )

@@ -28,7 +28,8 @@ def load_font(name: str) -> TTFont:
 
 REGULAR_FONT = load_font("PlusJakartaSans-Medium")
 BOLD_FONT = load_font("PlusJakartaSans-Bold")
-EMOJI_FONT = load_font("NotoEmoji-Regular")
+# The first font that has a character draws it. Noto Sans adds Cyrillic and Greek.
+FONTS = (REGULAR_FONT, load_font("NotoEmoji-Regular"), load_font("NotoSans-Regular"))
 
 BODY = ParagraphStyle(
     "body", fontName=REGULAR_FONT.fontName, fontSize=9.5, leading=14, textColor=TEXT
@@ -40,18 +41,21 @@ HEADING = ParagraphStyle("heading", STRONG, fontSize=12, textColor=PRIMARY, spac
 TITLE = ParagraphStyle("title", HEADING, fontSize=22, leading=28, spaceAfter=22)
 
 
-def has_glyph(font: TTFont, char: str) -> bool:
-    return ord(char) in font.face.charToGlyph
+def find_font(char: str) -> TTFont | None:
+    return next((font for font in FONTS if ord(char) in font.face.charToGlyph), None)
 
 
 def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:
-    """Show `text` literally. The emoji font draws what the text font lacks."""
-    visible_chars = (char for char in text if unicodedata.category(char) not in ("Cf", "Cc"))
+    """Show `text` literally, with MISSING_GLYPH for a character that no font has."""
+    drawable_chars = (
+        char if find_font(char) else MISSING_GLYPH
+        for char in text
+        if unicodedata.category(char) not in ("Cf", "Cc")
+    )
     markup = []
-    for is_text, chars in groupby(visible_chars, lambda char: has_glyph(REGULAR_FONT, char)):
-        if is_text:
-            markup.append(escape("".join(chars)))
-        else:
-            run = "".join(char if has_glyph(EMOJI_FONT, char) else MISSING_GLYPH for char in chars)
-            markup.append(f'<font name="{EMOJI_FONT.fontName}">{run}</font>')
+    for font, chars in groupby(drawable_chars, find_font):
+        run = escape("".join(chars))
+        if font and font is not REGULAR_FONT:
+            run = f'<font name="{font.fontName}">{run}</font>'
+        markup.append(run)
     return Paragraph("".join(markup), style)

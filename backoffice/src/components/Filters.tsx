@@ -1,0 +1,103 @@
+import {Button, Group, NativeSelect, TextInput} from '@mantine/core';
+import {useDebouncedCallback} from '@mantine/hooks';
+import {useEffect, useState} from 'react';
+import {useFilters} from '../hooks/useFilters';
+import {Icon} from './Icon';
+
+const SEARCH_DELAY_MS = 250;
+const MAX_SEARCH_LENGTH = 100;
+const INPUT_STYLES = {input: {height: 44}};
+
+interface OptionFilterProps {
+  /** The name of the URL parameter. */
+  name: string;
+  label: string;
+  options: Record<string, {label: string}>;
+}
+
+interface ChipFilterProps extends OptionFilterProps {
+  /** The label of the choice that leaves the parameter out. */
+  defaultLabel?: string;
+}
+
+export function ChipFilter({
+  name,
+  label,
+  options,
+  defaultLabel = 'All',
+}: ChipFilterProps) {
+  const {getOption, setFilter} = useFilters();
+  const selectedValue = getOption(name, options) ?? '';
+  const choices = [
+    ['', {label: defaultLabel}] as const,
+    ...Object.entries(options),
+  ];
+  return (
+    <Group role="group" aria-label={label} gap="xs" mr="auto">
+      {choices.map(([value, choice]) => (
+        <Button
+          key={value}
+          radius="xl"
+          variant={value === selectedValue ? 'filled' : 'default'}
+          aria-pressed={value === selectedValue}
+          onClick={() => setFilter(name, value)}>
+          {choice.label}
+        </Button>
+      ))}
+    </Group>
+  );
+}
+
+export function SelectFilter({
+  name,
+  label,
+  options,
+  defaultLabel,
+}: Required<ChipFilterProps>) {
+  const {getOption, setFilter} = useFilters();
+  return (
+    <NativeSelect
+      aria-label={label}
+      w={{base: '100%', xs: 'auto'}}
+      styles={INPUT_STYLES}
+      value={getOption(name, options) ?? ''}
+      onChange={event => setFilter(name, event.target.value)}
+      data={[
+        {value: '', label: defaultLabel},
+        ...Object.entries(options).map(([value, option]) => ({
+          value,
+          label: option.label,
+        })),
+      ]}
+    />
+  );
+}
+
+export function SearchFilter({placeholder}: {placeholder: string}) {
+  const {getText, setFilter} = useFilters();
+  const appliedText = getText('q');
+  const [text, setText] = useState(appliedText);
+  const applyText = useDebouncedCallback(
+    (value: string) => setFilter('q', value),
+    SEARCH_DELAY_MS,
+  );
+
+  useEffect(() => setText(appliedText), [appliedText]);
+
+  return (
+    <TextInput
+      type="search"
+      aria-label="Search"
+      placeholder={placeholder}
+      maxLength={MAX_SEARCH_LENGTH}
+      w={{base: '100%', xs: 290}}
+      styles={INPUT_STYLES}
+      leftSection={<Icon name="search-outline" size={18} />}
+      value={text}
+      onChange={event => {
+        setText(event.target.value);
+        applyText(event.target.value);
+      }}
+    />
+  );
+}
