@@ -38,25 +38,28 @@ export function StatusQueueProvider({children}: PropsWithChildren) {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const storageKey = `statusQueue:${useMe().id}`;
-  const [taps, setTaps] = useState<StatusTap[]>();
+  const [taps, setTaps] = useState<StatusTap[]>([]);
+  const [isRestored, setIsRestored] = useState(false);
   const [failureCount, setFailureCount] = useState(0);
   const [rejection, setRejection] = useState<StatusQueue['rejection']>();
-  const nextTap = taps?.[0];
+  const nextTap = isRestored ? taps[0] : undefined;
 
   useEffect(() => {
-    void storage
-      .getItem(storageKey)
-      .then(json => setTaps(JSON.parse(json ?? '[]')));
+    void storage.getItem(storageKey).then(json => {
+      const storedTaps: StatusTap[] = JSON.parse(json ?? '[]');
+      setTaps(current => [...storedTaps, ...current]);
+      setIsRestored(true);
+    });
   }, [storage, storageKey]);
 
   useEffect(() => {
-    if (taps) {
+    if (isRestored) {
       void storage.setItem(storageKey, JSON.stringify(taps));
     }
-  }, [storage, storageKey, taps]);
+  }, [storage, storageKey, taps, isRestored]);
 
   function removeTaps(isSettled: (tap: StatusTap) => boolean): void {
-    setTaps(current => current?.filter(tap => !isSettled(tap)));
+    setTaps(current => current.filter(tap => !isSettled(tap)));
     setFailureCount(0);
   }
 
@@ -99,26 +102,23 @@ export function StatusQueueProvider({children}: PropsWithChildren) {
   }, [nextTap, isOnline, failureCount]);
 
   const isDelayed = nextTap !== undefined && (!isOnline || failureCount > 0);
-  const queue = useMemo<StatusQueue | undefined>(
-    () =>
-      taps && {
-        taps,
-        isDelayed,
-        rejection,
-        enqueueTap: (tripId, body) => {
-          const tap = {idempotencyKey: nanoid(), tripId, body};
-          setTaps((current = []) => [...current, tap]);
-          setRejection(undefined);
-        },
-        dropQueue: () => {
-          setTaps([]);
-          return storage.removeItem(storageKey);
-        },
+  const queue = useMemo<StatusQueue>(
+    () => ({
+      taps,
+      isDelayed,
+      rejection,
+      enqueueTap: (tripId, body) => {
+        const tap = {idempotencyKey: nanoid(), tripId, body};
+        setTaps(current => [...current, tap]);
+        setRejection(undefined);
       },
+      dropQueue: () => {
+        setTaps([]);
+        return storage.removeItem(storageKey);
+      },
+    }),
     [taps, isDelayed, rejection, storage, storageKey],
   );
 
-  return (
-    queue && <StatusQueueContext value={queue}>{children}</StatusQueueContext>
-  );
+  return <StatusQueueContext value={queue}>{children}</StatusQueueContext>;
 }

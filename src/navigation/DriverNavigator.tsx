@@ -5,6 +5,7 @@ import {StatusQueueProvider} from '../context/StatusQueueProvider';
 import {useDriverUpdates} from '../hooks/useDriverUpdates';
 import {useOpenActiveTrip} from '../hooks/useOpenActiveTrip';
 import {AvailabilityButton} from '../screens/driver/availability/AvailabilityButton';
+import {DriverReviewsScreen} from '../screens/driver/earnings/DriverReviewsScreen';
 import {EarningsScreen} from '../screens/driver/earnings/EarningsScreen';
 import {DriverHomeScreen} from '../screens/driver/home/DriverHomeScreen';
 import {ReturnToScreen} from '../screens/driver/home/ReturnToScreen';
@@ -40,6 +41,7 @@ export function DriverNavigator() {
       <PositionProvider isAvailable={settings?.available ?? false}>
         <Stack.Navigator screenOptions={STACK_OPTIONS}>
           <Stack.Screen name="Tabs" component={DriverTabs} />
+          <Stack.Screen name="DriverReviews" component={DriverReviewsScreen} />
           <Stack.Screen name="ReturnTo" component={ReturnToScreen} />
           <Stack.Screen
             name="MakeOffer"
