@@ -19,6 +19,8 @@ class Driver(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"))
+    # A copy of that vehicle's seats, taken while available. NULL only makes matching slower.
+    vehicle_seats: Mapped[int | None]
     available: Mapped[bool] = mapped_column(default=False)
     radius_km: Mapped[int] = mapped_column(default=20)
     last_lat: Mapped[float | None]

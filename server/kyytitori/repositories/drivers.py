@@ -43,6 +43,7 @@ async def lock_company_vehicle(
         .where(Vehicle.id == vehicle_id, Vehicle.company_id == company_id)
         .where(Vehicle.removed_at.is_(None))
         .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
     )
     if vehicle is None:
         raise NotFoundError

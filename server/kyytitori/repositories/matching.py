@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
@@ -18,6 +18,7 @@ from sqlalchemy import (
     case,
     exists,
     func,
+    literal_column,
     or_,
     select,
 )
@@ -48,8 +49,7 @@ POSITION = SqlPoint(Driver.last_lat, Driver.last_lng)
 RETURN_POINT = SqlPoint(Driver.return_to_lat, Driver.return_to_lng)
 
 
-@dataclass(frozen=True, slots=True)
-class Match:
+class Match(NamedTuple):
     """The values of a request's list row that differ between drivers."""
 
     distance_to_pickup_km: int
@@ -73,6 +73,21 @@ def build_suitable_vehicle_condition(request: FromClause) -> ColumnElement[bool]
     )
 
 
+def build_suitable_fleet_condition(request: FromClause) -> ColumnElement[bool]:
+    # Most requests fit the driver's selected vehicle, which spares one lookup per driver.
+    fits_selected_vehicle = and_(
+        Driver.vehicle_seats >= request.c.passengers,
+        func.cardinality(request.c.required_features) == 0,
+    )
+    suitable_vehicles = (
+        select(Vehicle.id)
+        .where(Vehicle.company_id == Driver.company_id, build_suitable_vehicle_condition(request))
+        # OFFSET keeps the planner from hashing the vehicles of every company in the country.
+        .offset(literal_column("0"))
+    )
+    return or_(fits_selected_vehicle, suitable_vehicles.exists())
+
+
 def build_match_condition(request: FromClause) -> ColumnElement[bool]:
     """Return whether Driver may see `request`. Suspension and removal end availability."""
     pickup = SqlPoint(request.c.pickup_lat, request.c.pickup_lng)
@@ -90,9 +105,7 @@ def build_match_condition(request: FromClause) -> ColumnElement[bool]:
         ~exists().where(
             DriverBlock.rider_id == request.c.rider_id, DriverBlock.driver_id == Driver.user_id
         ),
-        exists().where(
-            Vehicle.company_id == Driver.company_id, build_suitable_vehicle_condition(request)
-        ),
+        build_suitable_fleet_condition(request),
     )
 
 
@@ -208,7 +221,7 @@ async def match_drivers(
     result = await connection.execute(
         SELECT_DRIVER_GROUPS, parameters | {"seen_since": now - MAX_POSITION_AGE}
     )
-    return {build_match(row): row.driver_ids for row in result}
+    return {Match(*values): driver_ids for *values, driver_ids in result.all()}
 
 
 async def match_requests(

@@ -3,13 +3,13 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, exists, literal_column, select
+from sqlalchemy import ColumnElement, Row, and_, any_, bindparam, exists, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kyytitori.core.errors.common import NotFoundError
 from kyytitori.models.companies import Company
 from kyytitori.models.drivers import Driver
-from kyytitori.models.offers import Offer
+from kyytitori.models.offers import Offer, OfferStatus
 from kyytitori.models.requests import TripRequest
 from kyytitori.models.trips import Trip
 from kyytitori.models.users import User
@@ -40,12 +40,23 @@ SELECT_OFFER_DETAILS = (
     .join(Company, Company.id == Offer.company_id)
     .order_by(Offer.sequence_number)
 )
+# Every change to an offer runs this statement, so it is built once.
+SELECT_DETAILS_BY_IDS = SELECT_OFFER_DETAILS.where(Offer.id == any_(bindparam("offer_ids")))
 
 
-async def list_offer_details(
-    session: AsyncSession, *conditions: ColumnElement[bool]
-) -> Sequence[Row[Any]]:
-    return (await session.execute(SELECT_OFFER_DETAILS.where(*conditions))).all()
+async def list_offer_details(session: AsyncSession, offer_ids: list[UUID]) -> Sequence[Row[Any]]:
+    return (await session.execute(SELECT_DETAILS_BY_IDS, {"offer_ids": offer_ids})).all()
+
+
+async def list_request_offer_details(session: AsyncSession, request_id: UUID) -> Sequence[Row[Any]]:
+    """Return the request's sent offers, or its accepted one."""
+    result = await session.execute(
+        SELECT_OFFER_DETAILS.where(
+            Offer.request_id == request_id,
+            Offer.status.in_([OfferStatus.SENT, OfferStatus.ACCEPTED]),
+        )
+    )
+    return result.all()
 
 
 async def get_offer(session: AsyncSession, offer_id: UUID, owner: ColumnElement[bool]) -> Offer:

@@ -2,11 +2,14 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, literal_column, select
-from sqlalchemy.dialects.postgresql import insert
+from asyncpg import UniqueViolationError
+from sqlalchemy import bindparam, exists, insert, literal_column, select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kyytitori.core.database import get_sqlstate
 from kyytitori.core.errors.common import NotFoundError
+from kyytitori.core.errors.marketplace import OpenRequestExistsError
 from kyytitori.models.deletions import DeletionRequest
 from kyytitori.models.requests import TripRequest
 from kyytitori.models.trips import Trip
@@ -42,11 +45,8 @@ LOCK_RIDER_STATE = (
     .where(User.id == bindparam("rider_id"))
     .with_for_update(key_share=True, of=User)
 )
-INSERT_OPEN_REQUEST = (
-    insert(TripRequest)
-    .on_conflict_do_nothing(index_elements=[TripRequest.rider_id], index_where=IS_OPEN)
-    .returning(TripRequest.id)
-)
+# SQLAlchemy recompiles a statement with ON CONFLICT on every call, so this one has none.
+INSERT_REQUEST = insert(TripRequest)
 
 
 async def lock_rider_state(session: AsyncSession, rider_id: UUID, *, nth: int) -> RiderState:
@@ -55,11 +55,16 @@ async def lock_rider_state(session: AsyncSession, rider_id: UUID, *, nth: int) -
     return RiderState(*(await connection.execute(LOCK_RIDER_STATE, parameters)).one())
 
 
-async def insert_open_request(session: AsyncSession, request: TripRequest) -> bool:
-    """Return False, and insert nothing, when the rider already has an open request."""
+async def insert_open_request(session: AsyncSession, request: TripRequest) -> None:
     values = {column.key: getattr(request, column.key) for column in TripRequest.__table__.columns}
     connection = await session.connection()
-    return await connection.scalar(INSERT_OPEN_REQUEST, values) is not None
+    try:
+        await connection.execute(INSERT_REQUEST, values)
+    except IntegrityError as error:
+        # lock_rider_state does not see a request that committed while it waited for the lock.
+        if get_sqlstate(error) == UniqueViolationError.sqlstate:
+            raise OpenRequestExistsError from error
+        raise
 
 
 async def get_request_for_rider(

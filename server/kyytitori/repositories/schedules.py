@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, literal, or_, select
+from sqlalchemy import Boolean, ColumnElement, and_, bindparam, exists, func, literal, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kyytitori.core.schedule import TripSchedule
@@ -13,23 +13,34 @@ from kyytitori.models.trips import Trip, TripStatus
 
 ONE_MINUTE = literal(timedelta(minutes=1))
 
+# Every offer and acceptance runs this statement, so it is built once.
+SELECT_HAS_CONFLICT = select(
+    exists().where(
+        or_(Trip.driver_id == bindparam("driver_id"), Trip.vehicle_id == bindparam("vehicle_id")),
+        Trip.ended_at.is_(None),
+        or_(
+            and_(
+                Trip.departure_at < bindparam("estimated_drop_at"),
+                Trip.estimated_drop_at > bindparam("departure_at"),
+            ),
+            # A trip in progress occupies the present, whatever its estimate says.
+            and_(bindparam("is_immediate", type_=Boolean), Trip.status != TripStatus.ASSIGNED),
+        ),
+    )
+)
+
 
 async def has_schedule_conflict(
     session: AsyncSession, schedule: TripSchedule, *, driver_id: UUID, vehicle_id: UUID
 ) -> bool:
-    is_conflict = and_(
-        Trip.departure_at < schedule.estimated_drop_at,
-        Trip.estimated_drop_at > schedule.departure_at,
-    )
-    if schedule.is_immediate:
-        # A trip in progress occupies the present, whatever its estimate says.
-        is_conflict |= Trip.status.in_([TripStatus.ARRIVED, TripStatus.ONBOARD])
-    has_conflict = exists().where(
-        or_(Trip.driver_id == driver_id, Trip.vehicle_id == vehicle_id),
-        Trip.ended_at.is_(None),
-        is_conflict,
-    )
-    return bool(await session.scalar(select(has_conflict)))
+    parameters = {
+        "driver_id": driver_id,
+        "vehicle_id": vehicle_id,
+        "departure_at": schedule.departure_at,
+        "estimated_drop_at": schedule.estimated_drop_at,
+        "is_immediate": schedule.is_immediate,
+    }
+    return bool(await session.scalar(SELECT_HAS_CONFLICT, parameters))
 
 
 def build_overlapping_offer_condition(

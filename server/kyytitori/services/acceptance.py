@@ -5,6 +5,7 @@ from uuid import UUID
 from asyncpg import ExclusionViolationError
 from sqlalchemy.exc import IntegrityError
 
+from kyytitori.core.database import get_sqlstate
 from kyytitori.core.errors.marketplace import OfferUnavailableError, PriceAgreementRequiredError
 from kyytitori.core.schedule import TripSchedule, calculate_schedule
 from kyytitori.models.companies import Company, CompanyStatus
@@ -116,7 +117,7 @@ async def insert_trip(
     try:
         await uow.session.flush()
     except IntegrityError as error:
-        if getattr(error.orig, "sqlstate", None) == ExclusionViolationError.sqlstate:
+        if get_sqlstate(error) == ExclusionViolationError.sqlstate:
             raise OfferUnavailableError from error
         raise
     return trip

@@ -1,4 +1,6 @@
+from collections.abc import Sequence
 from datetime import datetime
+from uuid import UUID
 
 from kyytitori.core.border import is_inside_finland
 from kyytitori.core.errors.common import NotFoundError
@@ -13,6 +15,7 @@ from kyytitori.core.geometry import Point, build_optional_point, calculate_haver
 from kyytitori.models.companies import Company, CompanyStatus
 from kyytitori.models.drivers import Driver
 from kyytitori.models.offers import Offer
+from kyytitori.models.vehicles import Vehicle
 from kyytitori.repositories.drivers import get_own_driver, list_active_vehicles, lock_own_driver
 from kyytitori.repositories.matching import MAX_POSITION_AGE
 from kyytitori.repositories.offers import IS_ON_IMMEDIATE_REQUEST
@@ -54,33 +57,47 @@ async def update_driver_settings(
 ) -> DriverSettings:
     company, driver = await lock_own_driver(uow.session, user)
     vehicles = await list_active_vehicles(uow.session, company.id)
-    vehicle_ids = [vehicle.id for vehicle in vehicles]
 
     if body.radius_km is not None:
         driver.radius_km = body.radius_km
     if body.vehicle_id is not None:
-        if body.vehicle_id not in vehicle_ids:
+        vehicle = find_vehicle(vehicles, body.vehicle_id)
+        if vehicle is None:
             raise NotFoundError
-        driver.vehicle_id = body.vehicle_id
+        select_vehicle(driver, vehicle)
     if position := build_optional_point(body.last_lat, body.last_lng):
         update_position(driver, position, uow.now)
     if "return_to_lat" in body.model_fields_set:
         update_return_point(driver, body)
 
     if body.available:
-        require_approved_company(company)
-        if not vehicle_ids:
-            raise VehicleRequiredError
-        require_recent_position(driver, uow.now)
-        if driver.vehicle_id not in vehicle_ids:
-            driver.vehicle_id = vehicle_ids[0]
-        driver.available = True
+        start_availability(driver, company, vehicles, uow.now)
     elif body.available is False:
         driver.available = False
         await withdraw_sent_offers(
             uow, (Offer.driver_id == driver.user_id) & IS_ON_IMMEDIATE_REQUEST
         )
     return build_driver_settings(driver, company, vehicles)
+
+
+def start_availability(
+    driver: Driver, company: Company, vehicles: Sequence[Vehicle], now: datetime
+) -> None:
+    require_approved_company(company)
+    if not vehicles:
+        raise VehicleRequiredError
+    require_recent_position(driver, now)
+    select_vehicle(driver, find_vehicle(vehicles, driver.vehicle_id) or vehicles[0])
+    driver.available = True
+
+
+def find_vehicle(vehicles: Sequence[Vehicle], vehicle_id: UUID | None) -> Vehicle | None:
+    return next((vehicle for vehicle in vehicles if vehicle.id == vehicle_id), None)
+
+
+def select_vehicle(driver: Driver, vehicle: Vehicle) -> None:
+    # The copy cannot go stale: seats never change, and removing the vehicle ends availability.
+    driver.vehicle_id, driver.vehicle_seats = vehicle.id, vehicle.seats
 
 
 def update_position(driver: Driver, position: Point, now: datetime) -> None:

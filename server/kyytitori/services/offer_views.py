@@ -63,7 +63,7 @@ async def publish_offers(uow: UnitOfWork, offers: Sequence[Offer]) -> list[Drive
         return []
     await uow.session.flush()
     driver_offers = []
-    for details in await list_offer_details(uow.session, Offer.id.in_([o.id for o in offers])):
+    for details in await list_offer_details(uow.session, [offer.id for offer in offers]):
         offer, request = details.Offer, details.TripRequest
         uow.publish(
             "offer:new" if offer.status is OfferStatus.SENT else "offer:update",

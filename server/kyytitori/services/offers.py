@@ -12,7 +12,7 @@ from kyytitori.core.money import calculate_fee_cents
 from kyytitori.core.schedule import calculate_schedule
 from kyytitori.models.drivers import Driver
 from kyytitori.models.notifications import NotificationType
-from kyytitori.models.offers import Offer, OfferStatus
+from kyytitori.models.offers import Offer
 from kyytitori.models.requests import RequestStatus, TripRequest
 from kyytitori.repositories.deletions import require_no_pending_deletion
 from kyytitori.repositories.drivers import get_own_driver, lock_company_vehicle, lock_own_driver
@@ -27,7 +27,7 @@ from kyytitori.repositories.offers import (
     find_sent_offer,
     get_offer,
     has_offers,
-    list_offer_details,
+    list_request_offer_details,
 )
 from kyytitori.repositories.pagination import fetch_page
 from kyytitori.repositories.principals import Principal
@@ -56,7 +56,7 @@ async def send_offer(
     if found is None or not found.is_visible:
         raise NotFoundError
     require_open_request(uow, request)
-    await require_remaining_offer(uow, driver, found)
+    await require_offer_allowed(uow, driver, found)
     await require_usable_vehicle(uow, driver, request, body)
 
     if request.pickup_time is not None and not await has_offers(uow.session, request_id):
@@ -94,7 +94,7 @@ async def lock_eligible_driver(uow: UnitOfWork, user: Principal) -> Driver:
     return driver
 
 
-async def require_remaining_offer(uow: UnitOfWork, driver: Driver, found: RequestForDriver) -> None:
+async def require_offer_allowed(uow: UnitOfWork, driver: Driver, found: RequestForDriver) -> None:
     request = found.request
     if found.offer_count and await find_sent_offer(
         uow.session, request_id=request.id, driver_id=driver.user_id
@@ -138,11 +138,7 @@ async def list_request_offers(
     request = await get_request_for_rider(uow.session, request_id, user.user_id)
     if request.get_status_at(uow.now) is RequestStatus.EXPIRED:
         return Page(items=[], next_cursor=None)
-    rows = await list_offer_details(
-        uow.session,
-        Offer.request_id == request_id,
-        Offer.status.in_([OfferStatus.SENT, OfferStatus.ACCEPTED]),
-    )
+    rows = await list_request_offer_details(uow.session, request_id)
     return Page(items=[build_rider_offer(row, now=uow.now) for row in rows], next_cursor=None)
 
 

@@ -24,7 +24,7 @@ from kyytitori.repositories.principals import Principal
 from kyytitori.repositories.requests import insert_open_request, lock_rider_state
 from kyytitori.schemas.requests import CreateRequestBody, RiderRequest
 from kyytitori.services.areas import describe_areas
-from kyytitori.services.request_views import build_driver_request, build_rider_request
+from kyytitori.services.request_views import build_driver_requests, build_rider_request
 from kyytitori.services.requests import expire_if_overdue
 from kyytitori.services.unit_of_work import UnitOfWork
 
@@ -51,14 +51,14 @@ async def create_request(
     request.excluded_driver_ids = list(excluded_driver_ids)
     driver_groups = await match_drivers(uow.session, request, now=uow.now)
     request.reached_driver_count = sum(map(len, driver_groups.values()))
-    if not await insert_open_request(uow.session, request):
-        raise OpenRequestExistsError
+    await insert_open_request(uow.session, request)
 
     uow.call_after_commit(
         partial(uow.gateways.events.join_request_room, rider_id=user.user_id, request_id=request.id)
     )
-    for match, driver_ids in driver_groups.items():
-        uow.publish("request:new", build_driver_request(request, match), user_ids=driver_ids)
+    views = build_driver_requests(request, list(driver_groups))
+    for view, driver_ids in zip(views, driver_groups.values(), strict=True):
+        uow.publish("request:new", view, user_ids=driver_ids)
     return build_rider_request(request, now=uow.now)
 
 

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -50,18 +51,32 @@ def build_driver_request(request: TripRequest, match: Match) -> DriverRequest:
     pickup, drop = map(round_point, get_end_points(request))
     return DriverRequest(
         **get_shared_fields(request),
+        **build_match_fields(match, request.distance_km),
         version=request.version,
         pickup=Stop(label=request.pickup_area, lat=pickup.lat, lng=pickup.lng),
         drop=Stop(label=request.drop_area, lat=drop.lat, lng=drop.lng),
-        distance_to_pickup_km=match.distance_to_pickup_km,
-        return_ride=build_return_ride(request, match),
-        previous_price_cents=match.previous_price_cents,
     )
 
 
-def build_return_ride(request: TripRequest, match: Match) -> ReturnRide | None:
-    if match.empty_km_saved is None:
-        return None
-    # Each paid kilometre either replaces an empty one or lengthens the way back.
-    detour_km = max(0, request.distance_km - match.empty_km_saved)
-    return ReturnRide(detour_km=detour_km, empty_km_saved=match.empty_km_saved)
+def build_driver_requests(request: TripRequest, matches: Sequence[Match]) -> list[DriverRequest]:
+    """Build one view per match. Copying the first is several times faster than building each."""
+    if not matches:
+        return []
+    first_view = build_driver_request(request, matches[0])
+    return [
+        first_view.model_copy(update=build_match_fields(match, first_view.distance_km))
+        for match in matches
+    ]
+
+
+def build_match_fields(match: Match, distance_km: int) -> dict[str, Any]:
+    return_ride = None
+    if match.empty_km_saved is not None:
+        # Each paid kilometre either replaces an empty one or lengthens the way back.
+        detour_km = max(0, distance_km - match.empty_km_saved)
+        return_ride = ReturnRide(detour_km=detour_km, empty_km_saved=match.empty_km_saved)
+    return {
+        "distance_to_pickup_km": match.distance_to_pickup_km,
+        "return_ride": return_ride,
+        "previous_price_cents": match.previous_price_cents,
+    }

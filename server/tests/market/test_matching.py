@@ -123,6 +123,23 @@ async def test_company_needs_enough_seats(driver, is_reached, passengers, expect
     assert await is_reached(driver, passengers=passengers) is expected
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [({"passengers": 4}, True), ({"passengers": 5}, False), ({"requiredFeatures": ["pet"]}, False)],
+)
+async def test_selected_vehicle_matches_only_what_it_fits(driver, is_reached, fields, expected):
+    await patch_driver(driver, available=True)
+
+    assert await is_reached(driver, **fields) is expected
+
+
+async def test_larger_company_vehicle_can_provide_seats(factory, driver, is_reached):
+    await factory.create_vehicle(driver.company_id, seats=8)
+    await patch_driver(driver, available=True)
+
+    assert await is_reached(driver, passengers=5)
+
+
 async def test_any_company_vehicle_can_provide_features(factory, driver, is_reached):
     await factory.create_vehicle(driver.company_id, features=["wheelchair", "pet"])
 
