@@ -93,7 +93,7 @@ def prepare() -> None:
     except (OSError, asyncpg.PostgresError) as error:
         typer.echo(
             f"Cannot use PostgreSQL ({error}): start it, or set"
-            " DATABASE_URL=postgresql://USER:PASSWORD@HOST:5432 to a role that can create databases.",
+            " DATABASE_URL=postgresql://USER:PASSWORD@HOST:5432 (a role with CREATEDB).",
             err=True,
         )
         raise typer.Exit(1) from error

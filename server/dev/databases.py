@@ -12,6 +12,7 @@ from sqlalchemy.exc import DBAPIError
 from kyytitori.core.database import Database, create_engine
 from kyytitori.core.migrations import upgrade_schema
 from kyytitori.models.base import Base
+from kyytitori.services.place_import import load_bundled_places
 
 DEFAULT_SERVER_URL = "postgresql://localhost:5432/postgres"
 
@@ -51,8 +52,6 @@ async def create_missing_database(database_name: str) -> None:
 
 
 async def prepare_database(database: Database) -> None:
-    from kyytitori.services.place_import import load_bundled_places
-
     await upgrade_schema(database.engine)
     await load_bundled_places(database)
 

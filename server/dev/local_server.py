@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.mail_sink import MailSink
+from kyytitori.core.logging import configure_logging
 from kyytitori.core.settings import Settings
 from kyytitori.main import build_uvicorn_options
 
@@ -46,5 +47,6 @@ def create_local_server(
         allow_headers=["*"],
         expose_headers=["*"],
     )
-    options = build_uvicorn_options(settings) | {"log_level": "warning"}
+    configure_logging("WARNING")
+    options = build_uvicorn_options(settings)
     return uvicorn.Server(uvicorn.Config(app, host=host, port=port, **options))

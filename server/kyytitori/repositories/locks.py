@@ -3,6 +3,7 @@
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kyytitori.core.errors.common import NotFoundError
@@ -16,8 +17,13 @@ async def lock_row(
 ) -> ModelT:
     """Lock and re-read a row. Neither mode blocks inserts that refer to it by foreign key."""
     await session.flush()
-    mode = {"read": True} if shared else {"key_share": True}
-    row = await session.get(model, row_id, with_for_update=mode, populate_existing=True)
+    # Session.get would raise StaleDataError for a loaded row whose version has changed.
+    row = await session.scalar(
+        select(model)
+        .where(model.__mapper__.primary_key[0] == row_id)
+        .with_for_update(read=shared, key_share=not shared)
+        .execution_options(populate_existing=True)
+    )
     if row is None:
         raise NotFoundError
     return row
