@@ -3,7 +3,7 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 
 import aiosmtplib
-from email_validator import validate_email
+from email_validator import EmailNotValidError, validate_email
 
 from kyytitori.core.errors.common import ServiceUnavailableError
 from kyytitori.core.settings import Settings
@@ -34,7 +34,7 @@ class SmtpMailGateway:
                 start_tls=settings.smtp_tls == "starttls",
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
-        except (aiosmtplib.SMTPException, OSError) as error:
+        except (aiosmtplib.SMTPException, OSError, EmailNotValidError) as error:
             # The server's reply can quote the recipient, so only the error's type is logged.
             logger.warning("SMTP delivery failed with %s", type(error).__name__)
             raise ServiceUnavailableError from None

@@ -47,48 +47,47 @@ def select_trips(*, own_cancellation: TripStatus) -> Select[Any]:
 
 
 def build_account_sections(user_id: UUID) -> dict[str, Select[Any]]:
+    sessions = select_columns(AuthSession, "created_at expires_at")
+    devices = select_columns(DeviceToken, "token platform")
+    notifications = select_columns(Notification, "type request_id trip_id created_at")
+    reports = select_columns(Report, "kind description resolved_at created_at")
+    companies = select_columns(Company, COMPANY_COLUMNS).join(User, User.company_id == Company.id)
     return {
-        "sessions": select_columns(AuthSession, "created_at expires_at").filter_by(user_id=user_id),
-        "devices": select_columns(DeviceToken, "token platform").filter_by(user_id=user_id),
-        "notifications": select_columns(Notification, "type request_id trip_id created_at")
-        .filter_by(user_id=user_id),
-        "reports": select_columns(Report, "kind description resolved_at created_at")
-        .filter_by(reporter_id=user_id),
-        "companies": select_columns(Company, COMPANY_COLUMNS)
-        .join(User, User.company_id == Company.id)
-        .where(User.id == user_id, User.role == Role.COMPANY_ADMIN),
-    }  # fmt: skip
+        "sessions": sessions.where(AuthSession.user_id == user_id),
+        "devices": devices.where(DeviceToken.user_id == user_id),
+        "notifications": notifications.where(Notification.user_id == user_id),
+        "reports": reports.where(Report.reporter_id == user_id),
+        "companies": companies.where(User.id == user_id, User.role == Role.COMPANY_ADMIN),
+    }
 
 
 def build_rider_sections(user_id: UUID) -> dict[str, Select[Any]]:
+    places = select_columns(SavedPlace, "kind label lat lng created_at")
+    requests = select_columns(TripRequest, REQUEST_COLUMNS)
+    trips = select_trips(own_cancellation=TripStatus.CANCELLED_BY_RIDER)
+    ratings = select_columns(Rating, "trip_id stars comment created_at").join(Trip)
+    blocks = select_columns(DriverBlock, "driver_id created_at")
     return {
-        "savedPlaces": select_columns(SavedPlace, "kind label lat lng created_at")
-        .filter_by(user_id=user_id),
-        "requests": select_columns(TripRequest, REQUEST_COLUMNS).filter_by(rider_id=user_id),
-        "tripsAsRider": select_trips(own_cancellation=TripStatus.CANCELLED_BY_RIDER)
-        .where(Trip.rider_id == user_id),
-        "ratingsGiven": select_columns(Rating, "trip_id stars comment created_at")
-        .join(Trip, Trip.id == Rating.trip_id)
-        .where(Trip.rider_id == user_id),
-        "blockedDrivers": select_columns(DriverBlock, "driver_id created_at")
-        .filter_by(rider_id=user_id),
-    }  # fmt: skip
+        "savedPlaces": places.where(SavedPlace.user_id == user_id),
+        "requests": requests.where(TripRequest.rider_id == user_id),
+        "tripsAsRider": trips.where(Trip.rider_id == user_id),
+        "ratingsGiven": ratings.where(Trip.rider_id == user_id),
+        "blockedDrivers": blocks.where(DriverBlock.rider_id == user_id),
+    }
 
 
 def build_driver_sections(user_id: UUID) -> dict[str, Select[Any]]:
-    visible_comment = case((~Rating.comment_hidden, Rating.comment))
+    offers = select_columns(Offer, "id request_id status price_cents eta_min created_at")
+    trips = select_trips(own_cancellation=TripStatus.CANCELLED_BY_DRIVER)
+    # Reviews are anonymous, so they carry no trip ID or time, and their order is arbitrary.
+    visible_comment = case((~Rating.comment_hidden, Rating.comment)).label("comment")
+    ratings = select(Rating.stars, visible_comment).order_by(Rating.id)
     return {
-        "driverSettings": select_columns(Driver, DRIVER_COLUMNS).filter_by(user_id=user_id),
-        "offers": select_columns(Offer, "id request_id status price_cents eta_min created_at")
-        .filter_by(driver_id=user_id),
-        "tripsAsDriver": select_trips(own_cancellation=TripStatus.CANCELLED_BY_DRIVER)
-        .add_columns(Trip.arrived_on_time)
-        .where(Trip.driver_id == user_id),
-        # Reviews are anonymous, so they carry no trip ID or time.
-        "ratingsReceived": select(Rating.stars, visible_comment.label("comment"))
-        .where(Rating.driver_id == user_id)
-        .order_by(Rating.id),
-    }  # fmt: skip
+        "driverSettings": select_columns(Driver, DRIVER_COLUMNS).where(Driver.user_id == user_id),
+        "offers": offers.where(Offer.driver_id == user_id),
+        "tripsAsDriver": trips.add_columns(Trip.arrived_on_time).where(Trip.driver_id == user_id),
+        "ratingsReceived": ratings.where(Rating.driver_id == user_id),
+    }
 
 
 async def export_personal_data(uow: UnitOfWork, user_id: UUID) -> dict[str, Any]:
@@ -100,6 +99,8 @@ async def export_personal_data(uow: UnitOfWork, user_id: UUID) -> dict[str, Any]
     )
     for name, statement in sections.items():
         result = await uow.session.execute(statement)
-        keys = [to_camel(column_name) for column_name in result.keys()]  # noqa: SIM118
-        export[name] = [dict(zip(keys, row, strict=True)) for row in result]
+        export[name] = [
+            {to_camel(column_name): value for column_name, value in row.items()}
+            for row in result.mappings()
+        ]
     return export
