@@ -14,6 +14,7 @@ from kyytitori.models.notifications import NotificationType
 from kyytitori.models.offers import Offer, OfferStatus
 from kyytitori.models.requests import RequestStatus, TripRequest
 from kyytitori.models.trips import Trip
+from kyytitori.models.users import User
 from kyytitori.models.vehicles import Vehicle
 from kyytitori.repositories.locks import lock_row
 from kyytitori.repositories.offers import get_offer, lock_sent_offers
@@ -34,6 +35,8 @@ async def accept_offer(
     uow: UnitOfWork, user: Principal, offer_id: UUID, *, high_price_agreed: bool
 ) -> RiderTrip:
     offer = await get_offer(uow.session, offer_id, TripRequest.rider_id == user.user_id)
+    # Data deletion and role changes hold this lock while they check for unfinished trips.
+    await lock_row(uow.session, User, user.user_id, shared=True)
     company = await lock_row(uow.session, Company, offer.company_id, shared=True)
     await lock_row(uow.session, Driver, offer.driver_id)
     vehicle = await lock_row(uow.session, Vehicle, offer.vehicle_id)

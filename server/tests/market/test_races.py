@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import select
 
 from kyytitori.models.trips import Trip
-from kyytitori.services.requests import expire_due_requests
+from kyytitori.services.requests import cancel_open_request, expire_due_requests
 from tests.market.helpers import (
     fetch_offer_status,
     fetch_request,
@@ -98,6 +98,19 @@ async def test_acceptance_against_cancellation(runtime, rider, open_request, off
         (SUCCESS, (409, "request_closed"), ["assigned"]),
         (UNAVAILABLE, SUCCESS, []),
     ]
+
+
+async def test_acceptance_against_platform_cancellation(
+    runtime, rider, open_request, offer, run_race
+):
+    async def cancel_as_platform():
+        async with runtime.begin() as uow:
+            await cancel_open_request(uow, rider.id)
+
+    response, _ = await run_race(post_acceptance(rider, offer), cancel_as_platform())
+
+    status = (await fetch_request(rider, open_request))["status"]
+    assert (get_error(response), status) in {(SUCCESS, "accepted"), (UNAVAILABLE, "cancelled")}
 
 
 async def test_acceptance_against_expiry(runtime, rider, open_request, offer, run_race):
