@@ -25,6 +25,7 @@
 body {
   background: var(--color-background);
   overflow-wrap: break-word;
+  word-spacing: 0.06em;
 }
 
 h1 {

@@ -79,7 +79,7 @@ export const theme = createTheme({
   components: {
     Text: {defaultProps: {size: 'sm'}},
     Anchor: {defaultProps: {size: 'sm', fw: 700}},
-    Button: {defaultProps: {h: 44}},
+    Button: {defaultProps: {h: 44, variant: 'filled'}},
   },
 });
 

@@ -1,25 +1,15 @@
 import {expect, submitAction, test} from '../support/backOffice';
-import {createRequest} from '../support/rides';
+import {registerCompany, sendFirstOffer} from '../support/companySteps';
 
 test('a company gets from registration through approval to its first offer', async ({
   office,
   accounts,
   openPhone,
 }) => {
-  const {getButton, getField, getText} = await openPhone({
+  const phone = await openPhone({
     account: await accounts.createUser('Leena Koskinen'),
   });
-  await getText('Register a taxi company').click();
-  await getText('I also drive').click();
-  await getField('Company name').fill('Leenan Taksi');
-  await getField('Business ID (Y-tunnus)').fill('20774740');
-  await getField('Postal address').fill('Fleminginkatu 5, 00530 Helsinki');
-  await getField('Taxi licence number').fill('TL-12345');
-  await getButton('Register company').click();
-  await getField('Plate number').fill('abc123');
-  await getField('Make and model').fill('Toyota Corolla');
-  await getButton('Save vehicle').click();
-  await expect(getText('Waiting for approval')).toBeVisible();
+  await registerCompany(phone);
 
   await office.goto('/');
   await office.getByRole('link', {name: '1 Companies to review'}).click();
@@ -27,15 +17,8 @@ test('a company gets from registration through approval to its first offer', asy
   await submitAction(office, 'Approve');
   await expect(office.getByText('Approved', {exact: true})).toBeVisible();
 
-  await getButton('Back').click();
-  await expect(getText(/waiting for approval/i)).toBeHidden();
-  await getButton('Go available').last().click();
-  await expect(getButton('Go offline')).toBeVisible();
   const rider = await accounts.createRider();
-  const path = {request_id: (await createRequest(rider)).id};
-  await getText('Helsinki Airport, Vantaa').click();
-  await getField(/^Your price/).fill('45');
-  await getButton('Send offer').click();
+  const path = {request_id: await sendFirstOffer(phone, rider)};
 
   await expect
     .poll(() => rider.api.get('/requests/{request_id}/offers', {path}))

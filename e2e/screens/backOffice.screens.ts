@@ -55,7 +55,7 @@ test('empty, loading and failed pages', async ({office}) => {
 
   await office.route('**/api/operator/statements*', route => route.abort());
   await office.goto('/statements');
-  await office.context().setOffline(true);
   await expect(office.getByText('This did not load')).toBeVisible();
+  await office.context().setOffline(true);
   await capture(office, 'back-office-states/08-offline');
 });

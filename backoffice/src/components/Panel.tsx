@@ -48,8 +48,7 @@ export function ContactField({
       <Stack gap={4} align="flex-start">
         {formatUserName(contact.name)}
         {contact.email && (
-          <Anchor
-            href={`mailto:${encodeURIComponent(contact.email).replace('%40', '@')}`}>
+          <Anchor href={`mailto:${encodeURIComponent(contact.email)}`}>
             {contact.email}
           </Anchor>
         )}

@@ -4,7 +4,7 @@ import {useSession} from '../context/SessionContext';
 
 const REFETCH_INTERVAL_MS = 60_000;
 
-/** Reads a route. When only its query string changes, the previous data stays until the new arrives. */
+/** Reads a route. When `parameters` change, the previous data stays until the new arrives. */
 export function useApiQuery<P extends Path<'get'>>(
   path: P,
   parameters?: RouteParameters<'get', P>,

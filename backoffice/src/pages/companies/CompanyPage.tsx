@@ -29,7 +29,7 @@ export function CompanyPage() {
           tag={<CompanyStatusTag company={company} />}
           description={`Registered ${formatDateTime(company.createdAt)}`}
           parent={{label: 'Companies', to: '/companies'}}
-          actions={<CompanyActions company={company} />}>
+          actions={<CompanyActions key={company.status} company={company} />}>
           <CompanyNotices company={company} />
           <Grid>
             <Grid.Col span={{base: 12, lg: 8}}>

@@ -54,7 +54,12 @@ function MetricChart({metric, days}: {metric: Metric; days: Days}) {
     gridColor: getColor('border'),
     textColor: getColor('secondary'),
     xAxisProps: {minTickGap: 32},
-    yAxisProps: {width: 48, allowDecimals: false},
+    yAxisProps: {
+      width: 48,
+      allowDecimals: false,
+      interval: 0,
+      padding: {top: 8},
+    },
   };
   return metric.chart === 'bar' ? (
     <BarChart {...props} barProps={{radius: [5, 5, 0, 0]}} maxBarWidth={40} />

@@ -15,7 +15,7 @@ import {WorkloadCards} from './WorkloadCards';
 const MetricCharts = lazy(() => import('./MetricCharts'));
 
 const DEFAULT_DAY_COUNT = 30;
-const OTHER_PERIODS = {'7': {label: '7 days'}, '90': {label: '90 days'}};
+const OTHER_PERIODS = {'60': {label: '60 days'}, '90': {label: '90 days'}};
 
 export function OverviewPage() {
   const days = Number(

@@ -14,6 +14,8 @@ export function StatementActions({
   return (
     <Group gap={6} display="inline-flex" w={{md: 'max-content'}}>
       <ActionButton
+        // A refetch that changes the status must close the dialog, not reverse its action.
+        key={nextStatus}
         label={`Mark ${nextStatus}`}
         variant="default"
         icon="wallet-outline"
