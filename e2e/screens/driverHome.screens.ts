@@ -1,3 +1,4 @@
+import {EventEmitter, once} from 'node:events';
 import {POSITIONS} from '../../dev/standIns/positions';
 import {capture} from '../support/capture';
 import {expect, test} from '../support/fixtures';
@@ -127,12 +128,15 @@ test("a new driver's first launch", async ({accounts, openPhone, t}) => {
   await pressButton(t('permissions.notNow'));
 
   await phone.updateDevice({locationAccess: 'granted'});
-  await page.route('**/me/driver/requests', () => {});
+  const network = new EventEmitter();
+  const failure = once(network, 'fail');
+  await page.route('**/me/driver/requests', route =>
+    failure.then(() => route.abort()),
+  );
   await pressButton(t('driver.availability.start'));
   await expect(phone.getText(t('driver.home.requests'))).toBeVisible();
   await capture(page, 'driver/17-home-loading');
-  await page.unrouteAll({behavior: 'ignoreErrors'});
-  await page.route('**/me/driver/requests', route => route.abort());
+  network.emit('fail');
   await phone.updateDevice({isConnected: false});
   await expect(phone.getText(t('common.noConnection'))).toBeVisible({
     timeout: 20_000,

@@ -44,7 +44,7 @@ export function useDriverUpdates(): void {
 
   // The company has removed the driver; the new role selects another navigator.
   useEffect(() => {
-    if (getErrorCode(settingsError) === 'wrong_role') {
+    if (['wrong_role', 'not_found'].includes(getErrorCode(settingsError))) {
       void queryClient.invalidateQueries({queryKey: ME_KEY});
     }
   }, [settingsError, queryClient]);

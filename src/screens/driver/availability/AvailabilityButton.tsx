@@ -69,6 +69,7 @@ const useStyles = createStyleHook(colors => ({
     flex: 1,
     minWidth: 76,
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 2,
     marginTop: -22,
     paddingBottom: spacing.xs,

@@ -16,8 +16,18 @@ import {parsePrice} from '../../../lib/price';
 import {createStyleHook, useTheme} from '../../../theme/ThemeContext';
 import {fonts, radii, sizes, typography} from '../../../theme/tokens';
 
-const DIGIT_WIDTH = 20;
+const DIGIT_WIDTH = 21;
+const SEPARATOR_WIDTH = 10;
 const CARET_WIDTH = 4;
+
+/** A TextInput does not shrink to its text, and the euro sign must stay beside the digits. */
+function estimateTextWidth(text: string): number {
+  return Array.from(text || '0').reduce(
+    (width, character) =>
+      width + (/[.,\s]/.test(character) ? SEPARATOR_WIDTH : DIGIT_WIDTH),
+    CARET_WIDTH,
+  );
+}
 
 interface PriceFieldProps {
   label: string;
@@ -114,10 +124,7 @@ export function PriceField({
             keyboardAppearance={isDark ? 'dark' : 'light'}
             selectTextOnFocus
             allowFontScaling={false}
-            style={[
-              styles.input,
-              {width: (field.value.length || 1) * DIGIT_WIDTH + CARET_WIDTH},
-            ]}
+            style={[styles.input, {width: estimateTextWidth(field.value)}]}
           />
         </Pressable>
         <IconButton

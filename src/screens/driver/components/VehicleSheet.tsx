@@ -35,8 +35,9 @@ export function VehicleSheet({
           <ChoiceRow
             key={vehicle.id}
             icon="car-sport-outline"
-            title={formatVehicle(vehicle)}
+            title={vehicle.model}
             subtitle={[
+              vehicle.plate,
               t('common.seats', {count: vehicle.seats}),
               ...vehicle.features.map(name => t(`common.feature.${name}`)),
             ].join(' · ')}

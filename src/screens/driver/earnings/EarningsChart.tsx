@@ -13,7 +13,7 @@ const EMPTY_BAR_FRACTION = 0.04;
 const TRANSLUCENT_ALPHA = '66';
 
 const PERIOD_LAYOUTS = {
-  day: {labelPattern: 'HH:mm', labelInterval: 1, gap: 12, radius: 8},
+  day: {labelPattern: 'HH', labelInterval: 1, gap: 12, radius: 8},
   week: {labelPattern: 'ddd', labelInterval: 1, gap: 12, radius: 8},
   month: {labelPattern: 'D', labelInterval: 7, gap: 3, radius: 3},
 };
@@ -28,7 +28,7 @@ export function EarningsChart({period, buckets}: EarningsChartProps) {
   const {formatPattern, formatPrice} = useFormatter();
   const [width, setWidth] = useState(0);
   const {labelPattern, labelInterval, gap, radius} = PERIOD_LAYOUTS[period];
-  const slotWidth = width / buckets.length;
+  const barWidth = (width + gap) / buckets.length - gap;
   const maxCents = Math.max(1, ...buckets.map(item => item.fareTotalCents));
   const currentBucket = buckets
     .filter(bucket => Date.parse(bucket.startsAt) <= getServerTime())
@@ -62,10 +62,10 @@ export function EarningsChart({period, buckets}: EarningsChartProps) {
             width={width}
             height={CHART_HEIGHT}
             maxValue={1}
-            barWidth={slotWidth - gap}
+            barWidth={barWidth}
             barBorderRadius={radius}
             spacing={gap}
-            initialSpacing={gap / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisExtraHeight={0}
@@ -88,7 +88,10 @@ export function EarningsChart({period, buckets}: EarningsChartProps) {
                 color="onFill"
                 align="center"
                 maxFontSizeMultiplier={1}
-                style={[styles.label, {left: (index + 0.5) * slotWidth}]}>
+                style={[
+                  styles.label,
+                  {left: index * (barWidth + gap) + barWidth / 2},
+                ]}>
                 {formatPattern(startsAt, labelPattern)}
               </Text>
             ),
@@ -99,7 +102,11 @@ export function EarningsChart({period, buckets}: EarningsChartProps) {
 }
 
 const styles = StyleSheet.create({
-  bars: {height: CHART_HEIGHT + spacing.sm, overflow: 'hidden'},
+  bars: {
+    marginTop: spacing.sm,
+    height: CHART_HEIGHT + spacing.sm,
+    overflow: 'hidden',
+  },
   labels: {height: 16},
   label: {position: 'absolute', width: 48, marginLeft: -24},
 });

@@ -67,7 +67,7 @@ export function HomeHeader({
             <Text variant="heading" role="heading">
               {t('driver.home.requests')}
             </Text>
-            <Tag label={String(requestCount)} />
+            {requestCount > 0 && <Tag label={String(requestCount)} />}
           </Row>
         </>
       )}

@@ -265,7 +265,7 @@ describe('ended trip', () => {
   test('one tap sets the suggested return-to point', async () => {
     const {server} = await endTrip({...COMPLETED, returnSuggestion});
 
-    await pressControl('Return to Kluuvi');
+    await pressControl('Return to Kluuvi, Helsinki');
 
     expect(server.driver.settings).toMatchObject({
       returnToLat: 60.17,
@@ -278,6 +278,6 @@ describe('ended trip', () => {
 
     await endTrip({...COMPLETED, returnSuggestion, endedAt});
 
-    expect(screen.queryByText('Return to Kluuvi')).toBeNull();
+    expect(screen.queryByText('Return to Kluuvi, Helsinki')).toBeNull();
   });
 });

@@ -9,7 +9,6 @@ import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {ErrorNotice, Notice} from '../../../components/Notice';
-import {shortenLabel} from '../../../lib/stops';
 
 /** Sets the return-to point with one tap after a long trip. */
 export function ReturnSuggestion({place}: {place: Schemas['Location']}) {
@@ -40,7 +39,7 @@ export function ReturnSuggestion({place}: {place: Schemas['Location']}) {
       <Button
         variant="secondary"
         icon="return-down-back"
-        label={t('driver.returnTo.place', {place: shortenLabel(place.label)})}
+        label={t('driver.returnTo.place', {place: place.label})}
         isLoading={update.isPending}
         onPress={saveReturnTo}
       />
