@@ -1,5 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
-import type {Schemas, ServerEvents} from '../../src/api/types';
+import type {Path, Schemas} from '../../src/api/types';
 import type {RiderTrip} from '../../src/lib/trips';
 import {
   createFakeServer,
@@ -11,28 +10,17 @@ import {
 } from '../fakeServer/records/requests';
 import {buildRiderTrip, formatTimeFromNow} from '../fakeServer/records/trips';
 import {createFakeDevice} from '../standIns/fakeDevice';
-import {advanceTime, renderApp, user} from './renderApp';
+import {pressControl, replaceText} from './interactions';
+import {advanceTime, renderApp} from './renderApp';
+
+export {emitEvent, pressControl} from './interactions';
 
 const SEARCH_DURATION_MS = 500;
-const TRANSITION_DURATION_MS = 1000;
+const CLOCK_REFRESH_MS = 5000;
 const MINUTES_PER_WEEK = 7 * 24 * 60;
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  await user.press(screen.getByRole(role, {name}));
-  await advanceTime();
-}
-
-export async function emitEvent<Name extends keyof ServerEvents>(
-  server: FakeServer,
-  name: Name,
-  payload: ServerEvents[Name],
-) {
-  act(() => server.emit(name, payload));
-  await advanceTime();
-}
-
 export async function typeSearch(fieldLabel: string, text: string) {
-  await user.paste(screen.getByLabelText(fieldLabel), text);
+  await replaceText(fieldLabel, text);
   await advanceTime(SEARCH_DURATION_MS);
 }
 
@@ -41,7 +29,6 @@ export async function chooseDestination(name = 'Hämeenkatu 1') {
   await pressControl(/^Destination: /);
   await typeSearch('Destination', name);
   await pressControl(new RegExp(`^${name}, .*km$`));
-  await advanceTime(TRANSITION_DURATION_MS);
 }
 
 export function renderRiderHome({
@@ -113,4 +100,14 @@ export async function restartApp(
   const app = await renderApp({server, device});
   await advanceTime();
   return app;
+}
+
+/** Moves the clock as a suspended app sees it, without running the timers in between. */
+export async function skipMinutes(minutes: number) {
+  jest.setSystemTime(Date.now() + minutes * 60_000 - CLOCK_REFRESH_MS);
+  await advanceTime(CLOCK_REFRESH_MS);
+}
+
+export function getLastBody(server: FakeServer, path: Path<'post'>) {
+  return server.getRequests('post', path).at(-1)?.body;
 }

@@ -23,7 +23,7 @@ function buildPlace(
   };
 }
 
-const CURRENT_PLACE = buildPlace(
+export const CURRENT_PLACE = buildPlace(
   'Mannerheimintie 1',
   'Helsinki',
   60.1686,

@@ -1,5 +1,6 @@
 import type {Schemas} from '../api/types';
 import {findLeadTimeError} from './pickupTime';
+import {getStopPoint} from './stops';
 import type {RiderTrip} from './trips';
 
 type Place = Schemas['Location'];
@@ -25,13 +26,9 @@ export const EMPTY_DRAFT: RequestDraft = {
   requiredFeatures: [],
 };
 
-/** null for a stop whose data has been deleted. */
-export function convertStopToPlace({
-  label,
-  lat,
-  lng,
-}: Schemas['Stop']): Place | null {
-  return lat === null || lng === null ? null : {label, lat, lng};
+function convertStopToPlace(stop: Schemas['Stop']): Place | null {
+  const point = getStopPoint(stop);
+  return point ? {label: stop.label, ...point} : null;
 }
 
 /** Keeps the pickup time only while it can still be booked. */

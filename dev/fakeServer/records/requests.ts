@@ -65,3 +65,16 @@ export function buildDriverProfile(
     ...overrides,
   };
 }
+
+export function buildTaxiPosition(
+  overrides: Partial<Schemas['TaxiPosition']> = {},
+): Schemas['TaxiPosition'] {
+  return {
+    tripId: 'trip-1',
+    lat: 60.179,
+    lng: 24.951,
+    etaMin: 3,
+    recordedAt: formatTimeFromNow(0),
+    ...overrides,
+  };
+}

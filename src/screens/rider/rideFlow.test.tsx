@@ -1,11 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildRiderOffer} from '../../../dev/fakeServer/records/requests';
-import {advanceTime} from '../../../dev/jest/renderApp';
+import {emitEvent, pressControl} from '../../../dev/jest/interactions';
 import {
   buildCompletedTrip,
   chooseDestination,
-  emitEvent,
-  pressControl,
   renderRiderHome,
 } from '../../../dev/jest/riderScenarios';
 
@@ -25,7 +23,6 @@ test('takes a rider from a request to a rating and back to Home', async () => {
   await emitEvent(server, 'trip:status', buildCompletedTrip({version: 4}));
   await pressControl('4 stars', 'radio');
   await pressControl('Send rating');
-  await advanceTime(1000);
 
   expect(screen.getByText('Where to, Aino?')).toBeOnTheScreen();
 });

@@ -4,10 +4,10 @@ import {useTaxiPosition} from '../../../api/taxiPositions';
 import {DestinationPin, PickupPin, TaxiPin} from '../../../components/MapPins';
 import {useServices} from '../../../context/ServicesContext';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {convertStopToPlace} from '../../../lib/requestDraft';
+import {getStopPoint} from '../../../lib/stops';
 import type {RiderTrip} from '../../../lib/trips';
 import type {MapCamera, MapMarker} from '../../../services/map';
-import {useMapCamera} from '../components/mapCamera';
+import {useMapCamera} from '../hooks/useMapCamera';
 
 interface TaxiMapProps {
   trip: RiderTrip;
@@ -23,19 +23,19 @@ export function TaxiMap({trip, padding}: TaxiMapProps) {
   const isOnboard = trip.status === 'onboard';
   const stop = isOnboard ? trip.drop : trip.pickup;
 
-  const stopMarker = useMemo<MapMarker | null>(() => {
-    const place = convertStopToPlace(stop);
+  const stopMarker = useMemo<MapMarker | undefined>(() => {
+    const point = getStopPoint(stop);
     return (
-      place &&
+      point &&
       (isOnboard
         ? {
             id: 'drop',
-            position: place,
+            position: point,
             content: <DestinationPin label={t('common.destination')} />,
           }
         : {
             id: 'pickup',
-            position: place,
+            position: point,
             content: <PickupPin label={t('common.pickup')} />,
           })
     );

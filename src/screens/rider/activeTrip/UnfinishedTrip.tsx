@@ -9,11 +9,11 @@ import {TripProgress} from '../../../components/TripStatusViews';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useHasPassed} from '../../../hooks/useServerTime';
+import {shortenLabel} from '../../../lib/stops';
 import type {RiderTrip} from '../../../lib/trips';
 import {DriverIdentity} from '../components/DriverIdentity';
 import {Plate} from '../components/Plate';
 import {TripRouteMap} from '../components/RouteMap';
-import {getPlaceName} from '../places/savedPlaceKinds';
 import {BookingConfirmation} from './BookingConfirmation';
 import {TaxiMap} from './TaxiMap';
 import {TripActions} from './TripActions';
@@ -43,8 +43,8 @@ function ActiveHeading({trip}: {trip: RiderTrip}) {
         <TripHeadline trip={trip} />
         <Text color="secondary">
           {trip.status === 'onboard'
-            ? t('rider.trip.headingTo', {place: getPlaceName(trip.drop)})
-            : t('rider.trip.meetAt', {place: getPlaceName(trip.pickup)})}
+            ? t('rider.trip.headingTo', {place: shortenLabel(trip.drop.label)})
+            : t('rider.trip.meetAt', {place: shortenLabel(trip.pickup.label)})}
         </Text>
         <PositionAge trip={trip} />
       </Column>

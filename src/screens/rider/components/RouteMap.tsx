@@ -1,14 +1,14 @@
 import {useMemo} from 'react';
 import {DestinationPin, PickupPin} from '../../../components/MapPins';
 import {useServices} from '../../../context/ServicesContext';
-import {convertStopToPlace} from '../../../lib/requestDraft';
+import {getStopPoint} from '../../../lib/stops';
 import type {RiderTrip} from '../../../lib/trips';
 import type {Coordinates, MapCamera, MapMarker} from '../../../services/map';
-import {useMapCamera} from './mapCamera';
+import {useMapCamera} from '../hooks/useMapCamera';
 
 interface RouteMapProps {
   pickup: Coordinates | null | undefined;
-  drop: Coordinates | null;
+  drop: Coordinates | null | undefined;
   pickupLabel?: string;
   padding: MapCamera['padding'];
   isInteractive?: boolean;
@@ -49,7 +49,7 @@ export function TripRouteMap({
   trip,
   ...props
 }: {trip: RiderTrip} & Omit<RouteMapProps, 'pickup' | 'drop'>) {
-  const pickup = useMemo(() => convertStopToPlace(trip.pickup), [trip.pickup]);
-  const drop = useMemo(() => convertStopToPlace(trip.drop), [trip.drop]);
+  const pickup = useMemo(() => getStopPoint(trip.pickup), [trip.pickup]);
+  const drop = useMemo(() => getStopPoint(trip.drop), [trip.drop]);
   return <RouteMap pickup={pickup} drop={drop} {...props} />;
 }

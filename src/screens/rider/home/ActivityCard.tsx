@@ -1,14 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {Countdown} from '../../../components/Countdown';
 import {ListRow} from '../../../components/ListRow';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {useServerTime} from '../../../hooks/useServerTime';
 import {createStyleHook} from '../../../theme/ThemeContext';
 import {radii, spacing} from '../../../theme/tokens';
 import {useRiderActivity} from '../hooks/useRiderActivity';
-import type {ComponentProps} from 'react';
 
 function ActivityRow(props: ComponentProps<typeof ListRow>) {
   return (
@@ -22,10 +21,9 @@ function ActivityRow(props: ComponentProps<typeof ListRow>) {
 export function ActivityCard() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const {formatPickupTime} = useFormatter();
-  const {activeTrip, openRequest, nextBooking} = useRiderActivity(
-    useServerTime(5000),
-  );
+  const {activeTrip, openRequest, nextBooking} = useRiderActivity();
   const trip = activeTrip ?? nextBooking;
   return (
     <>
@@ -34,7 +32,7 @@ export function ActivityCard() {
           icon="pricetags-outline"
           title={t('rider.home.openRequest')}
           subtitle={openRequest.dropLabel}
-          trailing={<Countdown deadline={openRequest.expiresAt} />}
+          trailing={isFocused && <Countdown deadline={openRequest.expiresAt} />}
           onPress={() =>
             navigation.navigate('Offers', {requestId: openRequest.id})
           }

@@ -1,14 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {getServerTime} from '../../../lib/serverClock';
 import {useRatingPromptDate} from '../rate/useRatingPromptDate';
 import {useRiderActivity} from './useRiderActivity';
 
 /** Once per launch, opens the active trip, the open request or the rating prompt. */
 export function useResumeAtLaunch(): void {
   const navigation = useNavigation();
-  const {activeTrip, openRequest, unratedTrip, isSettled} =
-    useRiderActivity(getServerTime());
+  const {activeTrip, openRequest, unratedTrip, isSettled} = useRiderActivity();
   const {promptDate} = useRatingPromptDate();
   const isDone = useRef(false);
 

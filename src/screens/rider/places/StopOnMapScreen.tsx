@@ -11,7 +11,7 @@ import {Screen} from '../../../components/Screen';
 import {useServices} from '../../../context/ServicesContext';
 import type {ScreenProps} from '../../../navigation/types';
 import type {Coordinates} from '../../../services/map';
-import {useMapCamera} from '../components/mapCamera';
+import {useMapCamera} from '../hooks/useMapCamera';
 import {useCurrentPlace, useStops} from '../hooks/useCurrentPlace';
 import {useSelectStop} from './useSelectStop';
 

@@ -1,4 +1,3 @@
-import type {Place} from '../../../api/places';
 import type {SavedPlaceKind} from '../../../api/savedPlaces';
 import type {IconName} from '../../../components/Icon';
 
@@ -9,8 +8,3 @@ export const KIND_ICONS: Record<SavedPlaceKind, IconName> = {
 };
 
 export const SAVED_PLACE_KINDS = Object.keys(KIND_ICONS) as SavedPlaceKind[];
-
-/** "Mannerheimintie 1" of "Mannerheimintie 1, Helsinki". */
-export function getPlaceName({label}: Pick<Place, 'label'>): string {
-  return label.split(',')[0] ?? label;
-}

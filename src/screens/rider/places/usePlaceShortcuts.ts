@@ -2,7 +2,8 @@ import {useTranslation} from 'react-i18next';
 import type {Place} from '../../../api/places';
 import {useRecentDestinations, useSavedPlaces} from '../../../api/savedPlaces';
 import type {IconName} from '../../../components/Icon';
-import {getPlaceName, KIND_ICONS} from './savedPlaceKinds';
+import {shortenLabel} from '../../../lib/stops';
+import {KIND_ICONS} from './savedPlaceKinds';
 
 export interface PlaceShortcut {
   key: string;
@@ -22,7 +23,8 @@ export function usePlaceShortcuts(): Record<
   return {
     saved: savedPlaces.map(({id, kind, ...place}) => ({
       key: id,
-      title: kind === 'other' ? getPlaceName(place) : t(`places.kind.${kind}`),
+      title:
+        kind === 'other' ? shortenLabel(place.label) : t(`places.kind.${kind}`),
       icon: KIND_ICONS[kind],
       place,
     })),
@@ -30,7 +32,7 @@ export function usePlaceShortcuts(): Record<
       .filter(place => !savedPlaces.some(saved => saved.label === place.label))
       .map(place => ({
         key: `${place.label} ${place.lat} ${place.lng}`,
-        title: getPlaceName(place),
+        title: shortenLabel(place.label),
         icon: 'time-outline',
         place,
       })),

@@ -1,0 +1,126 @@
+import {capture} from '../support/capture';
+import {expect, test} from '../support/fixtures';
+import {advanceTrip, createRequest, sendOffer} from '../support/rides';
+
+const OFFERS = [
+  {email: 'driver@example.com', priceCents: 4000, etaMin: 12},
+  {email: 'sanna@example.com', priceCents: 4500, etaMin: 4},
+  {email: 'jonas@example.com', priceCents: 4850, etaMin: 9},
+  {email: 'ahmed@example.com', priceCents: 12_450, etaMin: 7},
+];
+
+test('from offers to rating', async ({server, accounts, openPhone, t}) => {
+  await server.loadDemoData();
+  const rider = await accounts.signIn('rider@example.com');
+  const drivers = await Promise.all(
+    OFFERS.map(({email}) => accounts.signInDriver(email)),
+  );
+  const request = await createRequest(rider);
+  const phone = await openPhone({account: rider});
+  const {page} = phone;
+  await expect(phone.getText(t('rider.offers.waiting'))).toBeVisible();
+  await capture(page, 'rider-ride/01-waiting');
+
+  for (const [index, driver] of drivers.entries()) {
+    await sendOffer(driver, request.id, OFFERS[index]);
+  }
+  await expect(
+    phone.getText(t('rider.offers.count', {count: 4})),
+  ).toBeVisible();
+  await capture(page, 'rider-ride/02-offers');
+
+  await phone.getButton(/Ahmed/).click();
+  await phone.getButton(t('rider.accept.button')).click();
+  await capture(page, 'rider-ride/05-accept-high-price');
+  await phone.getButton(t('common.cancel')).click();
+  await phone.getButton(t('common.back')).click();
+  await phone.getButton(/Mikko/).click();
+  await expect(phone.getText(t('rider.driver.latestReviews'))).toBeVisible();
+  await capture(page, 'rider-ride/03-driver');
+  await phone.getButton(t('rider.accept.button')).click();
+  await capture(page, 'rider-ride/04-accept');
+  await phone.getButton(t('rider.accept.confirm')).click();
+  await expect(phone.getText(t('rider.trip.payInCar'))).toBeVisible();
+  await capture(page, 'rider-ride/06-taxi-on-the-way');
+
+  const {tripId} = await rider.api.get('/requests/{request_id}', {
+    path: {request_id: request.id},
+  });
+  await advanceTrip(drivers[0], tripId!, 'arrived');
+  await phone.getButton(t('rider.trip.cancel')).click();
+  await capture(page, 'rider-ride/07-cancel-after-arrival');
+  await phone.getButton(t('common.close')).click();
+  await advanceTrip(drivers[0], tripId!, 'onboard');
+  await capture(page, 'rider-ride/08-on-board');
+  await phone.getButton(t('common.back')).click();
+  await capture(page, 'rider-ride/09-home-during-trip');
+  await phone.getButton(new RegExp(t('rider.home.activeTrip'))).click();
+
+  await advanceTrip(drivers[0], tripId!, 'completed');
+  await page.getByRole('radio', {name: t('rider.stars', {count: 4})}).click();
+  await phone.getField(t('rider.rate.comment')).fill('Smooth ride, thank you!');
+  await capture(page, 'rider-ride/10-rate');
+});
+
+test('request with nobody near', async ({server, accounts, openPhone, t}) => {
+  const rider = await accounts.createRider();
+  await createRequest(rider, {
+    dropLabel: 'Pohjois-Karjalan keskussairaalan päivystys, Joensuu',
+    requiredFeatures: ['wheelchair', 'largeLuggage'],
+  });
+  const phone = await openPhone({
+    account: rider,
+    device: {notificationPermission: 'requestable'},
+  });
+  await expect(phone.getText(t('rider.offers.nobodyNear'))).toBeVisible();
+  await capture(phone.page, 'rider-ride/11-nobody-near');
+  await phone.getButton(t('rider.offers.cancel.button')).click();
+  await capture(phone.page, 'rider-ride/12-cancel-request');
+  await phone.getButton(t('rider.offers.cancel.keep')).click();
+  await phone.getButton(t('common.back')).click();
+  await capture(phone.page, 'rider-ride/13-home-with-request');
+  await phone.getButton(new RegExp(t('rider.home.openRequest'))).click();
+
+  await server.advanceClock(11);
+  await expect(
+    phone.getText(t('rider.offers.closed.noOffers.title')),
+  ).toBeVisible();
+  await capture(phone.page, 'rider-ride/14-no-offers');
+});
+
+test('scheduled ride', async ({accounts, openPhone, t}) => {
+  const rider = await accounts.createRider();
+  const driver = await accounts.createDriver({
+    name: 'Juha-Matti Hämäläinen',
+    companyName: 'Pohjois-Karjalan Tilataksipalvelut Oy',
+    vehicle: {
+      model: 'Mercedes-Benz Sprinter Tourer',
+      features: ['wheelchair', 'pet'],
+    },
+  });
+  const pickupTime = new Date(Date.now() + 3 * 24 * 3_600_000).toISOString();
+  const request = await createRequest(rider, {pickupTime});
+  const offer = await sendOffer(driver, request.id);
+  const phone = await openPhone({account: rider});
+  await expect(phone.getButton(/Juha-Matti/)).toBeVisible();
+  await capture(phone.page, 'rider-ride/15-scheduled-offer');
+  await phone.getButton(/Juha-Matti/).click();
+  await capture(phone.page, 'rider-ride/16-new-driver');
+
+  const trip = await rider.api.post('/offers/{offer_id}/accept', {
+    path: {offer_id: offer.id},
+  });
+  await expect(phone.getText(t('rider.trip.booked'))).toBeVisible();
+  await capture(phone.page, 'rider-ride/17-booking');
+
+  await driver.api.post('/trips/{trip_id}/status', {
+    path: {trip_id: trip.id},
+    body: {
+      status: 'cancelledByDriver',
+      expectedStatus: 'assigned',
+      reason: 'Autossa on vika',
+    },
+  });
+  await expect(phone.getButton(t('rider.trip.repeat'))).toBeVisible();
+  await capture(phone.page, 'rider-ride/18-driver-cancelled');
+});

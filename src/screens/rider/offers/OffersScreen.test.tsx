@@ -1,0 +1,240 @@
+import {screen} from '@testing-library/react-native';
+import {createFakeServer} from '../../../../dev/fakeServer/createFakeServer';
+import {
+  buildPage,
+  NETWORK_FAILURE,
+} from '../../../../dev/fakeServer/fakeRouter';
+import {
+  buildRiderOffer,
+  buildRiderRequest,
+} from '../../../../dev/fakeServer/records/requests';
+import {
+  buildRiderTrip,
+  formatTimeFromNow,
+} from '../../../../dev/fakeServer/records/trips';
+import {advanceTime, renderApp} from '../../../../dev/jest/renderApp';
+import {
+  emitEvent,
+  pressControl,
+  setReachable,
+} from '../../../../dev/jest/interactions';
+import {
+  getLastBody,
+  renderOffers,
+  skipMinutes,
+} from '../../../../dev/jest/riderScenarios';
+
+describe('while waiting', () => {
+  test('shows a 10:00 countdown', async () => {
+    await renderOffers();
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/10:00/);
+  });
+
+  test('counts by the server clock across a locked screen', async () => {
+    const server = createFakeServer();
+    server.clock.offsetMs = -10 * 60_000;
+    server.rider.requests = [
+      buildRiderRequest({expiresAt: formatTimeFromNow(0)}),
+    ];
+    await renderApp({server});
+
+    await skipMinutes(5);
+
+    expect(screen.getByRole('timer')).toHaveTextContent(/5:0[01]/);
+  });
+
+  test('says how many drivers the request reached', async () => {
+    await renderOffers();
+
+    expect(
+      screen.getByText(/Your request reached 14 drivers nearby/),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps waiting when nobody is near', async () => {
+    await renderOffers({request: {reachedDriverCount: 0}});
+
+    expect(screen.getByText('Waiting for offers…')).toBeOnTheScreen();
+    expect(screen.getByText(/No driver is nearby right now/)).toBeOnTheScreen();
+  });
+
+  test('moves the request to the proposed later time', async () => {
+    const {server} = await renderOffers({request: {reachedDriverCount: 0}});
+
+    await pressControl('Book for 13:15 instead');
+    await pressControl('Request offers');
+
+    expect(server.rider.requests).toMatchObject([
+      {status: 'cancelled'},
+      {status: 'open', pickupTime: '2027-01-15T11:15:00.000Z'},
+    ]);
+  });
+
+  test('explains notifications while they have not been asked for', async () => {
+    await renderOffers({deviceState: {notificationPermission: 'requestable'}});
+
+    expect(
+      screen.getByRole('button', {name: /notifications/i}),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('live list', () => {
+  test('adds a new offer without a read, also when notifications are denied', async () => {
+    const {server} = await renderOffers({
+      deviceState: {notificationPermission: 'blocked'},
+    });
+    const countReads = () =>
+      server.getRequests('get', '/requests/{request_id}/offers').length;
+    const earlierReadCount = countReads();
+
+    await emitEvent(server, 'offer:new', buildRiderOffer());
+
+    expect(screen.getByText('1 offer')).toBeOnTheScreen();
+    expect(countReads()).toBe(earlierReadCount);
+  });
+
+  test('removes a withdrawn offer', async () => {
+    const {server} = await renderOffers({offers: [{}]});
+
+    await emitEvent(
+      server,
+      'offer:update',
+      buildRiderOffer({version: 2, status: 'withdrawn'}),
+    );
+
+    expect(screen.getByText('Waiting for offers…')).toBeOnTheScreen();
+  });
+
+  test('ignores an event older than the cached offer', async () => {
+    const {server} = await renderOffers({
+      offers: [{version: 2, status: 'withdrawn'}],
+    });
+
+    await emitEvent(server, 'offer:new', buildRiderOffer({version: 1}));
+
+    expect(screen.queryByText('€40')).not.toBeOnTheScreen();
+  });
+
+  test('keeps an offer that arrives during a slower read', async () => {
+    const server = createFakeServer();
+    server.rider.requests = [buildRiderRequest()];
+    server.handle(
+      'get',
+      '/requests/{request_id}/offers',
+      () =>
+        new Promise(resolve => setTimeout(() => resolve(buildPage([])), 1000)),
+    );
+    await renderApp({server});
+
+    await emitEvent(server, 'offer:new', buildRiderOffer());
+    await advanceTime(2000);
+
+    expect(screen.getByText('€40')).toBeOnTheScreen();
+  });
+
+  test('shows what changed while disconnected', async () => {
+    const {server} = await renderOffers({offers: [{priceCents: 4000}]});
+    await setReachable(server, false);
+    server.rider.offers = [buildRiderOffer({id: 'offer-2', priceCents: 4500})];
+
+    await setReachable(server, true);
+
+    expect(screen.getByText('€45')).toBeOnTheScreen();
+    expect(screen.queryByText('€40')).not.toBeOnTheScreen();
+  });
+
+  test('gives way to the trip that another device accepted', async () => {
+    const {server} = await renderOffers({offers: [{}]});
+    server.trips.items = [buildRiderTrip()];
+
+    await emitEvent(server, 'trip:status', buildRiderTrip());
+
+    expect(screen.getByText('KTX-482')).toBeOnTheScreen();
+  });
+});
+
+describe('at expiry', () => {
+  const EXPIRY = {
+    requestId: 'request-1',
+    version: 2,
+    status: 'expired',
+  } as const;
+
+  test('shows "No offers, try again" on the event', async () => {
+    const {server} = await renderOffers();
+
+    await emitEvent(server, 'request:expired', EXPIRY);
+
+    expect(screen.getByText('No offers, try again')).toBeOnTheScreen();
+  });
+
+  test('does not wait for a late event', async () => {
+    await renderOffers();
+
+    await skipMinutes(10.1);
+
+    expect(screen.getByText('No offers, try again')).toBeOnTheScreen();
+  });
+
+  test('says that unaccepted offers have expired', async () => {
+    const {server} = await renderOffers({offers: [{}]});
+
+    await emitEvent(server, 'request:expired', EXPIRY);
+
+    expect(screen.getByText('The offers have expired')).toBeOnTheScreen();
+  });
+
+  test('refills the form for another try', async () => {
+    const details = {
+      dropLabel: 'Pasila, Helsinki',
+      passengers: 3,
+      notes: 'Skis',
+    };
+    const {server} = await renderOffers({request: details});
+    await emitEvent(server, 'request:expired', EXPIRY);
+
+    await pressControl('Try again');
+    await pressControl('Request offers');
+
+    expect(getLastBody(server, '/requests')).toMatchObject(details);
+  });
+
+  test('does not refill a pickup time that is now too soon', async () => {
+    const {server} = await renderOffers({
+      request: {pickupTime: formatTimeFromNow(30)},
+    });
+    await emitEvent(server, 'request:expired', EXPIRY);
+
+    await pressControl('Try again');
+
+    expect(
+      screen.getByRole('button', {name: 'Pickup time: Now'}),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Cancel request', () => {
+  test('returns to Home after a confirmation', async () => {
+    const {server} = await renderOffers();
+
+    await pressControl('Cancel request');
+    await pressControl('Yes, cancel');
+
+    expect(server.rider.requests[0]?.status).toBe('cancelled');
+    expect(screen.getByText('Where to, Aino?')).toBeOnTheScreen();
+  });
+
+  test('shows a failure and stays', async () => {
+    const {server} = await renderOffers();
+    server.failNext('post', '/requests/{request_id}/cancel', NETWORK_FAILURE);
+
+    await pressControl('Cancel request');
+    await pressControl('Yes, cancel');
+
+    expect(
+      screen.getByText('Check your connection and try again.'),
+    ).toBeOnTheScreen();
+  });
+});
