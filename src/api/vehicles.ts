@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import {useApi} from '../context/SessionContext';
 import {useCompanyPath} from './companies';
+import {DRIVER_SETTINGS_KEY} from './driverSettings';
 import type {Schemas} from './types';
 import {useWrite} from './useWrite';
 
@@ -25,7 +26,11 @@ export function useVehicles(): UseQueryResult<Vehicle[]> {
 function useVehiclesRefetch(): {onSuccess: () => Promise<void>} {
   const queryClient = useQueryClient();
   return {
-    onSuccess: () => queryClient.invalidateQueries({queryKey: VEHICLES_KEY}),
+    onSuccess: () => {
+      // An admin who drives chooses among the same vehicles.
+      void queryClient.invalidateQueries({queryKey: DRIVER_SETTINGS_KEY});
+      return queryClient.invalidateQueries({queryKey: VEHICLES_KEY});
+    },
   };
 }
 

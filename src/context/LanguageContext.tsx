@@ -1,6 +1,6 @@
+import type {i18n as I18n} from 'i18next';
 import {useCallback, useEffect, useState, type PropsWithChildren} from 'react';
 import {I18nextProvider, useTranslation} from 'react-i18next';
-import type {i18n as I18n} from 'i18next';
 import {createI18n, type Language} from '../i18n';
 import {useServices} from './ServicesContext';
 

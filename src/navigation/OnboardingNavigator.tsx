@@ -1,6 +1,7 @@
 import {useMe} from '../api/me';
 import {ProfileSetupScreen} from '../screens/auth/ProfileSetupScreen';
 import {RoleChoiceScreen} from '../screens/auth/RoleChoiceScreen';
+import {RemovedDriverGate} from './RemovedDriverGate';
 import {hasContactDetails} from './accountState';
 import {Stack, STACK_OPTIONS} from './navigators';
 import {renderSharedScreens} from './sharedScreens';
@@ -8,13 +9,15 @@ import {renderSharedScreens} from './sharedScreens';
 export function OnboardingNavigator() {
   const me = useMe();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      {hasContactDetails(me) ? (
-        <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
-      ) : (
-        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-      )}
-      {renderSharedScreens()}
-    </Stack.Navigator>
+    <RemovedDriverGate>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {hasContactDetails(me) ? (
+          <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
+        ) : (
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        )}
+        {renderSharedScreens()}
+      </Stack.Navigator>
+    </RemovedDriverGate>
   );
 }

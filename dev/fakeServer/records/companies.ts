@@ -1,6 +1,8 @@
 import type {Schemas} from '../../../src/api/types';
 
-export function buildCompany(): Schemas['CompanyDetail'] {
+export function buildCompany(
+  overrides: Partial<Schemas['CompanyDetail']> = {},
+): Schemas['CompanyDetail'] {
   return {
     id: 'company-1',
     name: 'Kallion Taksi Oy',
@@ -13,6 +15,7 @@ export function buildCompany(): Schemas['CompanyDetail'] {
     hasLicenseFile: false,
     tariff: null,
     createdAt: '2026-11-02T10:00:00Z',
+    ...overrides,
   };
 }
 

@@ -66,15 +66,14 @@ export function CodeEntryScreen({navigation, route}: ScreenProps<'CodeEntry'>) {
           <Text color="secondary" align="center">
             {t('account.code.body')}
           </Text>
+          <Button
+            variant="link"
+            label={email}
+            aria-label={t('account.code.changeEmail', {email})}
+            trailingIcon="create-outline"
+            onPress={() => navigation.goBack()}
+          />
         </Column>
-        <Button
-          variant="link"
-          label={email}
-          aria-label={t('account.code.changeEmail', {email})}
-          trailingIcon="create-outline"
-          style={styles.email}
-          onPress={() => navigation.goBack()}
-        />
         <CodeInput
           code={code}
           hasError={verify.isError}
@@ -105,6 +104,5 @@ export function CodeEntryScreen({navigation, route}: ScreenProps<'CodeEntry'>) {
 const styles = StyleSheet.create({
   card: {marginTop: BADGE_SIZE / 2, paddingTop: 0, borderRadius: radii.sheet},
   intro: {marginTop: -BADGE_SIZE / 2},
-  email: {marginTop: -sizes.touchTarget / 2},
   spinner: {height: sizes.touchTarget},
 });

@@ -15,6 +15,8 @@ import type {ScreenProps} from '../../navigation/types';
 import type {Tone} from '../../theme/tokens';
 import {BrandHeader} from './components/BrandHeader';
 import {StepIntro} from './components/StepIntro';
+import {WelcomeIllustration} from './components/WelcomeIllustration';
+import {useIsShortScreen} from './useIsShortScreen';
 
 const ROLE_LOOKS = {
   rider: {icon: 'person-outline', tone: 'accent'},
@@ -52,6 +54,7 @@ function RoleCard({choice, isLoading, onPress}: RoleCardProps) {
 export function RoleChoiceScreen({navigation}: ScreenProps<'RoleChoice'>) {
   const {t} = useTranslation();
   const me = useMe();
+  const isShortScreen = useIsShortScreen();
   const becomeRider = useBecomeRider();
 
   return (
@@ -61,6 +64,7 @@ export function RoleChoiceScreen({navigation}: ScreenProps<'RoleChoice'>) {
           <SignOutButton />
         </BrandHeader>
       }>
+      {!isShortScreen && <WelcomeIllustration isCropped />}
       <StepIntro
         title={t('account.role.title', {name: getFirstName(me.name)})}
         body={t('account.role.body')}

@@ -19,6 +19,7 @@ import {BrandHeader} from './components/BrandHeader';
 import {LegalConsent} from './components/LegalConsent';
 import {WelcomeIllustration} from './components/WelcomeIllustration';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
+import {useIsShortScreen} from './useIsShortScreen';
 
 function LanguagePicker() {
   const {t} = useTranslation();
@@ -49,7 +50,7 @@ function Introduction() {
   const {t} = useTranslation();
   return (
     <>
-      <WelcomeIllustration />
+      <WelcomeIllustration isCropped={useIsShortScreen()} />
       <Column gap="xs">
         <Text variant="hero" role="heading">
           {t('account.welcome.title')}

@@ -8,20 +8,23 @@ import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../hooks/useFormatter';
+import {formatRoute} from '../../lib/stops';
 import {CompanyHeader} from './components/CompanyHeader';
+import {useCompanyRefresh} from './useCompanyRefresh';
 
 function TripRow({trip}: {trip: Schemas['CompanyTrip']}) {
   const {t} = useTranslation();
   const {formatAmount, formatTime} = useFormatter();
-  const areas = [trip.pickupArea, trip.dropArea].map(
-    area => area || t('common.deletedPlace'),
-  );
+  const deletedPlace = t('common.deletedPlace');
   const details = [formatTime(trip.completedAt), trip.driverName, trip.plate];
   return (
     <ListRow
       icon="checkmark"
       tone="success"
-      title={areas.join(' → ')}
+      title={formatRoute(
+        trip.pickupArea || deletedPlace,
+        trip.dropArea || deletedPlace,
+      )}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={
         <Column align="flex-end">
@@ -46,6 +49,7 @@ export function CompanyTripsScreen() {
       isScrollable={false}>
       <PagedList
         query={useCompanyTrips()}
+        onRefresh={useCompanyRefresh()}
         shape="row"
         getKey={trip => trip.tripId}
         getSectionTitle={trip => formatDay(trip.completedAt)}

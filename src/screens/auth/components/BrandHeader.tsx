@@ -1,10 +1,10 @@
+import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {createStyleHook} from '../../../theme/ThemeContext';
 import {radii, spacing} from '../../../theme/tokens';
-import type {PropsWithChildren} from 'react';
 
 /** The logo and the name, with `children` at the other end. */
 export function BrandHeader({children}: PropsWithChildren) {

@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {G, Path, Rect, Text as SvgText} from 'react-native-svg';
 import {Skyline} from '../../../components/illustrations/Skyline';
 import {Taxi} from '../../../components/illustrations/Taxi';
@@ -6,9 +6,7 @@ import {useFormatter} from '../../../hooks/useFormatter';
 import {useTheme} from '../../../theme/ThemeContext';
 import {fonts, radii} from '../../../theme/tokens';
 
-const SHORT_SCREEN_HEIGHT = 700;
 const FULL_SCENE = {top: 0, height: 236};
-/** Leaves room for the email field on a short screen. */
 const CROPPED_SCENE = {top: 80, height: 150};
 
 const PRICE_BUBBLES = [
@@ -17,11 +15,10 @@ const PRICE_BUBBLES = [
   {priceCents: 4900, x: 258, y: 62, isLowest: false},
 ];
 
-export function WelcomeIllustration() {
+export function WelcomeIllustration({isCropped}: {isCropped: boolean}) {
   const {colors} = useTheme();
   const {formatPrice} = useFormatter();
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
-  const {top, height} = isShort ? CROPPED_SCENE : FULL_SCENE;
+  const {top, height} = isCropped ? CROPPED_SCENE : FULL_SCENE;
 
   return (
     <View aria-hidden style={[styles.frame, {aspectRatio: 360 / height}]}>

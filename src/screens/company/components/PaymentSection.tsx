@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/Layout';
@@ -7,7 +8,6 @@ import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {spacing} from '../../../theme/tokens';
 import {useCopyText} from '../useCopyText';
-import {StyleSheet} from 'react-native';
 
 const PAYMENT_FIELDS = [
   'payeeName',

@@ -1,9 +1,9 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Vehicle} from '../../../api/vehicles';
 import {IconBadge} from '../../../components/IconBadge';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
-import type {ReactNode} from 'react';
 
 interface VehicleSummaryProps {
   vehicle: Vehicle;

@@ -1,0 +1,115 @@
+import {capture} from '../support/capture';
+import {expect, test} from '../support/fixtures';
+
+const EMAIL = 'anna-maija.lehtonen-virtanen@example.com';
+const LONG_NAME = 'Anna-Maija Lehtonen-Virtanen';
+
+test('sign-in and onboarding', async ({server, openPhone, t, variant}) => {
+  const {page, getButton, getField, getText} = await openPhone({
+    device: {languageCode: variant.language},
+  });
+  await expect(getField(t('account.welcome.email'))).toBeVisible();
+  await capture(page, 'auth/01-welcome');
+
+  await getButton(new RegExp(`^${t('account.language.title')}`)).click();
+  await capture(page, 'auth/02-language');
+  await getButton(t('common.close')).click();
+
+  await getButton(t('account.welcome.sendCode')).click();
+  await capture(page, 'auth/03-welcome-invalid');
+
+  await getField(t('account.welcome.email')).fill(EMAIL);
+  const code = await server.receiveCode(EMAIL, () =>
+    getButton(t('account.welcome.sendCode')).click(),
+  );
+  await getField(t('account.code.label')).fill('012');
+  await capture(page, 'auth/04-code');
+
+  await getField(t('account.code.label')).fill(
+    code === '000000' ? '111111' : '000000',
+  );
+  await expect(getText(t('errors.code_invalid'))).toBeVisible();
+  await capture(page, 'auth/05-code-wrong');
+
+  await getField(t('account.code.label')).fill(code);
+  await getField(t('account.contact.name')).fill(LONG_NAME);
+  await capture(page, 'auth/06-name');
+
+  await getField(t('account.contact.phone')).fill('040 123 4567');
+  await getButton(t('account.setup.continue')).click();
+  await expect(getText(t('account.role.body'))).toBeVisible();
+  await capture(page, 'auth/07-role');
+
+  await getText(t('account.role.driver.title')).click();
+  await getField(t('account.join.code')).fill('K7MPX4QD');
+  await getButton(t('account.join.submit')).click();
+  await expect(getText(t('errors.invite_code_invalid'))).toBeVisible();
+  await capture(page, 'auth/08-invite-code');
+
+  await getButton(t('common.back')).click();
+  await capture(page, 'auth/09-discard');
+  await getButton(t('account.form.discard')).click();
+
+  await getText(t('account.role.company.body')).click();
+  await getText(t('company.alsoDrive.title')).click();
+  await getField(t('company.field.name')).fill('Lehtosen Taksi');
+  await capture(page, 'auth/10-register');
+});
+
+test('first load that fails', async ({accounts, openPhone, t}) => {
+  const {page, getText} = await openPhone({
+    account: await accounts.createRider(),
+  });
+  await page.route('**/me', route => route.abort());
+  await page.addInitScript(() => localStorage.removeItem('phone:queryCache'));
+  await page.reload();
+  await capture(page, 'auth/11-loading');
+  await expect(getText(t('common.noConnection'))).toBeVisible({
+    timeout: 15_000,
+  });
+  await capture(page, 'auth/12-load-failed');
+});
+
+test('profile of a rider', async ({accounts, openPhone, t}) => {
+  const {page, getButton, getTab, getText} = await openPhone({
+    account: await accounts.createRider(LONG_NAME),
+  });
+  await getTab(t('common.tabs.Profile')).click();
+  await capture(page, 'profile/01-rider');
+
+  await getButton(t('account.profile.edit')).click();
+  await capture(page, 'profile/02-edit');
+  await getButton(t('common.back')).click();
+
+  await getText(t('account.theme.title')).click();
+  await capture(page, 'profile/03-theme');
+  await getButton(t('common.close')).click();
+
+  await getText(t('account.deletion.request')).click();
+  await capture(page, 'profile/04-deletion');
+  await getButton(t('account.deletion.confirm')).click();
+  await expect(getText(t('account.deletion.pending'))).toBeVisible();
+  await getButton(t('account.deletion.withdraw')).scrollIntoViewIfNeeded();
+  await capture(page, 'profile/05-deletion-pending');
+
+  await getText(t('legal.privacy.title')).click();
+  await capture(page, 'profile/06-privacy');
+  await getButton(t('common.back')).click();
+
+  await getText(t('legal.credits.title')).click();
+  await expect(getText(t('legal.credits.places'))).toBeVisible();
+  await capture(page, 'profile/07-credits');
+  await getButton(t('common.back')).click();
+
+  await getButton(t('account.signOut.label')).click();
+  await capture(page, 'profile/08-sign-out');
+});
+
+test('profile of a driver', async ({server, accounts, openPhone, t}) => {
+  await server.loadDemoData();
+  const {page, getTab} = await openPhone({
+    account: await accounts.signIn('driver@example.com'),
+  });
+  await getTab(t('common.tabs.Profile')).click();
+  await capture(page, 'profile/09-driver');
+});

@@ -1,0 +1,92 @@
+import {capture} from '../support/capture';
+import {expect, test} from '../support/fixtures';
+
+test('a new company', async ({accounts, openPhone, t}) => {
+  const admin = await accounts.createAdmin({
+    companyName: 'Pohjois-Pohjanmaan Tilataksipalvelut Oy',
+    isApproved: false,
+  });
+  const {page, getButton, getField, getTab, getText, updateDevice} =
+    await openPhone({account: admin});
+  await expect(getText(t('company.setup.license.title'))).toBeVisible();
+  await capture(page, 'company-setup/01-pending');
+
+  await getText(t('company.setup.license.title')).click();
+  await capture(page, 'company-setup/02-license');
+  await getButton(t('common.back')).click();
+
+  await getText(t('company.setup.driver.title')).click();
+  await expect(getText(t('company.drivers.emptyTitle'))).toBeVisible();
+  await capture(page, 'company-setup/03-no-drivers');
+  await getButton(t('common.back')).click();
+
+  await getText(t('company.vehicles.title')).click();
+  await capture(page, 'company-setup/04-no-vehicles');
+  await getButton(t('company.vehicles.add')).click();
+  await getField(t('company.vehicles.plate')).fill('123');
+  await getField(t('company.vehicles.model')).fill('Mercedes-Benz Sprinter');
+  await getButton(t('company.vehicles.save')).click();
+  await expect(getText(t('errors.plate_invalid'))).toBeVisible();
+  await capture(page, 'company-setup/05-add-vehicle');
+  await page.reload();
+
+  await getText(t('company.details.title')).click();
+  await capture(page, 'company-setup/06-details');
+  await getButton(t('common.back')).click();
+
+  await getTab(t('common.tabs.CompanyTripsTab')).click();
+  await expect(getText(t('company.trips.emptyTitle'))).toBeVisible();
+  await capture(page, 'company-setup/07-no-trips');
+
+  await getTab(t('common.tabs.FeesTab')).click();
+  await expect(getText(t('company.fees.emptyTitle'))).toBeVisible();
+  await capture(page, 'company-setup/08-no-statements');
+
+  await updateDevice({isConnected: false});
+  await getTab(t('common.tabs.CompanyHome')).click();
+  await capture(page, 'company-setup/09-offline');
+});
+
+test('an established company', async ({server, accounts, openPhone, t}) => {
+  await server.loadDemoData();
+  const {page, getButton, getTab, getText} = await openPhone({
+    account: await accounts.signIn('admin@example.com'),
+  });
+  await expect(getText(t('company.status.approved'))).toBeVisible();
+  await capture(page, 'company/01-home');
+
+  await getText(t('company.vehicles.title')).click();
+  await capture(page, 'company/02-vehicles');
+  await getText(/^[A-Z]{3}-\d+$/)
+    .first()
+    .click();
+  await capture(page, 'company/03-vehicle');
+  await page.reload();
+
+  await getText(t('company.drivers.title')).click();
+  await getButton(t('company.invites.create')).click();
+  await expect(getButton(t('company.copy')).first()).toBeVisible();
+  await capture(page, 'company/04-drivers');
+  await page.reload();
+
+  await getText(t('company.tariff.title')).click();
+  await capture(page, 'company/05-tariff');
+  await getButton(t('common.back')).click();
+
+  await getTab(t('common.tabs.CompanyTripsTab')).click();
+  await expect(getText(/→/).first()).toBeVisible();
+  await capture(page, 'company/06-trips');
+
+  await getTab(t('common.tabs.FeesTab')).click();
+  await expect(getText(t('company.fees.statements'))).toBeVisible();
+  await capture(page, 'company/07-fees');
+  await getButton(/20\d\d/)
+    .first()
+    .click();
+  await expect(getText(t('company.statement.total'))).toBeVisible();
+  await capture(page, 'company/08-statement');
+  await getButton(t('common.back')).click();
+
+  await getTab(t('common.tabs.Profile')).click();
+  await capture(page, 'company/09-profile');
+});
