@@ -43,6 +43,7 @@ export async function startTestServer() {
     loadDemoData: () => control.post('/demo-data'),
     addOperator: (email: string) =>
       control.post('/operators', null, {params: {email}}),
+    freezeClock: () => control.post('/clock/freeze'),
     /** Moves the server's clock, runs every job and returns the new time. */
     async advanceClock(minutes: number) {
       const {data} = await control.post<string>('/clock', null, {

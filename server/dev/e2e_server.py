@@ -12,24 +12,25 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from fastapi import FastAPI
-from kyytitori.jobs import run_all_jobs
 
 from dev.databases import create_temporary_database, delete_user_data, prepare_database
 from dev.demo.load import load_demo_data
 from dev.local_server import build_local_settings, create_local_server
 from dev.mail_sink import MailSink, ReceivedMail, find_free_port
-from dev.stand_ins import OffsetClock
+from dev.stand_ins import AdjustableClock
+from kyytitori.jobs import run_all_jobs
 from kyytitori.main import build_gateways, create_app
 from kyytitori.services.operators import add_operator
 from kyytitori.services.unit_of_work import Runtime
 
 
-def add_control_routes(app: FastAPI, clock: OffsetClock, mail_sink: MailSink) -> None:
+def add_control_routes(app: FastAPI, clock: AdjustableClock, mail_sink: MailSink) -> None:
     runtime: Runtime = app.state.runtime
 
     @app.post("/dev/reset")
     async def reset_state() -> None:
         clock.offset = timedelta()
+        clock.frozen_time = None
         mail_sink.mails.clear()
         await delete_user_data(runtime.database)
 
@@ -48,6 +49,10 @@ def add_control_routes(app: FastAPI, clock: OffsetClock, mail_sink: MailSink) ->
         await run_all_jobs(runtime)
         return clock.now().isoformat()
 
+    @app.post("/dev/clock/freeze")
+    async def freeze_clock() -> None:
+        clock.frozen_time = clock.now() - clock.offset
+
     @app.get("/dev/mails")
     async def list_mails() -> list[ReceivedMail]:
         return list(mail_sink.mails)
@@ -56,7 +61,7 @@ def add_control_routes(app: FastAPI, clock: OffsetClock, mail_sink: MailSink) ->
 async def run_e2e_server(storage_directory: Path) -> None:
     mail_sink = MailSink(is_quiet=True)
     mail_sink.controller.start()
-    clock = OffsetClock()
+    clock = AdjustableClock()
     port = find_free_port()
     async with create_temporary_database() as database_url:
         settings = build_local_settings(

@@ -7,14 +7,15 @@ from kyytitori.gateways.push import SocketPushGateway
 from kyytitori.models.notifications import NotificationType
 
 
-class OffsetClock:
-    """The system clock, shifted by `offset`."""
+class AdjustableClock:
+    """The system clock, or `frozen_time` when it is set, shifted by `offset`."""
 
     def __init__(self) -> None:
         self.offset = timedelta()
+        self.frozen_time: datetime | None = None
 
     def now(self) -> datetime:
-        return datetime.now(UTC) + self.offset
+        return (self.frozen_time or datetime.now(UTC)) + self.offset
 
 
 class LoggingPushGateway(SocketPushGateway):
