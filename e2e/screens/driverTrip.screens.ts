@@ -25,6 +25,7 @@ test('driver trip', async ({server, accounts, openPhone, t}) => {
     .click();
   await capture(page, 'driverTrip/03-cancellation');
   await pressButton(t('common.close'));
+  await pressButton(t('driver.trip.options'));
 
   await pressButton(t('driver.trip.confirm.arrived'));
   await capture(page, 'driverTrip/04-arrived');

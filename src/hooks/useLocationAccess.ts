@@ -37,7 +37,7 @@ export function useLocationAccess(
   const [wasPrompted, setWasPrompted] = useState(false);
 
   // The user may have changed the permission in Settings.
-  useOnForeground(() => void refetch());
+  useOnForeground(refetch);
 
   useEffect(() => {
     if (request && access === 'granted') {

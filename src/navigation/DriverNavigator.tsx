@@ -13,9 +13,9 @@ import {MakeOfferScreen} from '../screens/driver/offer/MakeOfferScreen';
 import {DriverTripScreen} from '../screens/driver/trip/DriverTripScreen';
 import {DriverTripsScreen} from '../screens/driver/trips/DriverTripsScreen';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
+import {TabBar} from './TabBar';
 import {Stack, STACK_OPTIONS, TAB_OPTIONS, Tabs} from './navigators';
 import {renderSharedScreens} from './sharedScreens';
-import {TabBar} from './TabBar';
 
 function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} centerButton={<AvailabilityButton />} />;

@@ -1,12 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getErrorCode} from '../../../api/ApiError';
 import {
   getCurrentVehicle,
   useDriverSettings,
   useUpdateDriverSettings,
   type DriverSettings,
 } from '../../../api/driverSettings';
-import {getErrorCode} from '../../../api/ApiError';
 import type {Schemas} from '../../../api/types';
 import {useServices} from '../../../context/ServicesContext';
 import {useToast} from '../../../context/ToastContext';

@@ -4,8 +4,8 @@ import {
   buildEarningsEntry,
   buildEarningsSummary,
 } from '../../../../dev/fakeServer/records/driver';
-import {advanceTime} from '../../../../dev/jest/renderApp';
 import {pressControl, setReachable} from '../../../../dev/jest/interactions';
+import {advanceTime} from '../../../../dev/jest/renderApp';
 import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 
 async function openEarnings(summary = {}, earnings = [buildEarningsEntry()]) {

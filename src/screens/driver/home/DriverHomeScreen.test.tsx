@@ -6,12 +6,12 @@ import {
   buildEarningsSummary,
 } from '../../../../dev/fakeServer/records/driver';
 import {buildVehicle} from '../../../../dev/fakeServer/records/trips';
-import {advanceTime, renderApp} from '../../../../dev/jest/renderApp';
 import {
   emitEvent,
   pressControl,
   replaceText,
 } from '../../../../dev/jest/interactions';
+import {advanceTime, renderApp} from '../../../../dev/jest/renderApp';
 import {
   createDriverServer,
   renderDriverApp,

@@ -89,7 +89,9 @@ export function DriverHomeScreen() {
 
   // An admin may return from adding a vehicle.
   useFocusEffect(
-    useCallback(() => void refetch({cancelRefetch: false}), [refetch]),
+    useCallback(() => {
+      void refetch({cancelRefetch: false});
+    }, [refetch]),
   );
 
   return (

@@ -9,13 +9,13 @@ import {
   buildVehicle,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
-import {advanceTime} from '../../../../dev/jest/renderApp';
 import {
   emitEvent,
   pressControl,
   replaceText,
   setReachable,
 } from '../../../../dev/jest/interactions';
+import {advanceTime} from '../../../../dev/jest/renderApp';
 import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 
 const PRICE_LABEL = 'Your price, VAT included';

@@ -9,12 +9,12 @@ import {
   buildDriverTrip,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
-import {advanceTime, user} from '../../../../dev/jest/renderApp';
 import {
   emitEvent,
   pressControl,
   replaceText,
 } from '../../../../dev/jest/interactions';
+import {advanceTime, user} from '../../../../dev/jest/renderApp';
 import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 
 const PRICE_LABEL = 'Final price, VAT included';
@@ -189,7 +189,7 @@ describe('cancellation', () => {
   async function openCancellation() {
     const app = await openTrip();
     await pressControl('Trip options');
-    await pressControl('Cancel trip');
+    await pressControl(/Cancel trip/);
     return app;
   }
 

@@ -4,7 +4,8 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {CancellationSheet} from '../../../components/CancellationSheet';
 import {IconButton} from '../../../components/IconButton';
-import {Row} from '../../../components/Layout';
+import {Column, Row} from '../../../components/Layout';
+import {ListRow} from '../../../components/ListRow';
 import {ReportSheet} from '../../../components/ReportSheet';
 import {useServices} from '../../../context/ServicesContext';
 import {useToast} from '../../../context/ToastContext';
@@ -13,55 +14,68 @@ import {buildDirectionsUrl} from '../../../lib/directions';
 import {getStopPoint} from '../../../lib/stops';
 import type {DriverTrip} from '../../../lib/trips';
 import {radii, sizes} from '../../../theme/tokens';
-import {TripOptionsSheet} from './TripOptionsSheet';
 
 export function TripActions({trip}: {trip: DriverTrip}) {
   const {t} = useTranslation();
   const {system} = useServices();
   const showToast = useToast();
   const call = useRelayCall(trip.id);
-  const [sheet, setSheet] = useState<'options' | 'cancellation' | 'report'>();
+  // The options expand in place, because iOS cannot open a modal while another one closes.
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [sheet, setSheet] = useState<'cancellation' | 'report'>();
   const closeSheet = () => setSheet(undefined);
   const isOnboard = trip.status === 'onboard';
   const nextStop = getStopPoint(isOnboard ? trip.drop : trip.pickup);
 
   return (
-    <Row wrap>
-      {nextStop && (
+    <>
+      <Row wrap>
+        {nextStop && (
+          <Button
+            fill
+            variant="secondary"
+            icon="navigate"
+            label={t('driver.trip.navigate')}
+            onPress={() =>
+              system
+                .openUrl(buildDirectionsUrl(nextStop))
+                .catch(() => showToast(t('driver.trip.noMapsApp'), 'error'))
+            }
+          />
+        )}
         <Button
           fill
           variant="secondary"
-          icon="navigate"
-          label={t('driver.trip.navigate')}
-          onPress={() =>
-            system
-              .openUrl(buildDirectionsUrl(nextStop))
-              .catch(() => showToast(t('driver.trip.noMapsApp'), 'error'))
-          }
+          icon="call"
+          label={t('common.call')}
+          isLoading={call.isPending}
+          onPress={call.startCall}
         />
-      )}
-      <Button
-        fill
-        variant="secondary"
-        icon="call"
-        label={t('common.call')}
-        isLoading={call.isPending}
-        onPress={call.startCall}
-      />
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('driver.trip.options')}
-        size={sizes.control}
-        style={styles.optionsButton}
-        onPress={() => setSheet('options')}
-      />
-      {sheet === 'options' && (
-        <TripOptionsSheet
-          canCancel={!isOnboard}
-          onCancel={() => setSheet('cancellation')}
-          onReport={() => setSheet('report')}
-          onClose={closeSheet}
+        <IconButton
+          icon={isExpanded ? 'chevron-up' : 'ellipsis-horizontal'}
+          label={t('driver.trip.options')}
+          size={sizes.control}
+          style={styles.optionsButton}
+          aria-expanded={isExpanded}
+          onPress={() => setIsExpanded(!isExpanded)}
         />
+      </Row>
+      {isExpanded && (
+        <Column>
+          <ListRow
+            icon="flag-outline"
+            title={t('driver.trip.report')}
+            onPress={() => setSheet('report')}
+          />
+          {!isOnboard && (
+            <ListRow
+              icon="close-circle-outline"
+              tone="error"
+              title={t('driver.trip.cancel')}
+              onPress={() => setSheet('cancellation')}
+            />
+          )}
+        </Column>
       )}
       <CancellationSheet
         isVisible={sheet === 'cancellation'}
@@ -73,7 +87,7 @@ export function TripActions({trip}: {trip: DriverTrip}) {
         target={{tripId: trip.id}}
         onClose={closeSheet}
       />
-    </Row>
+    </>
   );
 }
 

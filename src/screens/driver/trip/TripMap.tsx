@@ -8,7 +8,7 @@ import {useFormatter} from '../../../hooks/useFormatter';
 import {useServerTime} from '../../../hooks/useServerTime';
 import {getStopPoint} from '../../../lib/stops';
 import type {DriverTrip} from '../../../lib/trips';
-import type {Coordinates, MapCamera, MapMarker} from '../../../services/map';
+import type {MapCamera, MapMarker} from '../../../services/map';
 
 const SINGLE_POINT_ZOOM = 14;
 
@@ -62,12 +62,12 @@ export function TripMap({trip, isBooked, padding}: TripMapProps) {
         isMoving: true,
       },
     ];
-    const placed = candidates.filter(
-      marker => marker && marker.position,
-    ) as MapMarker[];
-    const points: Coordinates[] = placed.map(marker => marker.position);
+    const visibleMarkers = candidates.flatMap<MapMarker>(marker =>
+      marker && marker.position ? {...marker, position: marker.position} : [],
+    );
+    const points = visibleMarkers.map(marker => marker.position);
     return {
-      markers: placed,
+      markers: visibleMarkers,
       camera: {points, zoom: SINGLE_POINT_ZOOM, padding: {top, bottom}},
     };
   }, [trip, isOnboard, isBooked, position, top, bottom, t]);

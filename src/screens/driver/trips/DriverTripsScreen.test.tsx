@@ -4,8 +4,8 @@ import {
   buildDriverTrip,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
-import {advanceTime} from '../../../../dev/jest/renderApp';
 import {emitEvent, pressControl} from '../../../../dev/jest/interactions';
+import {advanceTime} from '../../../../dev/jest/renderApp';
 import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 
 function buildBooking(overrides = {}) {
