@@ -48,3 +48,17 @@ if (options.fontScale !== 1) {
   Dimensions.get = name =>
     Object.assign(getDimensions(name), {fontScale: options.fontScale});
 }
+
+// Browsers scroll `overflow: hidden` elements to reveal a focused child. Phones do not.
+document.addEventListener(
+  'scroll',
+  ({target}) => {
+    if (
+      target instanceof HTMLDivElement &&
+      getComputedStyle(target).overflow === 'hidden'
+    ) {
+      target.scrollTo(0, 0);
+    }
+  },
+  true,
+);

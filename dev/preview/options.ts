@@ -8,6 +8,8 @@ export const options = {
   /** Separates the storage of phones on the same origin. */
   phoneName: parameters.get('name') ?? 'phone',
   fontScale: Number(parameters.get('fontScale') ?? 1),
+  /** Software rendering of the map is slow, so only screenshots and people get its geography. */
+  hasGeography: parameters.get('geography') !== 'false',
   deviceState: JSON.parse(parameters.get('state') ?? '{}') as Partial<
     FakeDevice['state']
   >,

@@ -1,4 +1,4 @@
-import type {Browser, Page} from '@playwright/test';
+import {test, type Browser, type Page} from '@playwright/test';
 import type {FakeDevice} from '../../dev/standIns/fakeDevice';
 import type {Account, DriverAccount} from './accounts';
 
@@ -57,6 +57,7 @@ export async function openPhone(
     account && 'position' in account ? account.position : undefined;
   const query = new URLSearchParams({
     release: '',
+    geography: String(test.info().file.endsWith('.screens.ts')),
     api: apiUrl,
     fontScale: String(fontScale),
     state: JSON.stringify({position, ...device}),

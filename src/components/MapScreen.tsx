@@ -15,7 +15,9 @@ import {floatingShadow, radii, sizes, spacing} from '../theme/tokens';
 import {ConnectionBanner} from './ConnectionBanner';
 import {BackButton} from './Header';
 
-const COLLAPSED_SNAP_POINTS = [120];
+const COLLAPSED_HEIGHT = 120;
+const SNAP_POINTS = [COLLAPSED_HEIGHT];
+const HANDLE_HEIGHT = 24;
 const MIN_VISIBLE_MAP_HEIGHT = sizes.touchTarget + spacing.lg;
 
 interface MapScreenProps extends PropsWithChildren {
@@ -38,9 +40,13 @@ export function MapScreen({
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const [screenHeight, setScreenHeight] = useState(0);
-  const [sheetLayout, setSheetLayout] = useState({index: 1, top: 0});
-  const sheetHeight = sheetLayout.top && screenHeight - sheetLayout.top;
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isCollapsed, setIsCollapsed] = useState(false);
   const topPadding = insets.top + MIN_VISIBLE_MAP_HEIGHT;
+  const maxSheetHeight = Math.max(0, screenHeight - topPadding);
+  const sheetHeight = isCollapsed
+    ? COLLAPSED_HEIGHT
+    : Math.min(contentHeight + HANDLE_HEIGHT, maxSheetHeight);
 
   return (
     <View
@@ -55,14 +61,14 @@ export function MapScreen({
           </View>
         )}
       </View>
-      {mapButton && sheetHeight > 0 && (
+      {mapButton && sheetHeight < maxSheetHeight && (
         <View style={[styles.mapButton, {bottom: sheetHeight + spacing.lg}]}>
           {mapButton}
         </View>
       )}
       <BottomSheet
         index={1}
-        snapPoints={COLLAPSED_SNAP_POINTS}
+        snapPoints={SNAP_POINTS}
         topInset={topPadding}
         animateOnMount={false}
         accessible={false}
@@ -70,10 +76,9 @@ export function MapScreen({
         accessibilityLabel={t('common.detailsSheet')}
         backgroundStyle={styles.sheet}
         handleIndicatorStyle={styles.handle}
-        onChange={(index, position) =>
-          setSheetLayout({index, top: position + topPadding})
-        }>
+        onChange={index => setIsCollapsed(index === 0)}>
         <BottomSheetScrollView
+          onContentSizeChange={(_, height) => setContentHeight(height)}
           contentContainerStyle={[
             styles.content,
             !isAboveTabBar && {paddingBottom: insets.bottom + spacing.md},

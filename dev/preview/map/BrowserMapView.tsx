@@ -24,6 +24,7 @@ function applyCamera(
   {points, zoom = DEFAULT_ZOOM, padding}: MapCamera,
 ): void {
   const [first, ...others] = points.map(convertToLngLat);
+  map.getContainer().setAttribute('data-map', 'drawing');
   map.resize().setPadding(padding);
   if (first && others.length === 0) {
     map.jumpTo({center: first, zoom});

@@ -4,6 +4,7 @@ import type {
   StyleSpecification,
 } from 'maplibre-gl';
 import {darkColors, fonts, lightColors} from '../../../src/theme/tokens';
+import {options} from '../options';
 
 const PALETTES = {
   light: {
@@ -67,7 +68,9 @@ export function buildMapStyle(
     sources: {
       geography: {
         type: 'geojson',
-        data: `${location.origin}/dev/preview/map/geography.json`,
+        data: options.hasGeography
+          ? `${location.origin}/dev/preview/map/geography.json`
+          : {type: 'FeatureCollection', features: []},
       },
       route: {type: 'geojson', data: {type: 'LineString', coordinates: route}},
     },
