@@ -4,6 +4,7 @@ from typing import Annotated
 
 import typer
 from rich.console import Console
+from rich.markup import escape
 from rich.progress import Progress, TaskID
 
 from kyytitori.cli.common import exit_with_error, run_with_database
@@ -32,14 +33,14 @@ async def import_files(
 
         def show_progress(step: str, *, completed: int, total: int) -> None:
             if step not in task_ids:
-                task_ids[step] = progress.add_task(step)
+                task_ids[step] = progress.add_task(escape(step))
             progress.update(task_ids[step], completed=completed, total=total)
 
         reports = await import_places(
             database, paths, data_credits=data_credits, on_progress=show_progress
         )
     for report in reports:
-        typer.echo(f"{report.path.name}: {report.imported_count:,} rows imported")
+        typer.echo(f"{report.path.name}: {report.imported_count:,} imported")
         for line in report.describe_skipped_rows():
             typer.echo(f"  {line}")
     await print_datasets(database)

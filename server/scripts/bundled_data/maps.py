@@ -2,7 +2,9 @@
 
 import json
 from collections import defaultdict
+from itertools import pairwise
 from pathlib import Path
+from typing import NamedTuple
 
 import shapely
 from shapely.geometry import mapping, shape
@@ -14,13 +16,25 @@ from scripts.bundled_data.helsinki import MAIN_STREET_TYPES, STREET_TYPES, OsmOb
 FINLAND_CODES = {"FIN", "ALA"}
 NEIGHBOUR_CODES = {"SWE", "NOR", "RUS", "EST"}
 
-# Bounds, tolerance in degrees, and the smallest island or lake in square degrees; finest first.
+
+class LandZone(NamedTuple):
+    bounds: shapely.Polygon
+    tolerance_degrees: float
+    # Smaller islands and lakes are dropped.
+    minimum_area_square_degrees: float
+    smoothing_pass_count: int
+
+
+# Finest first.
 LAND_ZONES = [
-    (shapely.box(24.75, 60.12, 25.15, 60.26), 0.00012, 2e-7),
-    (shapely.box(24.2, 59.9, 25.7, 60.5), 0.001, 2e-5),
-    (shapely.box(19.3, 59.7, 31.7, 66.5), 0.007, 8e-4),
-    (shapely.box(10.0, 57.4, 41.0, 71.5), 0.03, 8e-3),
+    LandZone(shapely.box(24.2, 59.9, 25.7, 60.5), 0.0001, 2e-6, 3),
+    LandZone(shapely.box(19.3, 59.7, 31.7, 66.5), 0.007, 8e-4, 0),
+    LandZone(shapely.box(10.0, 57.4, 41.0, 71.5), 0.03, 8e-3, 0),
 ]
+# Simplifying cuts corners, so a zone is processed with this margin and trimmed afterwards.
+ZONE_MARGIN_DEGREES = 0.3
+# Smaller lakes are mere triangles in the source.
+MINIMUM_LAKE_AREA_SQUARE_DEGREES = 8e-4
 
 
 def read_countries(path: Path, codes: set[str]) -> list[BaseGeometry]:
@@ -39,11 +53,12 @@ def build_border(path: Path) -> str:
 
 
 def drop_small_rings(geometry: BaseGeometry, minimum_area: float) -> BaseGeometry:
+    lake_area = max(minimum_area, MINIMUM_LAKE_AREA_SQUARE_DEGREES)
     return shapely.MultiPolygon(
         [
             shapely.Polygon(
                 part.exterior,
-                [ring for ring in part.interiors if shapely.Polygon(ring).area >= minimum_area],
+                [ring for ring in part.interiors if shapely.Polygon(ring).area >= lake_area],
             )
             for part in shapely.get_parts(geometry)
             if part.area >= minimum_area
@@ -51,23 +66,46 @@ def drop_small_rings(geometry: BaseGeometry, minimum_area: float) -> BaseGeometr
     )
 
 
+def cut_corners(ring: shapely.LinearRing) -> list[tuple[float, float]]:
+    """One pass of Chaikin's algorithm."""
+    return [
+        (x + (next_x - x) * share, y + (next_y - y) * share)
+        for (x, y), (next_x, next_y) in pairwise(ring.coords)
+        for share in (0.25, 0.75)
+    ]
+
+
+def smooth_polygons(geometry: BaseGeometry) -> BaseGeometry:
+    return shapely.MultiPolygon(
+        [
+            (cut_corners(part.exterior), [cut_corners(ring) for ring in part.interiors])
+            for part in shapely.get_parts(geometry)
+        ]
+    )
+
+
+def generalize_land(country: BaseGeometry, zone: LandZone) -> BaseGeometry:
+    bounds, tolerance, minimum_area, smoothing_pass_count = zone
+    land = shapely.clip_by_rect(country, *bounds.buffer(ZONE_MARGIN_DEGREES).bounds)
+    land = drop_small_rings(land, minimum_area)
+    # The source's coastline is angular at street level.
+    for _ in range(smoothing_pass_count):
+        land = smooth_polygons(land.segmentize(0.005))
+    # The buffer closes the gaps between countries, and the narrowest rivers.
+    land = land.simplify(tolerance / 4).buffer(0).buffer(tolerance / 3, quad_segs=1)
+    return drop_small_rings(land, minimum_area).simplify(tolerance).buffer(0).intersection(bounds)
+
+
 def build_land(path: Path) -> BaseGeometry:
     countries = read_countries(path, FINLAND_CODES | NEIGHBOUR_CODES)
-    pieces = []
-    finer_bounds = shapely.Polygon()
-    for bounds, tolerance, minimum_area in LAND_ZONES:
-        for country in countries:
-            clipped = shapely.clip_by_rect(country, *bounds.bounds)
-            simplified = drop_small_rings(clipped, minimum_area).simplify(tolerance / 4).buffer(0)
-            # The buffer closes the gaps between countries and zones, and the narrowest rivers.
-            pieces.append(
-                drop_small_rings(simplified.buffer(tolerance / 3, quad_segs=1), minimum_area)
-                .simplify(tolerance)
-                .buffer(0)
-                .difference(finer_bounds)
-            )
-        finer_bounds = bounds
-    return shapely.union_all(pieces)
+    finer_bounds = [shapely.Polygon(), *(zone.bounds for zone in LAND_ZONES)]
+    return shapely.union_all(
+        [
+            generalize_land(country, zone).difference(excluded_bounds)
+            for zone, excluded_bounds in zip(LAND_ZONES, finer_bounds, strict=False)
+            for country in countries
+        ]
+    )
 
 
 def classify_osm_object(item: OsmObject) -> str | None:

@@ -33,7 +33,7 @@ async def test_import_reports_imported_and_skipped_rows(run_places_command, hote
     result = await run_places_command("import", hotel_file)
 
     assert result.stdout.splitlines()[:2] == [
-        "hotels.csv: 1 rows imported",
+        "hotels.csv: 1 imported",
         "  1 skipped: no name (first on line 3)",
     ]
 

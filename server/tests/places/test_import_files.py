@@ -115,7 +115,8 @@ async def test_official_layout_is_read_by_column_name(import_bytes, rider):
         '"X","Y","Z","address_fin","address_number","address_name_fin","address_name_swe",'
         '"number_part_of_address_number","number_part_of_address_number2","municipality_number",'
         '"subdivision_letter_of_address_number","postal_code","location_srid"\n'
-        '"385000","6673000","0","Unitie 12c-14","1","Unitie","","12","14","091","c","00100","3067"\n'
+        '"385000","6673000","0","Unitie 12c-14","1","Unitie","","12","14","091",'
+        '"c","00100","3067"\n'
     )
 
     await import_bytes(content.encode())

@@ -30,8 +30,9 @@ ADDRESS_SRID = "3067"
 MAX_NAME_LENGTH = 150
 MAX_HOUSE_NUMBER = 99_999
 MAX_POPULATION = 10_000_000
-# The number of distinct streets whose parsed names are kept between rows.
+# Millions of rows repeat the same streets, house numbers and postal codes.
 STREET_CACHE_SIZE = 300_000
+VALUE_CACHE_SIZE = 10_000
 
 
 class InvalidRowError(ValueError):
@@ -62,6 +63,7 @@ def parse_coordinate(value: str) -> float:
     return coordinate
 
 
+@lru_cache(maxsize=VALUE_CACHE_SIZE)
 def parse_integer(value: str, *, column: str, maximum: int) -> int | None:
     digits = "".join(value.split())
     if not digits:
@@ -79,6 +81,7 @@ def parse_municipality_code(value: str) -> str:
     return code
 
 
+@lru_cache(maxsize=VALUE_CACHE_SIZE)
 def parse_postal_code(value: str) -> str:
     code = value.strip()
     return code.zfill(5) if code.isdecimal() and len(code) <= 5 else ""
