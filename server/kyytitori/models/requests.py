@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from kyytitori.core.schedule import TripSchedule, calculate_schedule
 from kyytitori.models.base import Base, UuidPrimaryKey
 
 
@@ -76,3 +77,8 @@ class TripRequest(Base):
         """Return the status with expiry applied, whether or not the expiry job has run."""
         is_overdue = self.status is RequestStatus.OPEN and self.expires_at <= now
         return RequestStatus.EXPIRED if is_overdue else self.status
+
+    def calculate_trip_schedule(self, eta_min: int, now: datetime) -> TripSchedule:
+        return calculate_schedule(
+            pickup_time=self.pickup_time, eta_min=eta_min, duration_min=self.duration_min, now=now
+        )

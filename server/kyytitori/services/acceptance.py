@@ -7,7 +7,7 @@ from sqlalchemy.exc import IntegrityError
 
 from kyytitori.core.database import get_sqlstate
 from kyytitori.core.errors.marketplace import OfferUnavailableError, PriceAgreementRequiredError
-from kyytitori.core.schedule import TripSchedule, calculate_schedule
+from kyytitori.core.schedule import TripSchedule
 from kyytitori.models.companies import Company, CompanyStatus
 from kyytitori.models.drivers import Driver
 from kyytitori.models.notifications import NotificationType
@@ -44,12 +44,7 @@ async def accept_offer(
     if request.get_status_at(uow.now) is not RequestStatus.OPEN:
         raise OfferUnavailableError
 
-    schedule = calculate_schedule(
-        pickup_time=request.pickup_time,
-        eta_min=offer.eta_min,
-        duration_min=request.duration_min,
-        now=uow.now,
-    )
+    schedule = request.calculate_trip_schedule(offer.eta_min, uow.now)
     is_overlapping = build_overlapping_offer_condition(
         schedule, driver_id=offer.driver_id, vehicle_id=offer.vehicle_id, now=uow.now
     )

@@ -9,7 +9,6 @@ from kyytitori.core.errors.marketplace import (
     VehicleUnsuitableError,
 )
 from kyytitori.core.money import calculate_fee_cents
-from kyytitori.core.schedule import calculate_schedule
 from kyytitori.models.drivers import Driver
 from kyytitori.models.notifications import NotificationType
 from kyytitori.models.offers import Offer
@@ -111,12 +110,7 @@ async def require_usable_vehicle(
         uow.session, request_id=request.id, company_id=driver.company_id
     ):
         raise VehicleUnsuitableError
-    schedule = calculate_schedule(
-        pickup_time=request.pickup_time,
-        eta_min=body.eta_min,
-        duration_min=request.duration_min,
-        now=uow.now,
-    )
+    schedule = request.calculate_trip_schedule(body.eta_min, uow.now)
     if await has_schedule_conflict(
         uow.session, schedule, driver_id=driver.user_id, vehicle_id=body.vehicle_id
     ):
