@@ -1,10 +1,10 @@
 import {createBrowserRouter} from 'react-router';
 import {Shell} from './layout/Shell';
+import {CrashPage, NotFoundPage} from './pages/ErrorPages';
 import {AuditLogPage} from './pages/audit/AuditLogPage';
 import {CompaniesPage} from './pages/companies/CompaniesPage';
 import {CompanyPage} from './pages/companies/CompanyPage';
 import {DeletionsPage} from './pages/deletions/DeletionsPage';
-import {CrashPage, NotFoundPage} from './pages/ErrorPages';
 import {OverviewPage} from './pages/overview/OverviewPage';
 import {ReportPage} from './pages/reports/ReportPage';
 import {ReportsPage} from './pages/reports/ReportsPage';

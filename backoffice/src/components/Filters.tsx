@@ -1,6 +1,6 @@
 import {Button, Group, NativeSelect, TextInput} from '@mantine/core';
 import {useDebouncedCallback} from '@mantine/hooks';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useFilters} from '../hooks/useFilters';
 import {Icon} from './Icon';
 
@@ -77,15 +77,22 @@ export function SearchFilter({placeholder}: {placeholder: string}) {
   const {getText, setFilter} = useFilters();
   const appliedText = getText('q');
   const [text, setText] = useState(appliedText);
+  const inputRef = useRef<HTMLInputElement>(null);
   const applyText = useDebouncedCallback(
     (value: string) => setFilter('q', value),
     SEARCH_DELAY_MS,
   );
 
-  useEffect(() => setText(appliedText), [appliedText]);
+  // While the field has focus, the URL lags behind the typing and must not overwrite it.
+  useEffect(() => {
+    if (document.activeElement !== inputRef.current) {
+      setText(appliedText);
+    }
+  }, [appliedText]);
 
   return (
     <TextInput
+      ref={inputRef}
       type="search"
       aria-label="Search"
       placeholder={placeholder}

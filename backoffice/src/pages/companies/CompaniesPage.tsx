@@ -9,7 +9,7 @@ import {useFilters} from '../../hooks/useFilters';
 import {formatDate} from '../../lib/format';
 import {COMPANY_STATUSES, CompanyStatusTag} from './CompanyStatusTag';
 
-const COLUMNS: Column<Schemas['OperatorCompany']>[] = [
+const COLUMNS: Column<Schemas['CompanyDetail']>[] = [
   {
     title: 'Company',
     render: company => (
@@ -25,9 +25,7 @@ const COLUMNS: Column<Schemas['OperatorCompany']>[] = [
     title: 'Licence',
     render: company => (
       <TwoLines
-        caption={
-          company.licenseContentType ? 'Document attached' : 'No document'
-        }>
+        caption={company.hasLicenseFile ? 'Document attached' : 'No document'}>
         {company.licenseNumber}
       </TwoLines>
     ),

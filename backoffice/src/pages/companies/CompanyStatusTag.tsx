@@ -10,7 +10,7 @@ export const COMPANY_STATUSES: Record<Schemas['CompanyStatus'], TagProps> = {
 export function CompanyStatusTag({
   company,
 }: {
-  company: Schemas['OperatorCompany'];
+  company: Schemas['CompanyDetail'];
 }) {
   return company.status === 'pending' && company.statusReason ? (
     <Tag label="Changes requested" tone="neutral" />

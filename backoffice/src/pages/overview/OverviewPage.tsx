@@ -8,8 +8,8 @@ import {QueryView} from '../../components/QueryView';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import {useFilters} from '../../hooks/useFilters';
 import {formatDateTime} from '../../lib/format';
-import {METRICS} from './metrics';
 import {WorkloadCards} from './WorkloadCards';
+import {METRICS} from './metrics';
 
 // The chart library is as large as the rest of the application.
 const MetricCharts = lazy(() => import('./MetricCharts'));

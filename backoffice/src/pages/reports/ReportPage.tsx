@@ -11,15 +11,15 @@ import {useApiQuery} from '../../hooks/useApiQuery';
 import {createNoteField} from '../../lib/actionFields';
 import {formatDateTime} from '../../lib/format';
 import {AuditTrail} from '../audit/AuditTrail';
+import {ReviewPanel} from './ReviewPanel';
+import {isStuck, StuckTripActions} from './StuckTripActions';
+import {TRIP_EVENT_LABELS, TripPanel} from './TripPanel';
 import {
   describeReport,
   formatReporter,
   REPORT_KINDS,
   ReportStatusTag,
 } from './reportLabels';
-import {ReviewPanel} from './ReviewPanel';
-import {isStuck, StuckTripActions} from './StuckTripActions';
-import {TRIP_EVENT_LABELS, TripPanel} from './TripPanel';
 
 export function ReportPage() {
   const {id = ''} = useParams();

@@ -8,13 +8,14 @@ from kyytitori.api.dependencies import CurrentOperator, Uow
 from kyytitori.api.routing import create_router
 from kyytitori.repositories.operator import companies as repository
 from kyytitori.schemas.common import Page
+from kyytitori.schemas.companies import CompanyDetail
 from kyytitori.schemas.operator.companies import (
     CompanyDecisionBody,
     CompanyQuery,
-    OperatorCompany,
     OperatorCompanyDetail,
     RequestChangesBody,
 )
+from kyytitori.services.companies import build_company_detail
 from kyytitori.services.licenses import read_license
 from kyytitori.services.operator import companies
 
@@ -24,8 +25,8 @@ router = create_router("operator companies", prefix="/operator/companies")
 @router.get("")
 async def search_companies(
     query: Annotated[CompanyQuery, Query()], operator: CurrentOperator, uow: Uow
-) -> Page[OperatorCompany]:
-    return await repository.list_companies(uow.session, query)
+) -> Page[CompanyDetail]:
+    return await repository.list_companies(uow.session, query, build_company_detail)
 
 
 @router.get("/{company_id}")
@@ -46,7 +47,7 @@ async def download_license_as_operator(
 @router.post("/{company_id}/approve")
 async def approve_company(
     company_id: UUID, operator: CurrentOperator, uow: Uow, body: CompanyDecisionBody | None = None
-) -> OperatorCompany:
+) -> CompanyDetail:
     """Approve a pending company, or reinstate a suspended one."""
     reason = body.reason if body else None
     return await companies.approve_company(uow, operator, company_id, reason=reason)
@@ -55,13 +56,13 @@ async def approve_company(
 @router.post("/{company_id}/request-changes")
 async def request_company_changes(
     company_id: UUID, body: RequestChangesBody, operator: CurrentOperator, uow: Uow
-) -> OperatorCompany:
+) -> CompanyDetail:
     return await companies.request_company_changes(uow, operator, company_id, reason=body.reason)
 
 
 @router.post("/{company_id}/suspend")
 async def suspend_company(
     company_id: UUID, operator: CurrentOperator, uow: Uow, body: CompanyDecisionBody | None = None
-) -> OperatorCompany:
+) -> CompanyDetail:
     reason = body.reason if body else None
     return await companies.suspend_company(uow, operator, company_id, reason=reason)

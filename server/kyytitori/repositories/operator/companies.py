@@ -1,4 +1,5 @@
 import re
+from collections.abc import Callable
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, or_, select
@@ -11,7 +12,8 @@ from kyytitori.models.users import Role, User
 from kyytitori.models.vehicles import Vehicle
 from kyytitori.repositories.pagination import fetch_page
 from kyytitori.schemas.common import Page
-from kyytitori.schemas.operator.companies import CompanyQuery, OperatorCompany
+from kyytitori.schemas.companies import CompanyDetail
+from kyytitori.schemas.operator.companies import CompanyQuery
 
 
 def match_company(search_text: str) -> ColumnElement[bool]:
@@ -27,7 +29,9 @@ def match_company(search_text: str) -> ColumnElement[bool]:
     return or_(*conditions)
 
 
-async def list_companies(session: AsyncSession, query: CompanyQuery) -> Page[OperatorCompany]:
+async def list_companies(
+    session: AsyncSession, query: CompanyQuery, build_item: Callable[[Company], CompanyDetail]
+) -> Page[CompanyDetail]:
     statement = select(Company)
     if query.status:
         statement = statement.where(Company.status == query.status)
@@ -39,7 +43,7 @@ async def list_companies(session: AsyncSession, query: CompanyQuery) -> Page[Ope
         query,
         time_column=Company.created_at,
         id_column=Company.id,
-        build_item=lambda row: OperatorCompany.model_validate(row.Company),
+        build_item=lambda row: build_item(row.Company),
     )
 
 

@@ -1,10 +1,8 @@
-from datetime import datetime
-from uuid import UUID
-
 from pydantic import Field
 
 from kyytitori.models.companies import CompanyStatus
 from kyytitori.schemas.common import ApiModel, PageQuery
+from kyytitori.schemas.companies import CompanyDetail
 from kyytitori.schemas.operator.common import Note, SearchText
 
 
@@ -21,19 +19,6 @@ class RequestChangesBody(ApiModel):
     reason: Note
 
 
-class OperatorCompany(ApiModel):
-    id: UUID
-    name: str
-    business_id: str
-    status: CompanyStatus
-    status_reason: str | None
-    billing_email: str | None
-    address: str
-    license_number: str
-    license_content_type: str | None = Field(description="null without a licence document.")
-    created_at: datetime
-
-
 class Contact(ApiModel):
     """A user's data deletion leaves name and phone empty and email null."""
 
@@ -42,7 +27,8 @@ class Contact(ApiModel):
     phone: str
 
 
-class OperatorCompanyDetail(OperatorCompany):
+class OperatorCompanyDetail(CompanyDetail):
+    license_content_type: str | None
     admins: list[Contact]
     driver_count: int
     vehicle_count: int

@@ -15,7 +15,9 @@ from kyytitori.repositories.operator.companies import (
     list_driver_ids,
 )
 from kyytitori.repositories.principals import OperatorPrincipal
-from kyytitori.schemas.operator.companies import Contact, OperatorCompany, OperatorCompanyDetail
+from kyytitori.schemas.companies import CompanyDetail
+from kyytitori.schemas.operator.companies import Contact, OperatorCompanyDetail
+from kyytitori.services.companies import build_company_detail
 from kyytitori.services.mail import queue_mail
 from kyytitori.services.operator.audit import record_audit_entry
 from kyytitori.services.trip_closure import stop_drivers
@@ -33,7 +35,8 @@ async def get_company_detail(uow: UnitOfWork, company_id: UUID) -> OperatorCompa
     company = await get_company(uow.session, company_id)
     admins = await list_admins(uow.session, company_id)
     return OperatorCompanyDetail(
-        **dict(OperatorCompany.model_validate(company)),
+        **dict(build_company_detail(company)),
+        license_content_type=company.license_content_type,
         admins=[Contact.model_validate(admin) for admin in admins],
         driver_count=len(await list_driver_ids(uow.session, company_id)),
         vehicle_count=await count_vehicles(uow.session, company_id),
@@ -48,7 +51,7 @@ async def announce_decision(
     company: Company,
     action: AuditAction,
     reason: str | None,
-) -> OperatorCompany:
+) -> CompanyDetail:
     """Audit the decision and email it to the company's admins."""
     record_audit_entry(uow, operator, action, company.id, reason=reason)
     for admin in await list_admins(uow.session, company.id):
@@ -61,12 +64,12 @@ async def announce_decision(
                 context={"company_name": company.name, "reason": reason},
                 user_id=admin.id,
             )
-    return OperatorCompany.model_validate(company)
+    return build_company_detail(company)
 
 
 async def approve_company(
     uow: UnitOfWork, operator: OperatorPrincipal, company_id: UUID, *, reason: str | None
-) -> OperatorCompany:
+) -> CompanyDetail:
     """Approve a pending company, or reinstate a suspended one."""
     company = await lock_row(uow.session, Company, company_id)
     if company.status is CompanyStatus.APPROVED:
@@ -85,7 +88,7 @@ async def approve_company(
 
 async def request_company_changes(
     uow: UnitOfWork, operator: OperatorPrincipal, company_id: UUID, *, reason: str
-) -> OperatorCompany:
+) -> CompanyDetail:
     company = await lock_row(uow.session, Company, company_id)
     if company.status is not CompanyStatus.PENDING:
         raise CompanyStatusConflictError
@@ -96,7 +99,7 @@ async def request_company_changes(
 
 async def suspend_company(
     uow: UnitOfWork, operator: OperatorPrincipal, company_id: UUID, *, reason: str | None
-) -> OperatorCompany:
+) -> CompanyDetail:
     company = await lock_row(uow.session, Company, company_id)
     # Suspending a pending claim would reserve its business ID and block the real owner.
     if company.status is not CompanyStatus.APPROVED:
