@@ -68,6 +68,6 @@ test('the usual price shows once 3 companies have 10 similar trips', async ({
   const phone = await openPhone({account: rider});
 
   await expect(
-    phone.getText('Usually €38–€38, from 10 similar trips'),
+    phone.getText('Usually €38, from 10 similar trips'),
   ).toBeVisible();
 });

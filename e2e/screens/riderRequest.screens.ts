@@ -77,6 +77,10 @@ test('home without location or network', async ({accounts, openPhone, t}) => {
   await expect(phone.getText(t('rider.home.pickupHere'))).toBeVisible();
   await phone.updateDevice({isConnected: false});
   await capture(phone.page, 'rider-home/13-offline');
+
+  await phone.getTab(t('common.tabs.Profile')).click();
+  await phone.getButton(t('account.profile.savedPlaces')).click();
+  await capture(phone.page, 'rider-home/16-no-saved-places');
 });
 
 test('saved places', async ({server, accounts, openPhone, t}) => {

@@ -1,6 +1,6 @@
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../api/types';
 import {Divider} from './Card';
 import {IconButton} from './IconButton';
@@ -37,16 +37,18 @@ export function ReviewList({reviews}: {reviews: Schemas['Review'][]}) {
                 {formatDate(`${review.createdOn}T00:00:00Z`)}
               </Text>
             </Column>
-            {!!review.comment && (
-              <IconButton
-                variant="plain"
-                icon="flag-outline"
-                color="secondary"
-                label={t('rider.driver.reportReview')}
-                style={styles.reportButton}
-                onPress={() => setReportedId(review.id)}
-              />
-            )}
+            <View style={styles.reportSlot}>
+              {' '}
+              {!!review.comment && (
+                <IconButton
+                  variant="plain"
+                  icon="flag-outline"
+                  color="secondary"
+                  label={t('rider.driver.reportReview')}
+                  onPress={() => setReportedId(review.id)}
+                />
+              )}
+            </View>
           </Row>
           {!!review.comment && (
             <Text style={styles.comment}>{review.comment}</Text>
@@ -67,6 +69,6 @@ export function ReviewList({reviews}: {reviews: Schemas['Review'][]}) {
 const styles = StyleSheet.create({
   empty: {marginTop: spacing.sm},
   header: {minHeight: sizes.touchTarget},
-  reportButton: {marginRight: -spacing.md},
+  reportSlot: {width: sizes.touchTarget, marginRight: -spacing.md},
   comment: {marginTop: -spacing.xs, marginBottom: spacing.md},
 });

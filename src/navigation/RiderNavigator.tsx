@@ -1,8 +1,10 @@
-import {ActiveTripScreen} from '../screens/rider/activeTrip/ActiveTripScreen';
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
+import {ActiveTripScreen} from '../screens/rider/activeTrip/ActiveTripScreen';
 import {BlockedDriversScreen} from '../screens/rider/BlockedDriversScreen';
 import {DriverDetailScreen} from '../screens/rider/driverDetail/DriverDetailScreen';
 import {RiderHomeScreen} from '../screens/rider/home/RiderHomeScreen';
+import {useOpenEndedTrip} from '../screens/rider/hooks/useOpenEndedTrip';
 import {useResumeAtLaunch} from '../screens/rider/hooks/useResumeAtLaunch';
 import {useRiderEvents} from '../screens/rider/hooks/useRiderEvents';
 import {OffersScreen} from '../screens/rider/offers/OffersScreen';
@@ -17,11 +19,11 @@ import {TripDetailScreen} from '../screens/rider/trips/TripDetailScreen';
 import {Stack, STACK_OPTIONS, TAB_OPTIONS, Tabs} from './navigators';
 import {renderSharedScreens} from './sharedScreens';
 import {TabBar} from './TabBar';
-import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 function RiderTabs() {
+  useOpenEndedTrip();
   useResumeAtLaunch();
   return (
     <Tabs.Navigator screenOptions={TAB_OPTIONS} tabBar={renderTabBar}>

@@ -1,10 +1,10 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {Avatar} from '../../../components/Avatar';
 import {Column, Row} from '../../../components/Layout';
 import {RatingLabel} from '../../../components/RatingLabel';
 import {Text} from '../../../components/Text';
-import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 import {spacing} from '../../../theme/tokens';
 
 interface DriverIdentityProps {

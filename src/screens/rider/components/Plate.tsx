@@ -37,7 +37,8 @@ const useStyles = createStyleHook(colors => ({
   },
   band: {
     justifyContent: 'flex-end',
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
+    paddingBottom: 1,
     backgroundColor: colors.gradientStart,
   },
   number: {

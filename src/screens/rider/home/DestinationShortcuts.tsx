@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {ScrollView} from 'react-native-gesture-handler';
 import {Chip} from '../../../components/Chip';
-import {spacing} from '../../../theme/tokens';
+import {ChipStrip} from '../components/ChipStrip';
 import {usePlaceShortcuts} from '../places/usePlaceShortcuts';
 import {useDraftForm} from '../RequestDraftContext';
 
@@ -15,11 +13,7 @@ export function DestinationShortcuts() {
     return null;
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}>
+    <ChipStrip>
       {shortcuts.map(({key, title, icon, place}) => (
         <Chip
           key={key}
@@ -29,15 +23,6 @@ export function DestinationShortcuts() {
           onPress={() => form.setValue('drop', place)}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: {
-    flexGrow: 0,
-    marginHorizontal: -spacing.lg,
-    marginVertical: -spacing.xs,
-  },
-  content: {gap: spacing.sm, paddingHorizontal: spacing.lg},
-});

@@ -1,11 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {Row} from '../../../components/Layout';
 import {FeatureTags} from '../../../components/VehicleFeatures';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {spacing} from '../../../theme/tokens';
+import {ChipStrip} from '../components/ChipStrip';
 import {useDraftForm, useDraftValue} from '../RequestDraftContext';
 import {NoteSheet} from './NoteSheet';
 import {PassengerSheet} from './PassengerSheet';
@@ -25,7 +24,7 @@ export function RequestOptions() {
 
   return (
     <>
-      <Row wrap style={styles.chips}>
+      <ChipStrip>
         <Chip
           icon="time-outline"
           label={timeText}
@@ -45,7 +44,7 @@ export function RequestOptions() {
           label={t(hasNote ? 'rider.note.edit' : 'rider.note.add')}
           onPress={() => setOpenSheet('note')}
         />
-      </Row>
+      </ChipStrip>
       {requiredFeatures.length > 0 && (
         <Row gap="xs" wrap>
           <FeatureTags features={requiredFeatures} />
@@ -66,7 +65,3 @@ export function RequestOptions() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {rowGap: 0, marginVertical: -spacing.xs},
-});

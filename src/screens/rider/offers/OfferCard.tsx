@@ -45,7 +45,7 @@ export const OfferCard = memo(function OfferCardContent({
         />
         <Divider />
         <Row wrap>
-          <Row gap="xs" wrap style={styles.arrival}>
+          <Row gap="xs" wrap style={styles.details}>
             <Icon name="time-outline" size={16} color="accent" />
             <Text variant="label">{arrival.short}</Text>
             <Text
@@ -60,12 +60,15 @@ export const OfferCard = memo(function OfferCardContent({
         {(offer.isReturnRide || driver.onTimePercent !== null) && (
           <Row wrap>
             {driver.onTimePercent !== null && (
-              <Text variant="caption" color="secondary" style={styles.arrival}>
-                {t('rider.offers.punctuality', {
-                  onTime: driver.onTimePercent,
-                  cancelled: driver.cancelledPercent,
-                })}
-              </Text>
+              <Row gap="xs" style={styles.details}>
+                <Icon name="checkmark-done" size={16} color="success" />
+                <Text variant="caption" color="secondary">
+                  {t('rider.offers.punctuality', {
+                    onTime: driver.onTimePercent,
+                    cancelled: driver.cancelledPercent,
+                  })}
+                </Text>
+              </Row>
             )}
             {offer.isReturnRide && (
               <Tag
@@ -83,5 +86,5 @@ export const OfferCard = memo(function OfferCardContent({
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm, paddingVertical: spacing.md},
-  arrival: {flexGrow: 1, flexShrink: 1},
+  details: {flexGrow: 1, flexShrink: 1},
 });

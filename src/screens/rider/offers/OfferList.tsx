@@ -14,6 +14,7 @@ import {
   type OfferSort,
 } from '../../../lib/offers';
 import {spacing} from '../../../theme/tokens';
+import {ChipStrip} from '../components/ChipStrip';
 import {OfferCard} from './OfferCard';
 import {RequestSummary} from './RequestSummary';
 
@@ -44,17 +45,19 @@ export function OfferList({request, offers, empty}: OfferListProps) {
   );
 
   const header = (
-    <Column gap="sm">
+    <Column gap="md" style={styles.header}>
       <RequestSummary request={request} />
       {offers.length > 0 && (
-        <ChipGroup
-          options={OFFER_SORTS.map(value => ({
-            value,
-            label: t(`rider.offers.sort.${value}`),
-          }))}
-          value={sort}
-          onChange={setSort}
-        />
+        <ChipStrip>
+          <ChipGroup
+            options={OFFER_SORTS.map(value => ({
+              value,
+              label: t(`rider.offers.sort.${value}`),
+            }))}
+            value={sort}
+            onChange={setSort}
+          />
+        </ChipStrip>
       )}
     </Column>
   );
@@ -81,6 +84,7 @@ export function OfferList({request, offers, empty}: OfferListProps) {
 }
 
 const styles = StyleSheet.create({
+  header: {marginBottom: spacing.xs},
   content: {
     flexGrow: 1,
     gap: spacing.sm,

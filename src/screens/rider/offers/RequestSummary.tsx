@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {usePriceContext, type RiderRequest} from '../../../api/requests';
+import type {Schemas} from '../../../api/types';
 import {Card, Divider} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/Layout';
@@ -14,6 +15,12 @@ export function RequestSummary({request}: {request: RiderRequest}) {
   const {t} = useTranslation();
   const {formatPickupTime, formatPrice} = useFormatter();
   const usualRange = usePriceContext(request.id).data?.usualRange;
+
+  function formatRange({lowCents, highCents}: Schemas['PriceRange']): string {
+    return lowCents === highCents
+      ? formatPrice(lowCents)
+      : `${formatPrice(lowCents)}–${formatPrice(highCents)}`;
+  }
 
   return (
     <Card variant="inset" style={styles.card}>
@@ -45,8 +52,7 @@ export function RequestSummary({request}: {request: RiderRequest}) {
             <Icon name="stats-chart" size={14} color="accent" />
             <Text variant="caption" color="secondary">
               {t('rider.offers.usualPrice', {
-                low: formatPrice(usualRange.lowCents),
-                high: formatPrice(usualRange.highCents),
+                range: formatRange(usualRange),
                 tripCount: usualRange.tripCount,
               })}
             </Text>

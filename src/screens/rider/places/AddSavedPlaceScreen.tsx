@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 import type {Place} from '../../../api/places';
 import {useSavePlace} from '../../../api/savedPlaces';
 import {Header} from '../../../components/Header';
+import {ListRow} from '../../../components/ListRow';
 import {ErrorNotice} from '../../../components/Notice';
 import {PlaceSearch} from '../../../components/PlaceSearch';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import type {ScreenProps} from '../../../navigation/types';
 import {useCurrentPlace} from '../hooks/useCurrentPlace';
-import {ListRow} from '../../../components/ListRow';
 
 export function AddSavedPlaceScreen({
   route,

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useDeleteSavedPlace, useSavedPlaces} from '../../../api/savedPlaces';
+import {EmptyState} from '../../../components/EmptyState';
 import {Header} from '../../../components/Header';
 import {IconButton} from '../../../components/IconButton';
-import {Column} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
+import {ListSection} from '../../../components/ListSection';
 import {ErrorNotice} from '../../../components/Notice';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
@@ -26,39 +27,49 @@ export function SavedPlacesScreen({navigation}: ScreenProps<'SavedPlaces'>) {
     <Screen
       header={<Header title={t('places.saved.title')} />}
       onRefresh={query.refetch}>
-      <Text color="secondary">{t('places.saved.intro')}</Text>
       <ErrorNotice error={deletion.error} />
       <QueryView query={query} skeleton={<Skeleton shape="row" />}>
         {() => (
-          <Column>
-            {saved.map(({key, title, icon, place}) => (
-              <ListRow
-                key={key}
-                icon={icon}
-                title={title}
-                subtitle={place.label}
-                trailing={
-                  <IconButton
-                    variant="plain"
-                    icon="trash-outline"
-                    color="secondary"
-                    label={t('places.saved.remove', {place: title})}
-                    disabled={deletion.isPending}
-                    onPress={() => deletion.mutate(key)}
-                  />
-                }
+          <>
+            {saved.length === 0 ? (
+              <EmptyState
+                icon="bookmark-outline"
+                title={t('places.saved.empty')}
+                body={t('places.saved.intro')}
               />
-            ))}
-            {addableKinds.map(kind => (
-              <ListRow
-                key={kind}
-                icon={kind === 'other' ? 'add' : KIND_ICONS[kind]}
-                tone="neutral"
-                title={t(`places.saved.add.${kind}`)}
-                onPress={() => navigation.navigate('AddSavedPlace', {kind})}
-              />
-            ))}
-          </Column>
+            ) : (
+              <Text color="secondary">{t('places.saved.intro')}</Text>
+            )}
+            <ListSection>
+              {saved.map(({key, title, icon, place}) => (
+                <ListRow
+                  key={key}
+                  icon={icon}
+                  title={title}
+                  subtitle={place.label}
+                  trailing={
+                    <IconButton
+                      variant="plain"
+                      icon="trash-outline"
+                      color="secondary"
+                      label={t('places.saved.remove', {place: title})}
+                      disabled={deletion.isPending}
+                      onPress={() => deletion.mutate(key)}
+                    />
+                  }
+                />
+              ))}
+              {addableKinds.map(kind => (
+                <ListRow
+                  key={kind}
+                  icon={kind === 'other' ? 'add' : KIND_ICONS[kind]}
+                  tone="neutral"
+                  title={t(`places.saved.add.${kind}`)}
+                  onPress={() => navigation.navigate('AddSavedPlace', {kind})}
+                />
+              ))}
+            </ListSection>
+          </>
         )}
       </QueryView>
     </Screen>

@@ -11,8 +11,9 @@ import {Screen} from '../../../components/Screen';
 import {useServices} from '../../../context/ServicesContext';
 import type {ScreenProps} from '../../../navigation/types';
 import type {Coordinates} from '../../../services/map';
-import {useMapCamera} from '../hooks/useMapCamera';
+import {STOP_TITLE_KEYS} from '../components/StopButton';
 import {useCurrentPlace, useStops} from '../hooks/useCurrentPlace';
+import {useMapCamera} from '../hooks/useMapCamera';
 import {useSelectStop} from './useSelectStop';
 
 const HELSINKI_CENTRE = {lat: 60.1699, lng: 24.9384};
@@ -59,7 +60,7 @@ export function StopOnMapScreen({route}: ScreenProps<'StopOnMap'>) {
       }>
       <MapView camera={camera} onCenterChange={setCenter} />
       <View style={[StyleSheet.absoluteFill, styles.pinLayer]}>
-        <Pin />
+        <Pin label={t(STOP_TITLE_KEYS[stop])} />
       </View>
     </Screen>
   );

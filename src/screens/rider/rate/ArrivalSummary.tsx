@@ -6,9 +6,9 @@ import {getCircleStyle} from '../../../components/IconBadge';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {getServerTime} from '../../../lib/serverClock';
 import type {RiderTrip} from '../../../lib/trips';
 import {createStyleHook} from '../../../theme/ThemeContext';
-import {getServerTime} from '../../../lib/serverClock';
 
 const JUST_ARRIVED_MS = 60 * 60_000;
 

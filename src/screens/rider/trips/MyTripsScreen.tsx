@@ -8,6 +8,7 @@ import {TabHeader} from '../../../components/Header';
 import {PagedList} from '../../../components/PagedList';
 import {Screen} from '../../../components/Screen';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {ChipStrip} from '../components/ChipStrip';
 import {TripCard} from './TripCard';
 
 const FILTERS = ['all', 'unfinished', 'completed', 'cancelled'] as const;
@@ -29,14 +30,16 @@ export function MyTripsScreen() {
         getSectionTitle={trip => formatDay(trip.promisedPickupAt)}
         renderItem={trip => <TripCard trip={trip} />}
         header={
-          <ChipGroup
-            options={FILTERS.map(value => ({
-              value,
-              label: t(`rider.trips.filter.${value}`),
-            }))}
-            value={filter}
-            onChange={setFilter}
-          />
+          <ChipStrip>
+            <ChipGroup
+              options={FILTERS.map(value => ({
+                value,
+                label: t(`rider.trips.filter.${value}`),
+              }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </ChipStrip>
         }
         empty={
           <EmptyState
