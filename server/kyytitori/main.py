@@ -1,3 +1,4 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -28,7 +29,10 @@ from kyytitori.jobs import WorkerTask, run_scheduler
 from kyytitori.services.positions import PositionBatcher
 from kyytitori.services.unit_of_work import Runtime
 
+logger = logging.getLogger(__name__)
+
 SHUTDOWN_TIMEOUT_SECONDS = 15
+WORKER_TIMEOUT_SECONDS = 60
 
 
 @dataclass(frozen=True)
@@ -78,10 +82,12 @@ def create_app(settings: Settings, gateways: ServerGateways) -> FastAPI:
         try:
             async with gateways.events.run():
                 async with run_scheduler(runtime, worker_tasks):
+                    logger.info("worker started")
                     yield
                 await positions.flush()
         finally:
             await runtime.database.dispose()
+        logger.info("worker stopped")
 
     app = create_api(run_lifespan)
     app.state.runtime = runtime
@@ -104,5 +110,7 @@ def build_uvicorn_options(settings: Settings) -> dict[str, Any]:
         # uvicorn's access log holds client addresses and query strings.
         "access_log": False,
         "log_config": None,
+        # With the default of 5 s, a busy machine kills each new worker during its imports.
+        "timeout_worker_healthcheck": WORKER_TIMEOUT_SECONDS,
         "timeout_graceful_shutdown": SHUTDOWN_TIMEOUT_SECONDS,
     }

@@ -124,3 +124,19 @@ async def admin(factory, driver):
 @pytest.fixture
 async def operator(factory):
     return await factory.create_operator()
+
+
+@pytest.fixture
+def environment(database_url, tmp_path):
+    """The variables of the console script."""
+    return {
+        "DATABASE_URL": database_url,
+        "JWT_SECRET": "test-secret-of-at-least-32-characters",
+        "PUBLIC_URL": "https://kyytitori.example.com",
+        "SMTP_HOST": "127.0.0.1",
+        "SMTP_PORT": "1025",
+        "SMTP_TLS": "none",
+        "MAIL_FROM": "noreply@example.com",
+        "STORAGE_DIRECTORY": str(tmp_path),
+        "REDIS_URL": "",
+    }

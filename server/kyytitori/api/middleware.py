@@ -6,6 +6,7 @@ from time import perf_counter
 import structlog
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
+from starlette.responses import PlainTextResponse
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from kyytitori.core.errors.common import PayloadTooLargeError
@@ -29,7 +30,7 @@ SECURITY_HEADERS = {
 }
 
 
-def record_request(scope: Scope, status: int, duration_seconds: float) -> None:
+def record_request(scope: Scope, status: int | None, duration_seconds: float) -> None:
     """Use the route's template, because paths and query strings can hold personal data."""
     route = scope["route"].path if "route" in scope else "unmatched"
     method = scope["method"] if scope["method"] in HTTPMethod.__members__ else "OTHER"
@@ -53,7 +54,7 @@ class RequestContextMiddleware:
         request_id = token_hex(8)
         structlog.contextvars.bind_contextvars(request_id=request_id)
         started_at = perf_counter()
-        status = 500
+        status: int | None = None
 
         async def send_with_headers(message: Message) -> None:
             nonlocal status
@@ -70,6 +71,12 @@ class RequestContextMiddleware:
 
         try:
             await self.app(scope, receive, send_with_headers)
+        except Exception:
+            # Starlette's own 500 is sent outside this middleware, so it would lack the request ID.
+            if status is None:
+                response = PlainTextResponse("Internal Server Error", 500)
+                await response(scope, receive, send_with_headers)
+            raise
         finally:
             record_request(scope, status, perf_counter() - started_at)
 

@@ -33,6 +33,7 @@ def format_request_room(request_id: UUID) -> str:
 
 class SocketEventPublisher:
     def __init__(self, client_manager: socketio.AsyncManager | None = None) -> None:
+        self._local_user_ids: set[UUID] = set()
         self.server = socketio.AsyncServer(
             client_manager,
             async_mode="asgi",
@@ -57,7 +58,7 @@ class SocketEventPublisher:
         if isinstance(payload, RiderOffer):
             rooms = [format_request_room(payload.request_id)]
         else:
-            rooms = [format_user_room(user_id) for user_id in user_ids]
+            rooms = [format_user_room(user_id) for user_id in self._filter_recipients(user_ids)]
         # emit(to=[]) would broadcast to every socket.
         if rooms:
             await self.server.emit(name, payload.model_dump(mode="json"), to=rooms)
@@ -72,11 +73,19 @@ class SocketEventPublisher:
                 await self.server.disconnect(sid)
 
     async def is_connected(self, user_id: UUID) -> bool:
-        return bool(self.list_local_sids(format_user_room(user_id)))
+        return user_id in self._local_user_ids
 
     def record_presence(self, user_id: UUID, *, is_connected: bool) -> None:
-        """Note the user's first or last socket on this worker. One worker has nobody to tell."""
+        """Record whether `user_id` has an authenticated socket on this worker."""
+        if is_connected:
+            self._local_user_ids.add(user_id)
+        else:
+            self._local_user_ids.discard(user_id)
 
     def list_local_sids(self, room: str | None) -> list[str]:
         """Return this worker's sockets in `room`, or all of them when `room` is None."""
         return [sid for sid, _ in self.server.manager.get_participants(NAMESPACE, room)]
+
+    def _filter_recipients(self, user_ids: Collection[UUID]) -> Collection[UUID]:
+        """Drop the users with no socket, so that an event for nobody is not serialized."""
+        return self._local_user_ids.intersection(user_ids)

@@ -1,5 +1,6 @@
 import asyncio
 import logging
+from collections.abc import Set
 from contextlib import suppress
 from time import time
 from uuid import UUID, uuid4
@@ -10,7 +11,7 @@ from redis.exceptions import RedisError
 logger = logging.getLogger(__name__)
 
 WORKERS_KEY = "kyytitori:presence"
-MIN_WRITE_INTERVAL_SECONDS = 0.5
+MIN_WRITE_INTERVAL_SECONDS = 1
 HEARTBEAT_SECONDS = 5
 LIFETIME_SECONDS = 15
 LOOKUP_TIMEOUT_SECONDS = 0.5
@@ -19,17 +20,13 @@ LOOKUP_TIMEOUT_SECONDS = 0.5
 class RedisPresence:
     """Each worker's connected users, as a Redis set that expires when the worker dies."""
 
-    def __init__(self, redis: Redis) -> None:
+    def __init__(self, redis: Redis, local_user_ids: Set[UUID]) -> None:
         self._redis = redis
         self._key = f"{WORKERS_KEY}:{uuid4().hex}"
-        self._user_ids: set[bytes] = set()
+        self._local_user_ids = local_user_ids
         self._has_changed = asyncio.Event()
 
-    def record(self, user_id: UUID, *, is_connected: bool) -> None:
-        if is_connected:
-            self._user_ids.add(user_id.bytes)
-        else:
-            self._user_ids.discard(user_id.bytes)
+    def mark_changed(self) -> None:
         self._has_changed.set()
 
     async def is_connected_to_another_worker(self, user_id: UUID) -> bool:
@@ -38,8 +35,8 @@ class RedisPresence:
             async with asyncio.timeout(LOOKUP_TIMEOUT_SECONDS):
                 pipeline = self._redis.pipeline(transaction=False)
                 for key in await self._redis.zrange(WORKERS_KEY, 0, -1):
-                    if key != self._key.encode():
-                        pipeline.sismember(key, user_id.bytes)
+                    if key != self._key:
+                        pipeline.sismember(str(key), user_id.hex)
                 return any(await pipeline.execute())
         except (RedisError, TimeoutError):
             return False
@@ -59,8 +56,8 @@ class RedisPresence:
     async def _write_snapshot(self) -> None:
         pipeline = self._redis.pipeline(transaction=True)
         pipeline.delete(self._key)
-        if self._user_ids:
-            pipeline.sadd(self._key, *self._user_ids)
+        if self._local_user_ids:
+            pipeline.sadd(self._key, *(user_id.hex for user_id in self._local_user_ids))
             pipeline.expire(self._key, LIFETIME_SECONDS)
         pipeline.zadd(WORKERS_KEY, {self._key: time()})
         pipeline.zremrangebyscore(WORKERS_KEY, 0, time() - LIFETIME_SECONDS)

@@ -23,17 +23,18 @@ class RedisEventPublisher(SocketEventPublisher):
     def __init__(self, redis_url: str) -> None:
         self._redis = Redis.from_url(
             redis_url,
+            decode_responses=True,
             socket_timeout=REDIS_TIMEOUT_SECONDS,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
             health_check_interval=HEALTH_CHECK_SECONDS,
             # A silent reconnection would hide that the subscription lost messages.
             retry=Retry(NoBackoff(), retries=0),
         )
-        self._presence = RedisPresence(self._redis)
         self._manager = QueuedRedisManager(
             self._redis, on_command=self._run_command, on_messages_lost=self._disconnect_all
         )
         super().__init__(self._manager)
+        self._presence = RedisPresence(self._redis, self._local_user_ids)
 
     @asynccontextmanager
     async def run(self) -> AsyncIterator[None]:
@@ -64,7 +65,12 @@ class RedisEventPublisher(SocketEventPublisher):
         return await self._presence.is_connected_to_another_worker(user_id)
 
     def record_presence(self, user_id: UUID, *, is_connected: bool) -> None:
-        self._presence.record(user_id, is_connected=is_connected)
+        super().record_presence(user_id, is_connected=is_connected)
+        self._presence.mark_changed()
+
+    def _filter_recipients(self, user_ids: Collection[UUID]) -> Collection[UUID]:
+        """Keep every user, because any of them may have a socket on another worker."""
+        return user_ids
 
     async def _run_command(self, message: WorkerMessage) -> None:
         match message["command"]:

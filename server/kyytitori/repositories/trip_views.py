@@ -4,9 +4,9 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, and_, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
+from sqlalchemy.orm import InstrumentedAttribute
 
 from kyytitori.models.auth import AuthSession
 from kyytitori.models.companies import Company
@@ -24,8 +24,13 @@ from kyytitori.repositories.trips import is_party
 # Column name to value. Row attribute access is several times slower than a dict lookup.
 TripRecord = dict[str, Any]
 
-RiderUser = aliased(User, name="rider_users")
-DriverUser = aliased(User, name="driver_users")
+
+def select_value(
+    column: InstrumentedAttribute[Any], condition: ColumnElement[bool]
+) -> ScalarSelect[Any]:
+    """Look up one value for each trip. As joins, these would multiply the planning time."""
+    return select(column).where(condition).correlate(Trip).scalar_subquery()
+
 
 SELECT_TRIPS = (
     select(
@@ -57,7 +62,6 @@ SELECT_TRIPS = (
         TripRequest.required_features,
         TripRequest.distance_km,
         TripRequest.duration_min,
-        Offer.empty_km_saved,
         Vehicle.plate,
         Vehicle.model,
         Vehicle.seats,
@@ -66,21 +70,16 @@ SELECT_TRIPS = (
         Driver.rating_count,
         Driver.on_time_percent,
         Driver.cancelled_percent,
-        Company.name.label("company_name"),
-        RiderUser.name.label("rider_name"),
-        DriverUser.name.label("driver_name"),
-        Rating.stars.label("rating_stars"),
-        FeeEntry.amount_cents.label("fee_cents"),
+        select_value(Offer.empty_km_saved, Offer.id == Trip.offer_id).label("empty_km_saved"),
+        select_value(Company.name, Company.id == Trip.company_id).label("company_name"),
+        select_value(User.name, User.id == Trip.rider_id).label("rider_name"),
+        select_value(User.name, User.id == Trip.driver_id).label("driver_name"),
+        select_value(Rating.stars, Rating.trip_id == Trip.id).label("rating_stars"),
+        select_value(FeeEntry.amount_cents, FeeEntry.trip_id == Trip.id).label("fee_cents"),
     )
     .join_from(Trip, TripRequest, TripRequest.id == Trip.request_id)
-    .join(Offer, Offer.id == Trip.offer_id)
     .join(Vehicle, Vehicle.id == Trip.vehicle_id)
     .join(Driver, Driver.user_id == Trip.driver_id)
-    .join(Company, Company.id == Trip.company_id)
-    .join(RiderUser, RiderUser.id == Trip.rider_id)
-    .join(DriverUser, DriverUser.id == Trip.driver_id)
-    .outerjoin(Rating, Rating.trip_id == Trip.id)
-    .outerjoin(FeeEntry, FeeEntry.trip_id == Trip.id)
 )
 
 SELECT_TRIP = SELECT_TRIPS.where(Trip.id == bindparam("trip_id"))
@@ -101,7 +100,7 @@ SELECT_CURRENT_TRIPS = SELECT_TRIPS.where(
             Trip.completed_at.is_not(None),
         ),
     ),
-    Rating.id.is_(None),
+    ~exists().where(Rating.trip_id == Trip.id),
 ).order_by(Trip.ended_at.desc().nulls_first(), Trip.promised_pickup_at)
 
 

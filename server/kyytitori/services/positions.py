@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import Collection
 from uuid import UUID
 
@@ -40,22 +41,23 @@ class PositionBatcher:
     def __init__(self, runtime: Runtime) -> None:
         self._runtime = runtime
         self._new_positions: dict[UUID, DriverPosition] = {}
-        self._skipped_positions: dict[UUID, DriverPosition] = {}
+        self._positions_to_retry: dict[UUID, DriverPosition] = {}
+        # The flush at shutdown must wait for a cancelled one to release its row locks.
+        self._flush_lock = asyncio.Lock()
 
     def add(self, driver_id: UUID, point: Point) -> None:
         now = self._runtime.gateways.clock.now()
         self._new_positions[driver_id] = DriverPosition(driver_id, point, now)
 
     async def flush(self) -> None:
-        new_positions = self._new_positions
-        positions = self._skipped_positions | new_positions
-        self._new_positions, self._skipped_positions = {}, {}
-        if not positions:
-            return
-        async with self._runtime.begin() as uow:
-            stored_ids = await write_positions(uow, positions)
-        STORED_POSITIONS.inc(len(stored_ids))
-        # A skipped driver's row may have been locked, so the position gets one more attempt.
-        self._skipped_positions = {
-            driver_id: new_positions[driver_id] for driver_id in new_positions.keys() - stored_ids
-        }
+        """Write the batch. A position gets a second attempt if its row is locked or this fails."""
+        async with self._flush_lock:
+            positions = self._positions_to_retry | self._new_positions
+            self._positions_to_retry, self._new_positions = self._new_positions, {}
+            if not positions:
+                return
+            async with self._runtime.begin() as uow:
+                stored_ids = await write_positions(uow, positions)
+            STORED_POSITIONS.inc(len(stored_ids))
+            for driver_id in stored_ids:
+                self._positions_to_retry.pop(driver_id, None)

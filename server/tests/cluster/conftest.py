@@ -1,19 +1,17 @@
 import asyncio
 import signal
-import socket
 
 import pytest
 from pydantic import RedisDsn
 
-from tests.support.servers import run_server
+from tests.support.servers import find_free_port, run_server
 
 
 class RedisProcess:
     """A Redis server of the test's own, on a free loopback port."""
 
     def __init__(self, directory):
-        with socket.create_server(("127.0.0.1", 0)) as probe:
-            port = probe.getsockname()[1]
+        port = find_free_port()
         self.url = f"redis://127.0.0.1:{port}/0"
         self._arguments = ["--bind", "127.0.0.1", "--port", str(port), "--dir", str(directory)]
 

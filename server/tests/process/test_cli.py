@@ -7,21 +7,6 @@ from dev.databases import create_temporary_database
 from kyytitori.cli import app
 
 
-@pytest.fixture
-def environment(database_url, tmp_path):
-    return {
-        "DATABASE_URL": database_url,
-        "JWT_SECRET": "test-secret-of-at-least-32-characters",
-        "PUBLIC_URL": "https://kyytitori.example.com",
-        "SMTP_HOST": "127.0.0.1",
-        "SMTP_PORT": "1025",
-        "SMTP_TLS": "none",
-        "MAIL_FROM": "noreply@example.com",
-        "STORAGE_DIRECTORY": str(tmp_path),
-        "REDIS_URL": None,
-    }
-
-
 async def run_command(command, environment):
     """A command starts its own event loop, so it runs in a thread."""
     return await asyncio.to_thread(CliRunner().invoke, app, command, env=environment)

@@ -2,6 +2,7 @@ import socket
 from dataclasses import replace
 
 import pytest
+from httpx import ASGITransport, AsyncClient
 from pydantic import SecretStr
 from sqlalchemy import exc, func, select, text
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
@@ -83,6 +84,16 @@ async def test_each_request_has_its_own_id(anonymous):
     first, second = await anonymous.get("/health"), await anonymous.get("/health")
 
     assert first.headers["x-request-id"] != second.headers["x-request-id"]
+
+
+async def test_unexpected_error_has_a_request_id(app):
+    app.state.runtime = None
+    transport = ASGITransport(app, raise_app_exceptions=False)
+
+    response = await AsyncClient(transport=transport).get("http://127.0.0.1/health")
+
+    assert response.status_code == 500
+    assert "x-request-id" in response.headers
 
 
 async def test_oversized_json_is_refused(anonymous):

@@ -3,6 +3,7 @@ from sqlalchemy import delete
 
 from kyytitori.api import socket_handlers
 from kyytitori.api.socket_handlers import SocketHandlers
+from kyytitori.gateways.events import format_user_room
 from kyytitori.models.auth import AuthSession
 from kyytitori.models.users import User
 from tests.support.servers import wait_until
@@ -34,7 +35,7 @@ async def test_failed_handshake_leaves_no_room_membership(server, rider, monkeyp
     client = await server.start_handshake({"token": rider.token})
 
     assert client.refusal == "service_unavailable"
-    assert not await server.events.is_connected(rider.id)
+    assert server.events.list_local_sids(format_user_room(rider.id)) == []
 
 
 async def test_origin_header_of_react_native_is_accepted(server, rider):

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from kyytitori.core.geometry import Point
@@ -84,6 +86,17 @@ async def test_locked_driver_is_written_by_the_next_batch(driver, batcher, runti
     async with runtime.begin() as uow:
         await lock_row(uow.session, Driver, driver.id)
         await report_position(batcher, driver, HELSINKI)
+
+    await batcher.flush()
+
+    assert await read_position(driver) == HELSINKI
+
+
+async def test_cancelled_batch_is_written_by_the_next_one(driver, batcher):
+    batcher.add(driver.id, HELSINKI)
+    cancelled_flush = asyncio.create_task(batcher.flush())
+    await asyncio.sleep(0)
+    cancelled_flush.cancel()
 
     await batcher.flush()
 
