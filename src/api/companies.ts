@@ -5,7 +5,8 @@ import {
 } from '@tanstack/react-query';
 import {useApi} from '../context/SessionContext';
 import type {PickedFile} from '../services/types';
-import {storeNewRole, useMe} from './me';
+import {getErrorCode} from './ApiError';
+import {ME_KEY, storeNewRole, useMe} from './me';
 import type {Schemas} from './types';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 import {useWrite} from './useWrite';
@@ -48,7 +49,15 @@ export function useRegisterCompany() {
       await api.post('/companies', {body});
       return isDriver ? api.post('/me/driver', {body: {}}) : api.get('/me');
     },
-    {onSuccess: me => storeNewRole(queryClient, me)},
+    {
+      onSuccess: me => storeNewRole(queryClient, me),
+      onError: error => {
+        // An earlier attempt whose response was lost may have registered the company.
+        if (getErrorCode(error) === 'role_change_refused') {
+          void queryClient.invalidateQueries({queryKey: ME_KEY});
+        }
+      },
+    },
   );
 }
 

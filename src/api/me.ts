@@ -65,8 +65,6 @@ export function useBecomeDriver() {
 
 function storeDeletion(queryClient: QueryClient, deletion: Me['deletion']) {
   queryClient.setQueryData<Me>(ME_KEY, me => me && {...me, deletion});
-  // The server also closes the user's open request and offers.
-  void queryClient.invalidateQueries();
 }
 
 export function useRequestDeletion() {

@@ -34,7 +34,7 @@ const NAVIGATORS: Record<AccountState, ComponentType> = {
   drivingAdmin: DriverNavigator,
 };
 
-const STATES_WITH_TRIPS: AccountState[] = ['rider', 'driver', 'drivingAdmin'];
+const STATES_WITHOUT_USER: AccountState[] = ['signedOut', 'loading'];
 
 interface AccountNavigatorProps {
   accountState: AccountState;
@@ -58,7 +58,7 @@ function AccountNavigator({accountState, initialState}: AccountNavigatorProps) {
       onReady={() => setIsReady(true)}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Navigator />
-      {isReady && STATES_WITH_TRIPS.includes(accountState) && (
+      {isReady && !STATES_WITHOUT_USER.includes(accountState) && (
         <TripNotifications />
       )}
     </NavigationContainer>

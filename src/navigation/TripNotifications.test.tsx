@@ -95,6 +95,18 @@ describe('delivery', () => {
     expect(server.account.notifications).toEqual([]);
   });
 
+  test('reaches a driver whom the company has removed', async () => {
+    const {server, device} = await renderAccount({me: {role: null}});
+
+    await emitEvent(server, 'notification:new', {
+      ...NEW_OFFER,
+      type: 'tripCancelled',
+      tripId: 'trip-1',
+    });
+
+    expect(device.log.displayed).toMatchObject([{title: 'Trip cancelled'}]);
+  });
+
   test('leaves the list of offers live when permission is denied', async () => {
     const {server} = await renderOffers({
       deviceState: {notificationPermission: 'blocked'},

@@ -6,21 +6,23 @@ import {useNotificationDelivery} from '../hooks/useNotificationDelivery';
 import {usePickupReminders} from '../hooks/usePickupReminders';
 import type {NotificationTarget} from '../services/notifications';
 
-/** The notifications of a rider or a driver. Mount it only when navigation is ready. */
+/** The signed-in user's notifications. Mount it only when navigation is ready. */
 export function TripNotifications(): null {
   const navigation = useNavigation();
   const {notifications} = useServices();
-  const {isDriver} = useMe();
+  const {role, isDriver} = useMe();
+  const isRider = role === 'rider';
   useNotificationDelivery();
   usePickupReminders();
 
   const openTarget = useEffectEvent(
     ({type, tripId, requestId}: NotificationTarget) => {
-      if (tripId) {
-        const riderRoute = type === 'ratingPrompt' ? 'Rate' : 'ActiveTrip';
-        const route = isDriver ? 'DriverTrip' : riderRoute;
+      if (isDriver && tripId) {
+        navigation.navigate('DriverTrip', {tripId}, {pop: true});
+      } else if (isRider && tripId) {
+        const route = type === 'ratingPrompt' ? 'Rate' : 'ActiveTrip';
         navigation.navigate(route, {tripId}, {pop: true});
-      } else if (requestId && !isDriver) {
+      } else if (isRider && requestId) {
         navigation.navigate('Offers', {requestId}, {pop: true});
       }
     },

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {NETWORK_FAILURE, Refusal} from '../../../dev/fakeServer/fakeRouter';
 import {
+  ADMIN,
   buildFieldRefusal,
   pressText,
   renderAccount,
@@ -60,6 +61,20 @@ test('registers one company when joining it as a driver needs a retry', async ()
 
   const [first, second] = server.getRequests('post', '/companies');
   expect(second.idempotencyKey).toBe(first.idempotencyKey);
+});
+
+test('opens the company that an earlier attempt registered', async () => {
+  const {server} = await renderFilledForm();
+  Object.assign(server.account.me, ADMIN);
+  server.failNext(
+    'post',
+    '/companies',
+    new Refusal(409, 'role_change_refused'),
+  );
+
+  await pressControl('Register company');
+
+  expect(screen.getByRole('tab', {name: 'Fees'})).toBeOnTheScreen();
 });
 
 test.each([
