@@ -13,8 +13,6 @@ import {createFakeDevice} from '../standIns/fakeDevice';
 import {pressControl, replaceText} from './interactions';
 import {advanceTime, renderApp} from './renderApp';
 
-export {emitEvent, pressControl} from './interactions';
-
 const SEARCH_DURATION_MS = 500;
 const CLOCK_REFRESH_MS = 5000;
 const MINUTES_PER_WEEK = 7 * 24 * 60;

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import type {DriverProfile} from '../api/ratings';
+import {useFormatter} from '../hooks/useFormatter';
+import {createStyleHook} from '../theme/ThemeContext';
 import {Card, Divider} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Column, Row} from './Layout';
-import {Text} from './Text';
-import {useFormatter} from '../hooks/useFormatter';
-import {createStyleHook} from '../theme/ThemeContext';
 import {STAR_VALUES} from './Stars';
+import {Text} from './Text';
 
 function Histogram({profile}: {profile: DriverProfile}) {
   const {t} = useTranslation();

@@ -2,14 +2,14 @@ import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Schemas} from '../api/types';
+import {useFormatter} from '../hooks/useFormatter';
+import {sizes, spacing} from '../theme/tokens';
 import {Divider} from './Card';
 import {IconButton} from './IconButton';
 import {Column, Row} from './Layout';
 import {ReportSheet} from './ReportSheet';
-import {Text} from './Text';
-import {useFormatter} from '../hooks/useFormatter';
-import {sizes, spacing} from '../theme/tokens';
 import {Stars} from './Stars';
+import {Text} from './Text';
 
 export function ReviewList({reviews}: {reviews: Schemas['Review'][]}) {
   const {t} = useTranslation();

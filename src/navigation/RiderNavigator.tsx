@@ -1,7 +1,8 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {ProfileScreen} from '../screens/profile/ProfileScreen';
-import {ActiveTripScreen} from '../screens/rider/activeTrip/ActiveTripScreen';
 import {BlockedDriversScreen} from '../screens/rider/BlockedDriversScreen';
+import {RequestDraftProvider} from '../screens/rider/RequestDraftContext';
+import {ActiveTripScreen} from '../screens/rider/activeTrip/ActiveTripScreen';
 import {DriverDetailScreen} from '../screens/rider/driverDetail/DriverDetailScreen';
 import {RiderHomeScreen} from '../screens/rider/home/RiderHomeScreen';
 import {useOpenEndedTrip} from '../screens/rider/hooks/useOpenEndedTrip';
@@ -13,12 +14,11 @@ import {SavedPlacesScreen} from '../screens/rider/places/SavedPlacesScreen';
 import {StopOnMapScreen} from '../screens/rider/places/StopOnMapScreen';
 import {StopSearchScreen} from '../screens/rider/places/StopSearchScreen';
 import {RateScreen} from '../screens/rider/rate/RateScreen';
-import {RequestDraftProvider} from '../screens/rider/RequestDraftContext';
 import {MyTripsScreen} from '../screens/rider/trips/MyTripsScreen';
 import {TripDetailScreen} from '../screens/rider/trips/TripDetailScreen';
+import {TabBar} from './TabBar';
 import {Stack, STACK_OPTIONS, TAB_OPTIONS, Tabs} from './navigators';
 import {renderSharedScreens} from './sharedScreens';
-import {TabBar} from './TabBar';
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 

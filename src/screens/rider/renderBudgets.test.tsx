@@ -3,8 +3,8 @@ import {
   buildTaxiPosition,
 } from '../../../dev/fakeServer/records/requests';
 import {buildRiderTrip} from '../../../dev/fakeServer/records/trips';
-import {advanceTime} from '../../../dev/jest/renderApp';
 import {emitEvent} from '../../../dev/jest/interactions';
+import {advanceTime} from '../../../dev/jest/renderApp';
 import {renderOffers, renderWithTrips} from '../../../dev/jest/riderScenarios';
 import * as textModule from '../../components/Text';
 

@@ -139,12 +139,15 @@ describe('cancellation by the rider', () => {
     ).toBeOnTheScreen();
   });
 
-  test('is not offered on board', async () => {
+  test('gives way to a report on board', async () => {
     await renderActiveTrip({status: 'onboard'});
 
     expect(
       screen.queryByRole('button', {name: 'Cancel trip'}),
     ).not.toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: 'Report a problem'}),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -4,13 +4,17 @@ import {StyleSheet} from 'react-native';
 import {Button} from '../../../components/Button';
 import {CancellationSheet} from '../../../components/CancellationSheet';
 import {Row} from '../../../components/Layout';
+import {ReportSheet} from '../../../components/ReportSheet';
 import {useRelayCall} from '../../../hooks/useRelayCall';
 import type {RiderTrip} from '../../../lib/trips';
 
 export function TripActions({trip}: {trip: RiderTrip}) {
   const {t} = useTranslation();
   const {startCall, isPending} = useRelayCall(trip.id);
-  const [isCancelling, setIsCancelling] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'cancel' | 'report'>();
+  const closeSheet = () => setOpenSheet(undefined);
+  const secondAction = trip.status === 'onboard' ? 'report' : 'cancel';
+
   return (
     <Row gap="md" align="stretch" wrap>
       <Button
@@ -22,22 +26,23 @@ export function TripActions({trip}: {trip: RiderTrip}) {
         style={styles.button}
         onPress={startCall}
       />
-      {trip.status !== 'onboard' && (
-        <>
-          <Button
-            fill
-            variant="secondary"
-            label={t('rider.trip.cancel')}
-            style={styles.button}
-            onPress={() => setIsCancelling(true)}
-          />
-          <CancellationSheet
-            isVisible={isCancelling}
-            trip={trip}
-            onClose={() => setIsCancelling(false)}
-          />
-        </>
-      )}
+      <Button
+        fill
+        variant="secondary"
+        label={t(`rider.trip.${secondAction}`)}
+        style={styles.button}
+        onPress={() => setOpenSheet(secondAction)}
+      />
+      <CancellationSheet
+        isVisible={openSheet === 'cancel' && secondAction === 'cancel'}
+        trip={trip}
+        onClose={closeSheet}
+      />
+      <ReportSheet
+        isVisible={openSheet === 'report'}
+        target={{tripId: trip.id}}
+        onClose={closeSheet}
+      />
     </Row>
   );
 }

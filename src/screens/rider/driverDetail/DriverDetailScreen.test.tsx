@@ -5,8 +5,8 @@ import {
   buildRiderOffer,
 } from '../../../../dev/fakeServer/records/requests';
 import {buildRiderTrip} from '../../../../dev/fakeServer/records/trips';
-import {advanceTime, user} from '../../../../dev/jest/renderApp';
 import {emitEvent, pressControl} from '../../../../dev/jest/interactions';
+import {advanceTime, user} from '../../../../dev/jest/renderApp';
 import {getLastBody, renderOffers} from '../../../../dev/jest/riderScenarios';
 import type {RiderOffer} from '../../../api/offers';
 import type {DriverProfile} from '../../../api/ratings';

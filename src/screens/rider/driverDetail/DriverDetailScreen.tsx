@@ -9,6 +9,8 @@ import {IconBadge} from '../../../components/IconBadge';
 import {Column, Row} from '../../../components/Layout';
 import {Notice} from '../../../components/Notice';
 import {QueryView} from '../../../components/QueryView';
+import {RatingBreakdown} from '../../../components/RatingBreakdown';
+import {ReviewList} from '../../../components/ReviewList';
 import {Screen} from '../../../components/Screen';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
@@ -16,8 +18,6 @@ import {FeatureTags} from '../../../components/VehicleFeatures';
 import {useHasPassed} from '../../../hooks/useServerTime';
 import type {ScreenProps} from '../../../navigation/types';
 import {AcceptOfferBar} from './AcceptOfferBar';
-import {RatingBreakdown} from '../../../components/RatingBreakdown';
-import {ReviewList} from '../../../components/ReviewList';
 
 function DriverHeading({profile}: {profile: DriverProfile}) {
   const {t} = useTranslation();

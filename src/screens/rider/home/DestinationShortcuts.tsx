@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
+import {useDraftForm} from '../RequestDraftContext';
 import {ChipStrip} from '../components/ChipStrip';
 import {usePlaceShortcuts} from '../places/usePlaceShortcuts';
-import {useDraftForm} from '../RequestDraftContext';
 
 export function DestinationShortcuts() {
   const {t} = useTranslation();

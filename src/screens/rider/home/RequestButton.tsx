@@ -7,8 +7,8 @@ import {Button} from '../../../components/Button';
 import {ErrorNotice} from '../../../components/Notice';
 import {buildRequestBody, EMPTY_DRAFT} from '../../../lib/requestDraft';
 import {useIsOnline} from '../../../socket/SocketProvider';
-import {useOpenOffers} from '../hooks/useOpenOffers';
 import {useDraftForm} from '../RequestDraftContext';
+import {useOpenOffers} from '../hooks/useOpenOffers';
 
 interface RequestButtonProps {
   pickup: Place | null;

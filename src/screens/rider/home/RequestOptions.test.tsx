@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
-import {user} from '../../../../dev/jest/renderApp';
 import {pressControl} from '../../../../dev/jest/interactions';
+import {user} from '../../../../dev/jest/renderApp';
 import {
   chooseDestination,
   getLastBody,

@@ -12,12 +12,12 @@ import {
   buildRiderTrip,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
-import {advanceTime, renderApp} from '../../../../dev/jest/renderApp';
 import {
   emitEvent,
   pressControl,
   setReachable,
 } from '../../../../dev/jest/interactions';
+import {advanceTime, renderApp} from '../../../../dev/jest/renderApp';
 import {
   getLastBody,
   renderOffers,

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {advanceTime, user} from '../../../../dev/jest/renderApp';
 import {pressControl} from '../../../../dev/jest/interactions';
+import {advanceTime, user} from '../../../../dev/jest/renderApp';
 import {
   chooseDestination,
   getLastBody,

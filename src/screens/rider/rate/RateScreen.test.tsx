@@ -1,8 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {NETWORK_FAILURE} from '../../../../dev/fakeServer/fakeRouter';
 import {formatTimeFromNow} from '../../../../dev/fakeServer/records/trips';
-import {user} from '../../../../dev/jest/renderApp';
 import {pressControl} from '../../../../dev/jest/interactions';
+import {advanceTime, user} from '../../../../dev/jest/renderApp';
 import {
   buildCompletedTrip,
   getLastBody,
@@ -83,6 +83,17 @@ test.each([
     expect(device.log.reviewRequestCount).toBe(expected);
   },
 );
+
+test('shows the details of a trip that is already rated when its notification is pressed', async () => {
+  const {device} = await renderWithTrips(
+    buildCompletedTrip({ratingStars: 5, canRateUntil: null}),
+  );
+
+  act(() => device.pressNotification({type: 'ratingPrompt', tripId: 'trip-1'}));
+  await advanceTime();
+
+  expect(screen.getByText('Your rating')).toBeOnTheScreen();
+});
 
 describe('prompt', () => {
   async function skipAndRestart(daysLater: number) {

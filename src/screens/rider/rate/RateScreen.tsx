@@ -15,10 +15,13 @@ import {Text} from '../../../components/Text';
 import {useServices} from '../../../context/ServicesContext';
 import {useToast} from '../../../context/ToastContext';
 import {LIMITS} from '../../../lib/limits';
-import type {RiderTrip} from '../../../lib/trips';
+import {canRate} from '../../../lib/riderActivity';
+import {getServerTime} from '../../../lib/serverClock';
+import {isUnfinished, type RiderTrip} from '../../../lib/trips';
 import type {ScreenProps} from '../../../navigation/types';
 import {spacing} from '../../../theme/tokens';
 import {TripLoader} from '../components/TripLoader';
+import {TripRedirect} from '../components/TripRedirect';
 import {ArrivalSummary} from './ArrivalSummary';
 import {StarPicker, type StarValue} from './StarPicker';
 import {useRatingPromptDate} from './useRatingPromptDate';
@@ -69,6 +72,10 @@ function RatingForm({trip}: {trip: RiderTrip}) {
     ),
   );
 
+  // A notification can outlive its prompt. A stale, still unfinished trip waits for its refetch.
+  if (rating.isIdle && !isUnfinished(trip) && !canRate(trip, getServerTime())) {
+    return <TripRedirect routeName="TripDetail" tripId={trip.id} />;
+  }
   return (
     <Screen
       header={
@@ -117,7 +124,7 @@ function RatingForm({trip}: {trip: RiderTrip}) {
 export function RateScreen({route}: ScreenProps<'Rate'>) {
   return (
     <TripLoader tripId={route.params.tripId}>
-      {trip => <RatingForm trip={trip} />}
+      {trip => <RatingForm key={trip.id} trip={trip} />}
     </TripLoader>
   );
 }

@@ -5,8 +5,8 @@ import {
   buildRiderTrip,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
-import {advanceTime} from '../../../../dev/jest/renderApp';
 import {pressControl} from '../../../../dev/jest/interactions';
+import {advanceTime} from '../../../../dev/jest/renderApp';
 import {
   buildCompletedTrip,
   renderWithTrips,

@@ -52,7 +52,7 @@ export function PastTripActions({trip}: {trip: RiderTrip}) {
       {trip.status === 'completed' && <EmailSummaryRow tripId={trip.id} />}
       <ListRow
         icon="flag-outline"
-        title={t('rider.trips.report')}
+        title={t('rider.trip.report')}
         onPress={() => setIsReporting(true)}
       />
       <BlockDriverRow driver={trip.driver} />

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {formatTimeFromNow} from '../../../../dev/fakeServer/records/trips';
-import {user} from '../../../../dev/jest/renderApp';
 import {pressControl} from '../../../../dev/jest/interactions';
+import {user} from '../../../../dev/jest/renderApp';
 import {
   buildCompletedTrip,
   getLastBody,

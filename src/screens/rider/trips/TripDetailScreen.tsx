@@ -17,12 +17,12 @@ import {isUnfinished, type RiderTrip} from '../../../lib/trips';
 import type {ScreenProps} from '../../../navigation/types';
 import {createStyleHook} from '../../../theme/ThemeContext';
 import {radii} from '../../../theme/tokens';
+import {useOpenDraft} from '../RequestDraftContext';
 import {UnfinishedTrip} from '../activeTrip/UnfinishedTrip';
 import {DriverIdentity} from '../components/DriverIdentity';
 import {RepeatRequestButton} from '../components/RepeatRequestButton';
 import {TripRouteMap} from '../components/RouteMap';
 import {TripLoader} from '../components/TripLoader';
-import {useOpenDraft} from '../RequestDraftContext';
 import {PastTripActions} from './PastTripActions';
 import {Receipt} from './Receipt';
 
