@@ -85,6 +85,20 @@ async def test_message_flood_closes_the_socket(websocket, accepted_points, monke
     assert accepted_points == []
 
 
+async def test_rate_limit_restarts_each_second(monkeypatch):
+    async def receive():
+        return {"type": "websocket.receive", "text": "3"}
+
+    monkeypatch.setattr(socket_limits, "monotonic", lambda: 0)
+    receiver = socket_limits.LimitedReceiver({}, receive)
+    messages = [await receiver() for _ in range(50)]
+    monkeypatch.setattr(socket_limits, "monotonic", lambda: 1)
+
+    messages += [await receiver() for _ in range(51)]
+
+    assert messages.index(socket_limits.POLICY_VIOLATION) == 100
+
+
 async def test_socket_that_never_authenticates_is_closed(anonymous_websocket, monkeypatch):
     monkeypatch.setattr(socket_limits, "HANDSHAKE_TIMEOUT_SECONDS", 0)
 
