@@ -4,6 +4,7 @@ import pytest
 
 from kyytitori.core.errors.places import PlaceImportError
 from kyytitori.services.place_import import import_places
+from kyytitori.services.place_import.parsing import InvalidRowError, parse_integer
 from tests.places.support import (
     PLACE_HEADER,
     Address,
@@ -53,6 +54,17 @@ async def test_spreadsheet_form_imports_like_a_clean_list(import_bytes, rider, c
         60.18,
         24.93,
     ]
+
+
+@pytest.mark.parametrize("value", ["12500", "12 500", "12,500", "12.500", "12500.0", "12 500,00"])
+def test_formatted_integer_is_parsed(value):
+    assert parse_integer(value, column="population", maximum=99_999) == 12500
+
+
+@pytest.mark.parametrize("value", ["12,5", "-1", "many", "100000"])
+def test_invalid_integer_names_its_column(value):
+    with pytest.raises(InvalidRowError, match="population is not an integer"):
+        parse_integer(value, column="population", maximum=99_999)
 
 
 async def test_gzipped_file_is_the_same_dataset_as_the_plain_file(import_bytes):

@@ -49,7 +49,9 @@ class CsvFile:
 
     def _find_column_indexes(self, required: Sequence[str], optional: Sequence[str]) -> list[int]:
         if missing := [name for name in required if name not in self.columns]:
-            raise self._refuse_line(f"the header lacks the columns {', '.join(missing)}")
+            raise self._refuse_line(
+                f"the header, which must be the first row, lacks the columns {', '.join(missing)}"
+            )
         names = [*required, *optional]
         if repeated := [name for name in names if self.columns.count(name) > 1]:
             raise self._refuse_line(f"the header repeats the columns {', '.join(repeated)}")

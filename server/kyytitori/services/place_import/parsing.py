@@ -1,5 +1,6 @@
 """Validates the fields of the two file formats."""
 
+import re
 import unicodedata
 from functools import cache, lru_cache
 from hashlib import blake2b
@@ -25,7 +26,8 @@ OPTIONAL_ADDRESS_COLUMNS = ("location_srid",)
 PLACE_COLUMNS = ("name", "category", "municipality_code", "latitude", "longitude")
 OPTIONAL_PLACE_COLUMNS = ("name_sv", "name_en", "population")
 
-ADDRESS_SRID = "3067"
+ADDRESS_SRID = 3067
+MAX_SRID = 999_999
 # With a house number and a municipality, a name still fits the 200 characters of a label.
 MAX_NAME_LENGTH = 150
 MAX_HOUSE_NUMBER = 99_999
@@ -33,6 +35,10 @@ MAX_POPULATION = 10_000_000
 # Millions of rows repeat the same streets, house numbers and postal codes.
 STREET_CACHE_SIZE = 300_000
 VALUE_CACHE_SIZE = 10_000
+
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
+# What a spreadsheet adds to an integer: spaces, thousands separators and zero decimals.
+INTEGER_FORMATTING_PATTERN = re.compile(r"\s|[.,](?=\d{3}\b)|[.,]0{1,2}\s*$")
 
 
 class InvalidRowError(ValueError):
@@ -48,8 +54,8 @@ def parse_name(value: str) -> str:
     name = unicodedata.normalize("NFC", " ".join(value.split()))
     if len(name) > MAX_NAME_LENGTH:
         raise InvalidRowError(f"name longer than {MAX_NAME_LENGTH} characters")
-    if "\x00" in name:
-        raise InvalidRowError("NUL character in the name")
+    if CONTROL_CHARACTER_PATTERN.search(name):
+        raise InvalidRowError("control character in the name")
     return name
 
 
@@ -65,7 +71,7 @@ def parse_coordinate(value: str) -> float:
 
 @lru_cache(maxsize=VALUE_CACHE_SIZE)
 def parse_integer(value: str, *, column: str, maximum: int) -> int | None:
-    digits = "".join(value.split())
+    digits = INTEGER_FORMATTING_PATTERN.sub("", value)
     if not digits:
         return None
     if not (digits.isdecimal() and len(digits) < 10 and int(digits) <= maximum):
@@ -74,8 +80,8 @@ def parse_integer(value: str, *, column: str, maximum: int) -> int | None:
 
 
 def parse_municipality_code(value: str) -> str:
-    # A spreadsheet drops the leading zeros.
-    code = value.strip().zfill(3)
+    # A spreadsheet treats a code as a number, and drops its leading zeros.
+    code = INTEGER_FORMATTING_PATTERN.sub("", value).zfill(3)
     if code not in MUNICIPALITIES:
         raise InvalidRowError("missing or unknown municipality code")
     return code
@@ -83,7 +89,7 @@ def parse_municipality_code(value: str) -> str:
 
 @lru_cache(maxsize=VALUE_CACHE_SIZE)
 def parse_postal_code(value: str) -> str:
-    code = value.strip()
+    code = INTEGER_FORMATTING_PATTERN.sub("", value)
     return code.zfill(5) if code.isdecimal() and len(code) <= 5 else ""
 
 
@@ -111,7 +117,7 @@ def get_address_transformer() -> Transformer:
 def parse_address_row(fields: tuple[str, ...]) -> AddressRow:
     x, y, name_fi, name_sv, number, letter, municipality_code, postal_code, srid = fields
     street = parse_street(name_fi, name_sv, municipality_code)
-    if srid.strip() not in ("", ADDRESS_SRID):
+    if parse_integer(srid, column="location_srid", maximum=MAX_SRID) not in (None, ADDRESS_SRID):
         raise InvalidRowError(f"location_srid is not {ADDRESS_SRID}")
     lng, lat = get_address_transformer().transform(parse_coordinate(x), parse_coordinate(y))
     letter = letter.strip().lower()
