@@ -92,7 +92,7 @@ test('a one-person company gets from Welcome to its first offer', async ({
 
   const rider = await accounts.createRider();
   const request = await createRequest(rider);
-  await getText('Helsinki Airport, Vantaa').click();
+  await getButton(/Kluuvi/).click();
   await getField(/^Your price/).fill('45');
   await getButton('Send offer').click();
 
@@ -116,6 +116,7 @@ test('a removed driver returns to the role choice', async ({
   await admin.getButton('Remove').click();
   await expect(admin.getText('No drivers yet')).toBeVisible();
   await driver.getTab('Earnings').click();
+  await driver.getTab('Home').click();
 
   await expect(driver.getText('How will you use Kyytitori?')).toBeVisible();
 });

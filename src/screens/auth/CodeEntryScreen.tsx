@@ -71,6 +71,7 @@ export function CodeEntryScreen({navigation, route}: ScreenProps<'CodeEntry'>) {
             label={email}
             aria-label={t('account.code.changeEmail', {email})}
             trailingIcon="create-outline"
+            style={styles.email}
             onPress={() => navigation.goBack()}
           />
         </Column>
@@ -104,5 +105,6 @@ export function CodeEntryScreen({navigation, route}: ScreenProps<'CodeEntry'>) {
 const styles = StyleSheet.create({
   card: {marginTop: BADGE_SIZE / 2, paddingTop: 0, borderRadius: radii.sheet},
   intro: {marginTop: -BADGE_SIZE / 2},
+  email: {maxWidth: '100%'},
   spinner: {height: sizes.touchTarget},
 });

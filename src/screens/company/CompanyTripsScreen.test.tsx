@@ -21,7 +21,7 @@ async function renderTrips(...trips) {
 test('shows the time, driver, vehicle and fee of a trip', async () => {
   await renderTrips(TRIP);
 
-  expect(screen.getByText('09:12 · Mikko Laine · KTX-482')).toBeOnTheScreen();
+  expect(screen.getByText('09:12 · KTX-482 · Mikko Laine')).toBeOnTheScreen();
   expect(screen.getByText('fee €1.90')).toBeOnTheScreen();
 });
 

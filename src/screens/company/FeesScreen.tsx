@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   useCurrentStatement,
@@ -6,8 +5,6 @@ import {
   type Statement,
 } from '../../api/statements';
 import {EmptyState} from '../../components/EmptyState';
-import {Column} from '../../components/Layout';
-import {ListRow} from '../../components/ListRow';
 import {ListSection} from '../../components/ListSection';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
@@ -16,7 +13,7 @@ import {SummaryCard} from '../../components/SummaryCard';
 import {Text} from '../../components/Text';
 import {useFormatter} from '../../hooks/useFormatter';
 import {CompanyHeader} from './components/CompanyHeader';
-import {StatementTag} from './components/StatementTag';
+import {StatementRow} from './components/StatementRow';
 import {useCompanyRefresh} from './useCompanyRefresh';
 import {useMonthName} from './useMonthName';
 
@@ -44,9 +41,6 @@ function CurrentMonthCard({statement}: {statement: Statement}) {
 
 function StatementList({statements}: {statements: Statement[]}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {formatAmount} = useFormatter();
-  const getMonthName = useMonthName();
   if (statements.length === 0) {
     return (
       <EmptyState
@@ -59,23 +53,7 @@ function StatementList({statements}: {statements: Statement[]}) {
   return (
     <ListSection title={t('company.fees.statements')}>
       {statements.map(statement => (
-        <ListRow
-          key={statement.month}
-          icon="document-text-outline"
-          title={getMonthName(statement.month)}
-          subtitle={t('company.fees.tripCount', {count: statement.tripCount})}
-          trailing={
-            <Column align="flex-end" gap="xs">
-              <Text variant="heading" maxFontSizeMultiplier={1.2}>
-                {formatAmount(statement.totalCents)}
-              </Text>
-              <StatementTag statement={statement} />
-            </Column>
-          }
-          onPress={() =>
-            navigation.navigate('Statement', {month: statement.month})
-          }
-        />
+        <StatementRow key={statement.month} statement={statement} />
       ))}
     </ListSection>
   );

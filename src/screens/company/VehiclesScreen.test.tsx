@@ -40,7 +40,7 @@ test('lists a new vehicle with its seats and features', async () => {
   await pressAndClose('Save vehicle');
 
   expect(screen.getByRole('button', {name: /ABC-123/})).toHaveTextContent(
-    /Mercedes Vito · 5 passenger seats.*Wheelchair access/,
+    /Mercedes Vito · 5 seats.*Wheelchair access/,
   );
 });
 

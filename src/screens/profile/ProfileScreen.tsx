@@ -41,9 +41,15 @@ export function ProfileScreen() {
       <Row gap="lg">
         <Avatar name={me.name} size={80} />
         <Column fill>
-          <Text variant="title">{me.name}</Text>
-          <Text color="secondary">{me.email}</Text>
-          <Text color="secondary">{me.phone}</Text>
+          <Text variant="title" maxFontSizeMultiplier={1.4}>
+            {me.name}
+          </Text>
+          <Text color="secondary" maxFontSizeMultiplier={1.4}>
+            {me.email}
+          </Text>
+          <Text color="secondary" maxFontSizeMultiplier={1.4}>
+            {me.phone}
+          </Text>
         </Column>
       </Row>
       {isRider && <RiderSections />}

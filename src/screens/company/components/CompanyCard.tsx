@@ -16,9 +16,14 @@ const STATUS_LOOKS = {
   suspended: {tone: 'error', icon: 'pause-circle'},
 } as const;
 
+/** From €100 up, the cents do not fit in a third of the card. */
+function roundLargeAmount(cents: number): number {
+  return cents < 10_000 ? cents : Math.round(cents / 100) * 100;
+}
+
 export function CompanyCard({company}: {company: Company}) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatter();
+  const {formatPrice} = useFormatter();
   const {data: drivers} = useCompanyDrivers();
   const {data: month} = useCurrentStatement();
   const availableCount = drivers?.filter(driver => driver.available).length;
@@ -26,7 +31,11 @@ export function CompanyCard({company}: {company: Company}) {
   return (
     <SummaryCard>
       <Column gap="xs" style={styles.heading}>
-        <Text variant="title" color="onFill" role="heading">
+        <Text
+          variant="title"
+          color="onFill"
+          role="heading"
+          maxFontSizeMultiplier={1.4}>
           {company.name}
         </Text>
         <Row wrap>
@@ -51,7 +60,9 @@ export function CompanyCard({company}: {company: Company}) {
           },
           {
             label: t('company.figures.fees'),
-            value: month ? formatAmount(month.feeTotalCents) : '–',
+            value: month
+              ? formatPrice(roundLargeAmount(month.feeTotalCents))
+              : '–',
           },
         ]}
       />

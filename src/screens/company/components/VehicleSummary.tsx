@@ -18,7 +18,7 @@ export function VehicleSummary({vehicle, trailing}: VehicleSummaryProps) {
       <Column fill>
         <Text variant="heading">{vehicle.plate}</Text>
         <Text variant="caption" color="secondary">
-          {`${vehicle.model} · ${t('common.seats', {count: vehicle.seats})}`}
+          {`${vehicle.model} · ${t('company.vehicles.seatCount', {count: vehicle.seats})}`}
         </Text>
       </Column>
       {trailing}

@@ -3,42 +3,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useSharePersonalData} from '../../../api/downloads';
-import {useMe, useRequestDeletion, useWithdrawDeletion} from '../../../api/me';
-import type {Schemas} from '../../../api/types';
-import {Button} from '../../../components/Button';
+import {useMe, useRequestDeletion} from '../../../api/me';
 import {ConfirmWriteDialog} from '../../../components/ConfirmWriteDialog';
 import {Column} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
 import {ListSection} from '../../../components/ListSection';
 import {ErrorNotice} from '../../../components/Notice';
-import {Tag} from '../../../components/Tag';
-import {useFormatter} from '../../../hooks/useFormatter';
-
-function PendingDeletion({deletion}: {deletion: Schemas['Deletion']}) {
-  const {t} = useTranslation();
-  const {formatDate} = useFormatter();
-  const withdraw = useWithdrawDeletion();
-  return (
-    <Column>
-      <ListRow
-        icon="hourglass-outline"
-        tone="warning"
-        title={t('account.deletion.pendingTitle')}
-        subtitle={t('account.deletion.pendingBody', {
-          date: formatDate(deletion.deadline),
-        })}
-        trailing={<Tag label={t('account.deletion.pending')} tone="warning" />}
-      />
-      <ErrorNotice error={withdraw.error} />
-      <Button
-        variant="link"
-        label={t('account.deletion.withdraw')}
-        isLoading={withdraw.isPending}
-        onPress={() => withdraw.mutate()}
-      />
-    </Column>
-  );
-}
+import {PendingDeletion} from './PendingDeletion';
 
 export function DataSection({title}: {title?: string}) {
   const {t} = useTranslation();
