@@ -69,7 +69,7 @@ test('4. Return-route driver', async ({accounts, openPhone}) => {
   await phone.getButton('Return to…').click();
   await phone.getField('Where are you heading back to?').fill('Helsinki');
   await phone
-    .getButton(/^Helsinki( ·|$)/)
+    .getButton(/^Helsinki ·/)
     .first()
     .click();
 

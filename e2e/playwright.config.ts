@@ -31,6 +31,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Chromium formats time inputs by its own language: this one has 24-hour times.
+      env: {...process.env, LANGUAGE: 'en_GB'},
     },
   },
   webServer: {

@@ -19,8 +19,10 @@ export function Column({
   style,
   ...props
 }: LayoutProps) {
+  const gapSize = gap === 'none' ? 0 : spacing[gap];
   const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    rowGap: gapSize,
+    columnGap: gapSize,
     alignItems: align,
     justifyContent: justify,
     flex: fill ? 1 : undefined,

@@ -3,7 +3,6 @@ from random import Random
 from statistics import mean
 from uuid import UUID, uuid4
 
-from kyytitori.services.areas import describe_areas
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,11 +18,15 @@ from dev.demo.history import (
 from kyytitori.core.database import Database
 from kyytitori.models.base import Base
 from kyytitori.models.companies import Company, CompanyStatus
+from kyytitori.models.deletions import DeletionRequest
 from kyytitori.models.drivers import Driver
 from kyytitori.models.operators import Operator
+from kyytitori.models.reports import Report, ReportKind
 from kyytitori.models.saved_places import SavedPlace, SavedPlaceKind
+from kyytitori.models.trips import Trip
 from kyytitori.models.users import Language, Role, User
 from kyytitori.models.vehicles import Vehicle
+from kyytitori.services.areas import describe_areas
 
 HISTORY_LENGTH = timedelta(days=45)
 # The demo rider took one trip in this many.
@@ -106,6 +109,35 @@ async def insert_history(
         driver.cancelled_percent = 0
 
 
+async def insert_operator_queues(session: AsyncSession, rider: User, *, now: datetime) -> None:
+    """Add a pending company, a report and a deletion request for the back office."""
+    company = Company(
+        name="Lapin Kyyti Ky",
+        business_id="9000006-2",
+        billing_email="lapin.kyyti@example.com",
+        address="Esimerkkitie 2, 96100 Rovaniemi",
+        license_number="TL-9000006",
+        created_at=now - timedelta(hours=5),
+    )
+    leaver = build_user("Pekka Salo", "pekka@example.com", Role.RIDER, now=now)
+    await insert_rows(session, company, leaver)
+    trip_id = await session.scalar(select(Trip.id).where(Trip.rider_id == rider.id).limit(1))
+    await insert_rows(
+        session,
+        build_user(
+            "Niila Aikio", "niila@example.com", Role.COMPANY_ADMIN, now=now, company_id=company.id
+        ),
+        DeletionRequest(user_id=leaver.id, created_at=now - timedelta(days=2)),
+        Report(
+            kind=ReportKind.TRIP,
+            trip_id=trip_id,
+            reporter_id=rider.id,
+            description="I left my gloves on the back seat.",
+            created_at=now,
+        ),
+    )
+
+
 async def load_demo_data(database: Database, *, now: datetime) -> None:
     """Add the demo data, unless the database has it already."""
     async with database.create_session() as session, session.begin():
@@ -139,3 +171,4 @@ async def load_demo_data(database: Database, *, now: datetime) -> None:
                         company_id=driver.company_id,
                     )
                 )
+        await insert_operator_queues(session, riders[1], now=now)
