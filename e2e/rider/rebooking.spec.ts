@@ -1,8 +1,8 @@
 import type {Account} from '../support/accounts';
+import {cancelAsDriver, createUnconfirmedBooking} from '../support/bookings';
 import {expect, test} from '../support/fixtures';
+import type {Phone} from '../support/phone';
 import {createTrip} from '../support/rides';
-
-const BOOKING_LEAD_MINUTES = 120;
 
 async function listRequests(driver: Account) {
   return (await driver.api.get('/me/driver/requests')).items;
@@ -19,14 +19,7 @@ test('one tap repeats a trip that its driver cancelled, to the other drivers', a
   const phone = await openPhone({account: rider});
   await expect(phone.getButton('Call')).toBeVisible();
 
-  await driver.api.post('/trips/{trip_id}/status', {
-    path: {trip_id: trip.id},
-    body: {
-      status: 'cancelledByDriver',
-      expectedStatus: 'assigned',
-      reason: 'Flat tyre',
-    },
-  });
+  await cancelAsDriver(driver, trip.id);
   await phone.getButton('Request new offers').click();
 
   await expect(phone.getText('Waiting for offers…')).toBeVisible();
@@ -41,11 +34,7 @@ test('a missing confirmation is a warning until the driver confirms', async ({
 }) => {
   const rider = await accounts.createRider();
   const driver = await accounts.createDriver();
-  const pickupTime = new Date(
-    Date.now() + BOOKING_LEAD_MINUTES * 60_000,
-  ).toISOString();
-  const trip = await createTrip(rider, driver, 'assigned', {pickupTime});
-  await server.advanceClock(BOOKING_LEAD_MINUTES - 29);
+  const trip = await createUnconfirmedBooking(server, rider, driver);
 
   const phone = await openPhone({account: rider});
   await expect(
@@ -56,40 +45,35 @@ test('a missing confirmation is a warning until the driver confirms', async ({
   await expect(phone.getText('Mikko has confirmed the pickup.')).toBeVisible();
 });
 
-test('a past trip is booked again without typing', async ({
-  accounts,
-  openPhone,
-}) => {
-  const rider = await accounts.createRider();
-  await createTrip(rider, await accounts.createDriver(), 'completed');
-  const phone = await openPhone({account: rider});
-  await phone.getButton('Skip').click();
+test.describe('after a completed trip', () => {
+  let phone: Phone;
 
-  await phone.getTab('My trips').click();
-  await phone.getButton(/Kallion Taksi Oy/).click();
-  await phone.getButton('Book again').click();
-  await phone.getButton('Request offers').click();
+  test.beforeEach(async ({accounts, openPhone}) => {
+    const rider = await accounts.createRider();
+    await createTrip(rider, await accounts.createDriver(), 'completed');
+    phone = await openPhone({account: rider});
+    await phone.getButton('Skip').click();
+  });
 
-  await expect(phone.getText('Waiting for offers…')).toBeVisible();
-  await expect(phone.getText('Helsinki Airport, Vantaa')).toBeVisible();
-});
+  test('the route is booked again without typing', async () => {
+    await phone.getTab('My trips').click();
+    await phone.getButton(/Kallion Taksi Oy/).click();
+    await phone.getButton('Book again').click();
+    await phone.getButton('Request offers').click();
 
-test('a recent destination is saved, and is then one tap away', async ({
-  accounts,
-  openPhone,
-}) => {
-  const rider = await accounts.createRider();
-  await createTrip(rider, await accounts.createDriver(), 'completed');
-  const phone = await openPhone({account: rider});
-  await phone.getButton('Skip').click();
+    await expect(phone.getText('Waiting for offers…')).toBeVisible();
+    await expect(phone.getText('Helsinki Airport, Vantaa')).toBeVisible();
+  });
 
-  await phone.getButton(/^Destination: /).click();
-  await phone.getButton('Save this place').click();
-  await phone.getButton('Work').click();
-  await phone.getButton('Back').click();
-  await phone.getButton('Go to Work').click();
+  test('a recent destination is saved, and is then one tap away', async () => {
+    await phone.getButton(/^Destination: /).click();
+    await phone.getButton('Save this place').click();
+    await phone.getButton('Work').click();
+    await phone.getButton('Back').click();
+    await phone.getButton('Go to Work').click();
 
-  await expect(
-    phone.getButton('Destination: Helsinki Airport, Vantaa'),
-  ).toBeVisible();
+    await expect(
+      phone.getButton('Destination: Helsinki Airport, Vantaa'),
+    ).toBeVisible();
+  });
 });

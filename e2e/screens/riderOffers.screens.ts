@@ -1,6 +1,12 @@
+import {cancelAsDriver, createUnconfirmedBooking} from '../support/bookings';
 import {capture} from '../support/capture';
 import {expect, test} from '../support/fixtures';
-import {advanceTrip, createRequest, sendOffer} from '../support/rides';
+import {
+  advanceTrip,
+  createRequest,
+  createTrip,
+  sendOffer,
+} from '../support/rides';
 
 const OFFERS = [
   {email: 'driver@example.com', priceCents: 4000, etaMin: 12},
@@ -113,14 +119,27 @@ test('scheduled ride', async ({accounts, openPhone, t}) => {
   await expect(phone.getText(t('rider.trip.booked'))).toBeVisible();
   await capture(phone.page, 'rider-ride/17-booking');
 
-  await driver.api.post('/trips/{trip_id}/status', {
-    path: {trip_id: trip.id},
-    body: {
-      status: 'cancelledByDriver',
-      expectedStatus: 'assigned',
-      reason: 'Autossa on vika',
-    },
-  });
+  await cancelAsDriver(driver, trip.id, 'Autossa on vika');
   await expect(phone.getButton(t('rider.trip.repeat'))).toBeVisible();
   await capture(phone.page, 'rider-ride/18-driver-cancelled');
+});
+
+test('unconfirmed booking', async ({server, accounts, openPhone, t}) => {
+  const rider = await accounts.createRider();
+  await createUnconfirmedBooking(server, rider, await accounts.createDriver());
+  const phone = await openPhone({account: rider});
+  await expect(
+    phone.getText(t('rider.trip.confirmation.missing', {name: 'Mikko'})),
+  ).toBeVisible();
+  await capture(phone.page, 'rider-ride/19-confirmation-missing');
+});
+
+test('stale position', async ({server, accounts, openPhone, t}) => {
+  const rider = await accounts.createRider();
+  await createTrip(rider, await accounts.createDriver());
+  await server.advanceClock(3);
+  const phone = await openPhone({account: rider});
+  await expect(phone.getButton(t('common.call'))).toBeVisible();
+  await phone.updateDevice({isConnected: false});
+  await capture(phone.page, 'rider-ride/20-stale-position-offline');
 });

@@ -86,9 +86,8 @@ describe('taxi', () => {
   test('heads for the destination with the rider on board', async () => {
     await renderActiveTrip({status: 'onboard', position: buildTaxiPosition()});
 
-    expect(screen.getByTestId('map').props.route[1]).toMatchObject(
-      buildRiderTrip().drop,
-    );
+    const {lat, lng} = buildRiderTrip().drop;
+    expect(screen.getByTestId('map').props.route[1]).toEqual({lat, lng});
   });
 });
 

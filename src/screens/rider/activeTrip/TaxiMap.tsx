@@ -31,7 +31,7 @@ export function TaxiMap({trip, padding}: TaxiMapProps) {
         ? {
             id: 'drop',
             position: point,
-            content: <DestinationPin label={t('common.destination')} />,
+            content: <DestinationPin />,
           }
         : {
             id: 'pickup',

@@ -1,11 +1,13 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {Schemas} from '../../../api/types';
 import {Avatar} from '../../../components/Avatar';
 import {Column, Row} from '../../../components/Layout';
 import {RatingLabel} from '../../../components/RatingLabel';
 import {Text} from '../../../components/Text';
 import {spacing} from '../../../theme/tokens';
+
+const MIN_IDENTITY_WIDTH = 150;
 
 interface DriverIdentityProps {
   driver: Schemas['DriverSummary'];
@@ -19,9 +21,12 @@ export function DriverIdentity({
   subtitle,
   trailing,
 }: DriverIdentityProps) {
+  const {fontScale} = useWindowDimensions();
   return (
     <Row wrap justify="flex-end">
-      <Row gap="md" style={styles.identity}>
+      <Row
+        gap="md"
+        style={[styles.identity, {flexBasis: MIN_IDENTITY_WIDTH * fontScale}]}>
         <Avatar name={driver.firstName} />
         <Column fill>
           <Row wrap style={styles.name}>
@@ -42,6 +47,6 @@ export function DriverIdentity({
 }
 
 const styles = StyleSheet.create({
-  identity: {flexGrow: 1, flexBasis: 150},
+  identity: {flexGrow: 1, flexShrink: 1},
   name: {columnGap: spacing.sm, rowGap: 0},
 });

@@ -10,11 +10,16 @@ export const STOP_TITLE_KEYS = {
   drop: 'common.destination',
 } as const;
 
+const VARIANTS = {filled: 'heading', empty: 'lead'} as const;
+const COMPACT_VARIANTS = {filled: 'label', empty: 'body'} as const;
+
 interface StopButtonProps {
   stop: StopName;
   label: string | undefined;
   /** Replaces the request for an address while `label` is undefined. */
   placeholder?: string;
+  /** Leaves room for the keyboard. */
+  isCompact?: boolean;
   onPress: () => void;
 }
 
@@ -23,21 +28,28 @@ export function StopButton({
   stop,
   label,
   placeholder,
+  isCompact,
   onPress,
 }: StopButtonProps) {
   const {t} = useTranslation();
   const title = t(STOP_TITLE_KEYS[stop]);
   const text = label ?? placeholder ?? t(`rider.home.enter.${stop}`);
+  const variants = isCompact ? COMPACT_VARIANTS : VARIANTS;
+  const maxFontSizeMultiplier = isCompact ? 1.4 : 2;
   return (
     <Touchable
       aria-label={`${title}: ${text}`}
       onPress={onPress}
       style={styles.button}>
-      <Text variant="caption" color="secondary">
+      <Text
+        variant="caption"
+        color="secondary"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {title}
       </Text>
       <Text
-        variant={label ? 'heading' : 'lead'}
+        variant={label ? variants.filled : variants.empty}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         color={label ? 'text' : 'secondary'}>
         {text}
       </Text>

@@ -1,8 +1,7 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import Animated, {FadeInDown} from 'react-native-reanimated';
-import {Countdown} from '../../../components/Countdown';
 import {ListRow} from '../../../components/ListRow';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {createStyleHook} from '../../../theme/ThemeContext';
@@ -21,7 +20,6 @@ function ActivityRow(props: ComponentProps<typeof ListRow>) {
 export function ActivityCard() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const {formatPickupTime} = useFormatter();
   const {activeTrip, openRequest, nextBooking} = useRiderActivity();
   const trip = activeTrip ?? nextBooking;
@@ -32,7 +30,6 @@ export function ActivityCard() {
           icon="pricetags-outline"
           title={t('rider.home.openRequest')}
           subtitle={openRequest.dropLabel}
-          trailing={isFocused && <Countdown deadline={openRequest.expiresAt} />}
           onPress={() =>
             navigation.navigate('Offers', {requestId: openRequest.id})
           }

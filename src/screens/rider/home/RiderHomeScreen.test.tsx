@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {NETWORK_FAILURE, Refusal} from '../../../../dev/fakeServer/fakeRouter';
 import {buildRiderRequest} from '../../../../dev/fakeServer/records/requests';
 import {
@@ -87,6 +87,20 @@ describe('pickup', () => {
 
     expect(screen.getByTestId('map').props.camera.points).toEqual([position]);
   });
+});
+
+test('the locate button returns a chosen pickup to the phone', async () => {
+  await renderRiderHome();
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: {layout: {height: 800}},
+  });
+  await pressControl(/^Pickup: /);
+  await typeSearch('Pickup', 'hämeen');
+  await pressControl(/^Hämeenkatu 1/);
+
+  await pressControl('Pick me up at my location');
+
+  expect(screen.getByText('Mannerheimintie 1, Helsinki')).toBeOnTheScreen();
 });
 
 describe('destination shortcuts', () => {

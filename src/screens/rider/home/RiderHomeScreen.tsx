@@ -45,7 +45,7 @@ export function RiderHomeScreen() {
         <RouteMap
           pickup={pickupPoint}
           drop={drop}
-          pickupLabel={pickup ? t('rider.home.pickupHere') : undefined}
+          pickupLabel={pickup && !drop ? t('rider.home.pickupHere') : undefined}
           padding={padding}
         />
       )}

@@ -35,13 +35,13 @@ export function ClosedRequest({request, hadOffers}: ClosedRequestProps) {
           }
         />
       }>
-      <RequestSummary request={request} />
       <EmptyState
         icon="hourglass-outline"
         tone="warning"
         title={title}
         body={t(`rider.offers.closed.${outcome}.body`)}
       />
+      <RequestSummary request={request} />
     </Screen>
   );
 }

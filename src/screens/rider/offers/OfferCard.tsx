@@ -45,12 +45,14 @@ export const OfferCard = memo(function OfferCardContent({
         />
         <Divider />
         <Row wrap>
-          <Row gap="xs" wrap style={styles.details}>
+          <Row gap="xs" style={styles.details}>
             <Icon name="time-outline" size={16} color="accent" />
-            <Text variant="label">{arrival.short}</Text>
-            <Text
-              variant="caption"
-              color="secondary">{`· ${offer.vehicle.model}`}</Text>
+            <Text color="secondary">
+              <Text variant="label">{arrival.short}</Text>
+              <Text
+                variant="caption"
+                color="secondary">{` · ${offer.vehicle.model}`}</Text>
+            </Text>
           </Row>
           {isCheapest && (
             <Tag tone="success" label={t('rider.offers.lowestPrice')} />

@@ -74,7 +74,7 @@ describe('card', () => {
     await renderOffers({offers: [{}]});
 
     expect(getCard('€40')).toHaveTextContent(
-      /Mikko.*4\.8\(126\)Kallion Taksi Oy€40.*12 min· Škoda Superb/,
+      /Mikko.*4\.8\(126\)Kallion Taksi Oy€40.*12 min · Škoda Superb/,
     );
   });
 

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
+  clamp,
   Easing,
   useAnimatedStyle,
   useSharedValue,
@@ -11,7 +12,10 @@ import Svg, {Circle} from 'react-native-svg';
 import {Taxi} from '../../../components/illustrations/Taxi';
 import {useTheme} from '../../../theme/ThemeContext';
 
+const MIN_SIZE = 112;
 const MAX_SIZE = 272;
+/** The height that the rest of the Offers screen needs in each state. */
+const RESERVED_HEIGHTS = {reached: 440, nobodyNear: 640};
 const VIEW_BOX = '-136 -136 272 272';
 const RING_RADII = [136, 100, 66];
 const DRIVER_DOTS = [
@@ -24,8 +28,10 @@ const ROTATION_DURATION_MS = 16_000;
 /** Rings around a taxi, with an orbiting dot for each of the first drivers reached. */
 export function Radar({driverCount}: {driverCount: number}) {
   const {colors} = useTheme();
-  const {height} = useWindowDimensions();
-  const size = Math.min(MAX_SIZE, height * (driverCount > 0 ? 0.32 : 0.24));
+  const {height, fontScale} = useWindowDimensions();
+  const reservedHeight =
+    RESERVED_HEIGHTS[driverCount > 0 ? 'reached' : 'nobodyNear'];
+  const size = clamp(height - reservedHeight * fontScale, MIN_SIZE, MAX_SIZE);
   const degrees = useSharedValue(0);
   const orbitStyle = useAnimatedStyle(() => ({
     transform: [{rotate: `${degrees.get()}deg`}],

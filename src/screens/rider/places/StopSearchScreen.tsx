@@ -53,13 +53,19 @@ export function StopSearchScreen({
       <PlaceSearchField
         label={t(STOP_TITLE_KEYS[name])}
         isLabelHidden
+        maxFontSizeMultiplier={1.4}
         placeholder={label ?? t('places.placeholder')}
         value={query}
         onChangeText={setQuery}
       />
     ) : (
       <Column style={styles.idleStop}>
-        <StopButton stop={name} label={label} onPress={() => editStop(name)} />
+        <StopButton
+          isCompact
+          stop={name}
+          label={label}
+          onPress={() => editStop(name)}
+        />
       </Column>
     );
   }
