@@ -32,7 +32,7 @@ const resolveVariantColors: VariantColorsResolver = input => {
   const background = getColor(isDestructive ? 'errorFill' : 'primary');
   return {
     background,
-    hover: `color-mix(in srgb, ${background} 88%, ${getColor('text')})`,
+    hover: `color-mix(in srgb, ${background} 85%, ${getColor('gradientStart')})`,
     color: getColor(isDestructive ? 'onFill' : 'onPrimary'),
     border: 'none',
   };

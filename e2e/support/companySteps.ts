@@ -29,7 +29,7 @@ export async function sendFirstOffer(
   await getButton('Go available').last().click();
   await expect(getButton('Go offline')).toBeVisible();
   const request = await createRequest(rider);
-  await getText('Helsinki Airport, Vantaa').click();
+  await getButton(/Kluuvi, Helsinki/).click();
   await getField(/^Your price/).fill('45');
   await getButton('Send offer').click();
   return request.id;

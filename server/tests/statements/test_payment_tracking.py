@@ -64,3 +64,17 @@ async def test_operator_downloads_the_pdf(operator, statement_path):
     response = await operator.get(f"{statement_path}/files/pdf")
 
     assert response.headers["Content-Type"] == "application/pdf"
+
+
+async def test_statement_is_unchanged_after_its_admins_deletion(operator, admin, statement_path):
+    async def read_statement():
+        pdf = await operator.get(f"{statement_path}/files/pdf")
+        return await list_items(operator, PATH), pdf.content
+
+    issued_statement = await read_statement()
+    await admin.post("/me/deletion")
+    [request] = await list_items(operator, "/operator/deletion-requests")
+
+    get_json(await operator.post(f"/operator/deletion-requests/{request['id']}/process"))
+
+    assert await read_statement() == issued_statement

@@ -55,7 +55,7 @@ function MetricChart({metric, days}: {metric: Metric; days: Days}) {
     textColor: getColor('secondary'),
     xAxisProps: {minTickGap: 32},
     yAxisProps: {
-      width: 48,
+      width: 'auto' as const,
       allowDecimals: false,
       interval: 0,
       padding: {top: 8},
