@@ -25,7 +25,7 @@ test('a tariff makes an offer one tap', async ({accounts, openPhone}) => {
     });
   const phone = await openPhone({account: driver});
 
-  await phone.getButton(/Helsinki Airport/).click();
+  await phone.getButton(/km to pickup/).click();
   await expect(phone.getField('Your price, VAT included')).toHaveValue('40');
   await expect(phone.getText('€38.00')).toBeVisible();
   expect((await listOffers()).items).toEqual([]);

@@ -4,7 +4,7 @@ import type {Schemas} from './types';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 
 export type EarningsPeriod = 'day' | 'week' | 'month';
-export type EarningsEntry = Schemas['EarningsEntry'];
+type EarningsEntry = Schemas['EarningsEntry'];
 export type EarningsSummary = Schemas['EarningsSummary'];
 
 export const EARNINGS_KEY = ['earnings'];

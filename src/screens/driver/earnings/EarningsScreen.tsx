@@ -4,53 +4,21 @@ import {useTranslation} from 'react-i18next';
 import {
   useEarningsEntries,
   useEarningsSummary,
-  type EarningsEntry,
   type EarningsPeriod,
 } from '../../../api/earnings';
 import {Chip, ChipGroup} from '../../../components/Chip';
+import {CompletedTripRow} from '../../../components/CompletedTripRow';
 import {EmptyState} from '../../../components/EmptyState';
 import {TabHeader} from '../../../components/Header';
 import {Column} from '../../../components/Layout';
-import {ListRow} from '../../../components/ListRow';
 import {ErrorNotice} from '../../../components/Notice';
 import {PagedList} from '../../../components/PagedList';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
-import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {formatRoute} from '../../../lib/stops';
 import {EarningsCard} from './EarningsCard';
 
 const PERIODS: EarningsPeriod[] = ['day', 'week', 'month'];
-
-function EntryRow({entry}: {entry: EarningsEntry}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {formatAmount, formatTime} = useFormatter();
-  const deletedPlace = t('common.deletedPlace');
-  return (
-    <ListRow
-      icon="checkmark"
-      tone="success"
-      title={formatRoute(
-        entry.pickupArea || deletedPlace,
-        entry.dropArea || deletedPlace,
-      )}
-      subtitle={formatTime(entry.completedAt)}
-      trailing={
-        <Column align="flex-end">
-          <Text variant="heading" maxFontSizeMultiplier={1.2}>
-            {formatAmount(entry.finalPriceCents)}
-          </Text>
-          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
-            {t('driver.earnings.fee', {fee: formatAmount(entry.feeCents)})}
-          </Text>
-        </Column>
-      }
-      onPress={() => navigation.navigate('DriverTrip', {tripId: entry.tripId})}
-    />
-  );
-}
 
 export function EarningsScreen() {
   const {t} = useTranslation();
@@ -101,7 +69,14 @@ export function EarningsScreen() {
         getSectionTitle={entry =>
           formatPattern(entry.completedAt, t('driver.earnings.sectionPattern'))
         }
-        renderItem={entry => <EntryRow entry={entry} />}
+        renderItem={entry => (
+          <CompletedTripRow
+            trip={entry}
+            onPress={() =>
+              navigation.navigate('DriverTrip', {tripId: entry.tripId})
+            }
+          />
+        )}
         header={listHeader}
         empty={
           <EmptyState

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {
   getCurrentVehicle,
   useUpdateDriverSettings,
@@ -22,6 +22,8 @@ import {createStyleHook} from '../../../theme/ThemeContext';
 import {sizes} from '../../../theme/tokens';
 import {formatVehicle, VehicleSheet} from '../components/VehicleSheet';
 
+const MIN_WIDTH_FOR_AVATAR = 360;
+
 function getDayPart(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour >= 4 && hour < 12) {
     return 'morning';
@@ -34,6 +36,7 @@ export function Greeting({settings}: {settings: DriverSettings}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {name} = useMe();
+  const {width, fontScale} = useWindowDimensions();
   const update = useUpdateDriverSettings();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const dayPart = getDayPart(convertToHelsinki(useServerTime(60_000)).hour());
@@ -62,9 +65,11 @@ export function Greeting({settings}: {settings: DriverSettings}) {
 
   return (
     <Row wrap>
-      <View style={[styles.ring, available && styles.availableRing]}>
-        <Avatar name={name} />
-      </View>
+      {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+        <View style={[styles.ring, available && styles.availableRing]}>
+          <Avatar name={name} />
+        </View>
+      )}
       {hasChoice ? (
         <Touchable
           accessibilityHint={t('driver.vehicle.choose')}
@@ -104,7 +109,7 @@ const useStyles = createStyleHook(colors => ({
   availableRing: {borderColor: colors.pickup},
   text: {
     flexGrow: 1,
-    flexBasis: 110,
+    flexBasis: 150,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },

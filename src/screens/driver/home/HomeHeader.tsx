@@ -24,7 +24,10 @@ function TodayFigures({ratingAvg}: {ratingAvg: number | null}) {
         figures={[
           {
             label: t('common.time.today'),
-            value: today ? formatPrice(today.fareTotalCents) : '–',
+            // Whole euros, because a third of a narrow card has no room for cents.
+            value: today
+              ? formatPrice(Math.round(today.fareTotalCents / 100) * 100)
+              : '–',
           },
           {
             label: t('driver.home.trips'),

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {DriverRequest} from '../../../api/driverRequests';
 import {Card} from '../../../components/Card';
 import {getCircleStyle} from '../../../components/IconBadge';
@@ -17,6 +17,8 @@ import {createStyleHook} from '../../../theme/ThemeContext';
 import {spacing} from '../../../theme/tokens';
 import {ReturnRideNote} from '../components/ReturnRideNote';
 
+// On a shorter screen the map would push the price out of view.
+const MIN_HEIGHT_FOR_MAP = 640;
 const AREA_SIZE = 100;
 // At this zoom the circle covers about the kilometre to which the server rounds the pickup.
 const AREA_ZOOM = 11.7;
@@ -52,11 +54,12 @@ export function RequestSummary({request}: {request: DriverRequest}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatPickupTime} = useFormatter();
+  const hasRoomForMap = useWindowDimensions().height >= MIN_HEIGHT_FOR_MAP;
   const pickupPoint = getStopPoint(request.pickup);
 
   return (
     <Card style={styles.card}>
-      {pickupPoint && <AreaMap {...pickupPoint} />}
+      {hasRoomForMap && pickupPoint && <AreaMap {...pickupPoint} />}
       <Column gap="md" style={styles.details}>
         <RouteTimeline
           pickup={
