@@ -58,7 +58,6 @@ function MetricChart({metric, days}: {metric: Metric; days: Days}) {
       width: 'auto' as const,
       allowDecimals: false,
       interval: 0,
-      padding: {top: 8},
     },
   };
   return metric.chart === 'bar' ? (
