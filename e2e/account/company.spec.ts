@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
+import {registerCompany, sendFirstOffer} from '../support/companySteps';
 import {expect, test} from '../support/fixtures';
-import {createRequest} from '../support/rides';
 
 const LICENSE_FILE = {
   name: 'licence.pdf',
@@ -57,7 +57,8 @@ test('a one-person company gets from Welcome to its first offer', async ({
   openPhone,
 }) => {
   const email = 'leena@example.com';
-  const {getButton, getField, getText} = await openPhone();
+  const phone = await openPhone();
+  const {getButton, getField} = phone;
   await getField('Email').fill(email);
   const code = await server.receiveCode(email, () =>
     getButton('Send me a code').click(),
@@ -67,17 +68,7 @@ test('a one-person company gets from Welcome to its first offer', async ({
   await getField('Phone number').fill('040 123 4567');
   await getButton('Continue').click();
 
-  await getText('Register a taxi company').click();
-  await getText('I also drive').click();
-  await getField('Company name').fill('Leenan Taksi');
-  await getField('Business ID (Y-tunnus)').fill('FI20774740');
-  await getField('Postal address').fill('Fleminginkatu 5, 00530 Helsinki');
-  await getField('Taxi licence number').fill('TL-12345');
-  await getButton('Register company').click();
-  await getField('Plate number').fill('abc123');
-  await getField('Make and model').fill('Toyota Corolla');
-  await getButton('Save vehicle').click();
-  await expect(getText('Waiting for approval')).toBeVisible();
+  await registerCompany(phone);
 
   const owner = await accounts.signIn(email);
   const {companyId} = await owner.api.get('/me');
@@ -85,20 +76,12 @@ test('a one-person company gets from Welcome to its first offer', async ({
   await operator.api.post('/operator/companies/{company_id}/approve', {
     path: {company_id: companyId!},
   });
-  await getButton('Back').click();
-  await expect(getText(/waiting for approval/i)).toBeHidden();
-  await getButton('Go available').last().click();
-  await expect(getButton('Go offline')).toBeVisible();
-
   const rider = await accounts.createRider();
-  const request = await createRequest(rider);
-  await getButton(/Kluuvi/).click();
-  await getField(/^Your price/).fill('45');
-  await getButton('Send offer').click();
+  const requestId = await sendFirstOffer(phone, rider);
 
   const listOffers = () =>
     rider.api.get('/requests/{request_id}/offers', {
-      path: {request_id: request.id},
+      path: {request_id: requestId},
     });
   await expect.poll(listOffers).toMatchObject({items: [{priceCents: 4500}]});
 });

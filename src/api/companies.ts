@@ -4,7 +4,6 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {useApi} from '../context/SessionContext';
-import type {PickedFile} from '../services/types';
 import {getErrorCode} from './ApiError';
 import {ME_KEY, storeNewRole, useMe} from './me';
 import type {Schemas} from './types';
@@ -13,14 +12,8 @@ import {useWrite} from './useWrite';
 
 export type Company = Schemas['CompanyDetail'];
 
-const COMPANY_KEY = ['company', 'detail'];
+export const COMPANY_KEY = ['company', 'detail'];
 const APPROVAL_POLL_INTERVAL_MS = 30_000;
-const FILE_TIMEOUT_MS = 120_000;
-
-export const DOWNLOAD_OPTIONS = {
-  responseType: 'blob',
-  timeout: FILE_TIMEOUT_MS,
-} as const;
 
 /** The path parameter of the signed-in admin's company. */
 export function useCompanyPath(): {company_id: string} {
@@ -67,24 +60,6 @@ export function useUpdateCompany() {
   return useWrite(
     (api, body: Schemas['UpdateCompanyBody']) =>
       api.patch('/companies/{company_id}', {path, body}),
-    {onSuccess: company => queryClient.setQueryData(COMPANY_KEY, company)},
-  );
-}
-
-export function useUploadLicense() {
-  const queryClient = useQueryClient();
-  const path = useCompanyPath();
-  return useWrite(
-    (api, file: PickedFile) => {
-      const body = new FormData();
-      // React Native's FormData also accepts {uri, name, type}.
-      body.append('file', file.formValue as Blob);
-      return api.post('/companies/{company_id}/license', {
-        path,
-        body,
-        timeout: FILE_TIMEOUT_MS,
-      });
-    },
     {onSuccess: company => queryClient.setQueryData(COMPANY_KEY, company)},
   );
 }

@@ -4,7 +4,7 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {useApi, useSession} from '../context/SessionContext';
+import {useSession} from '../context/SessionContext';
 import {PERSISTED} from './queryClient';
 import type {Schemas} from './types';
 import {useWrite} from './useWrite';
@@ -63,7 +63,10 @@ export function useBecomeDriver() {
   );
 }
 
-function storeDeletion(queryClient: QueryClient, deletion: Me['deletion']) {
+function storeDeletion(
+  queryClient: QueryClient,
+  deletion: Me['deletion'],
+): void {
   queryClient.setQueryData<Me>(ME_KEY, me => me && {...me, deletion});
 }
 
@@ -78,13 +81,5 @@ export function useWithdrawDeletion() {
   const queryClient = useQueryClient();
   return useWrite(api => api.delete('/me/deletion'), {
     onSuccess: () => storeDeletion(queryClient, null),
-  });
-}
-
-export function useDataCredits(): UseQueryResult<Schemas['DataCredit'][]> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['dataCredits'],
-    queryFn: async () => (await api.get('/places/credits')).items,
   });
 }

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {renderProfile} from '../../dev/jest/accountScenarios';
 import {pressControl, replaceText} from '../../dev/jest/interactions';
-import {advanceTime} from '../../dev/jest/renderApp';
 
 async function renderForm() {
   await renderProfile();
@@ -18,7 +17,6 @@ test('closes an unchanged form without a question', async () => {
   await renderForm();
 
   await pressControl('Back');
-  await advanceTime(1000);
 
   expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen();
 });
@@ -35,7 +33,6 @@ test('closes when the user chooses to discard typed input', async () => {
   await goBackFromEditedForm();
 
   await pressControl('Discard');
-  await advanceTime(1000);
 
   expect(screen.queryByLabelText('Name')).not.toBeOnTheScreen();
 });

@@ -123,7 +123,6 @@ describe('a press', () => {
   test('on a new offer opens the offers', async () => {
     const {device} = await renderOffers();
     await pressControl('Back');
-    await advanceTime(1000);
 
     await pressNotification(device, {type: 'newOffer', requestId: 'request-1'});
 

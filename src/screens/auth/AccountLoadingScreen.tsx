@@ -1,18 +1,12 @@
 import {useMeQuery} from '../../api/me';
 import {QueryView} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
-import {SignOutButton} from '../../components/SignOutButton';
 import {BrandHeader} from './components/BrandHeader';
 
 /** Shown only while the phone has a session but no stored user. */
 export function AccountLoadingScreen() {
   return (
-    <Screen
-      header={
-        <BrandHeader>
-          <SignOutButton />
-        </BrandHeader>
-      }>
+    <Screen header={<BrandHeader />}>
       <QueryView query={useMeQuery()}>{() => null}</QueryView>
     </Screen>
   );

@@ -5,7 +5,6 @@ import {Button} from '../../components/Button';
 import {ContactFields} from '../../components/ContactFields';
 import {ErrorNotice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
-import {SignOutButton} from '../../components/SignOutButton';
 import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {BrandHeader} from './components/BrandHeader';
 import {StepIntro} from './components/StepIntro';
@@ -22,11 +21,7 @@ export function ProfileSetupScreen() {
 
   return (
     <Screen
-      header={
-        <BrandHeader>
-          <SignOutButton />
-        </BrandHeader>
-      }
+      header={<BrandHeader />}
       footer={
         <>
           <ErrorNotice error={error} onRetry={submit} />

@@ -8,7 +8,6 @@ import {IconBadge} from '../../components/IconBadge';
 import {Column, Row} from '../../components/Layout';
 import {ErrorNotice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
-import {SignOutButton} from '../../components/SignOutButton';
 import {Text} from '../../components/Text';
 import {getFirstName} from '../../lib/text';
 import type {ScreenProps} from '../../navigation/types';
@@ -58,12 +57,7 @@ export function RoleChoiceScreen({navigation}: ScreenProps<'RoleChoice'>) {
   const becomeRider = useBecomeRider();
 
   return (
-    <Screen
-      header={
-        <BrandHeader>
-          <SignOutButton />
-        </BrandHeader>
-      }>
+    <Screen header={<BrandHeader />}>
       {!isShortScreen && <WelcomeIllustration isCropped />}
       <StepIntro
         title={t('account.role.title', {name: getFirstName(me.name)})}

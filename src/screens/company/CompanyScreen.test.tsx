@@ -87,7 +87,6 @@ test('shows edited details after saving', async () => {
   await replaceText('Company name', 'Kallion Kyydit Oy');
 
   await pressControl('Save');
-  await advanceTime(1000);
 
   expect(screen.getByText('Kallion Kyydit Oy')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {ApiError} from '../../api/ApiError';
-import {useUploadLicense, type Company} from '../../api/companies';
-import {useShareLicense} from '../../api/downloads';
+import type {Company} from '../../api/companies';
+import {useShareLicense, useUploadLicense} from '../../api/files';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';

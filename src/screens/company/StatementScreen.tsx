@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useShareStatement} from '../../api/downloads';
+import {useShareStatement} from '../../api/files';
 import {useStatement, type Statement} from '../../api/statements';
 import {Button} from '../../components/Button';
 import {Card, Divider} from '../../components/Card';

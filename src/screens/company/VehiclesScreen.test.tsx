@@ -7,7 +7,6 @@ import {
   renderAdmin,
 } from '../../../dev/jest/accountScenarios';
 import {pressControl, replaceText} from '../../../dev/jest/interactions';
-import {advanceTime} from '../../../dev/jest/renderApp';
 
 const VEHICLES_PATH = '/companies/{company_id}/vehicles';
 
@@ -27,17 +26,12 @@ async function renderVehicle() {
   return app;
 }
 
-async function pressAndClose(label) {
-  await pressControl(label);
-  await advanceTime(1000);
-}
-
 test('lists a new vehicle with its seats and features', async () => {
   await renderNewVehicle();
   await pressControl('Passenger seats: more');
   await pressText('Wheelchair access');
 
-  await pressAndClose('Save vehicle');
+  await pressControl('Save vehicle');
 
   expect(screen.getByRole('button', {name: /ABC-123/})).toHaveTextContent(
     /Mercedes Vito · 5 seats.*Wheelchair access/,
@@ -60,7 +54,7 @@ test('saves changed features', async () => {
   const {server} = await renderVehicle();
   await pressText('Child seat');
 
-  await pressAndClose('Save');
+  await pressControl('Save');
 
   expect(server.company.vehicles[0].features).toEqual(['childSeat']);
 });
@@ -69,7 +63,7 @@ test('removes a vehicle after confirmation', async () => {
   await renderVehicle();
   await pressControl('Remove vehicle');
 
-  await pressAndClose('Remove');
+  await pressControl('Remove');
 
   expect(screen.getByText('No vehicles yet')).toBeOnTheScreen();
 });

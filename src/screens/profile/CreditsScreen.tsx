@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useDataCredits} from '../../api/me';
+import {useDataCredits} from '../../api/credits';
 import {Header} from '../../components/Header';
 import {ListRow} from '../../components/ListRow';
 import {ListSection} from '../../components/ListSection';

@@ -7,7 +7,6 @@ import {
   renderProfile,
 } from '../../../dev/jest/accountScenarios';
 import {pressControl, replaceText} from '../../../dev/jest/interactions';
-import {advanceTime} from '../../../dev/jest/renderApp';
 import {darkColors} from '../../theme/tokens';
 
 async function requestDeletion() {
@@ -21,7 +20,6 @@ test('shows an edited name as typed', async () => {
   await replaceText('Name', "<b>Åsa</b> O'Brien 🚕");
 
   await pressControl('Save');
-  await advanceTime(1000);
 
   expect(screen.getByText("<b>Åsa</b> O'Brien 🚕")).toBeOnTheScreen();
 });

@@ -2,11 +2,12 @@ import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {Row} from '../../../components/Layout';
+import {SignOutButton} from '../../../components/SignOutButton';
 import {Text} from '../../../components/Text';
 import {createStyleHook} from '../../../theme/ThemeContext';
 import {radii, spacing} from '../../../theme/tokens';
 
-/** The logo and the name, with `children` at the other end. */
+/** The logo and the name, with `children` or else a sign-out button at the other end. */
 export function BrandHeader({children}: PropsWithChildren) {
   const styles = useStyles();
   return (
@@ -19,7 +20,7 @@ export function BrandHeader({children}: PropsWithChildren) {
           Kyytitori
         </Text>
       </Row>
-      {children}
+      {children ?? <SignOutButton />}
     </Row>
   );
 }

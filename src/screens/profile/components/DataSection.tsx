@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
-import {useSharePersonalData} from '../../../api/downloads';
+import {useSharePersonalData} from '../../../api/files';
 import {useMe, useRequestDeletion} from '../../../api/me';
 import {ConfirmWriteDialog} from '../../../components/ConfirmWriteDialog';
 import {Column} from '../../../components/Layout';
