@@ -1,6 +1,6 @@
 /** Where a stand-in phone can be. */
 export const POSITIONS = {
-  'Helsinki, Mannerheimintie': {lat: 60.16862, lng: 24.94213},
+  'Helsinki, Mannerheimintie': {lat: 60.16815, lng: 24.94171},
   'Helsinki, Hakaniemi': {lat: 60.1781, lng: 24.9505},
   'Helsinki Airport': {lat: 60.3172, lng: 24.9633},
   Hyvinkää: {lat: 60.70822, lng: 24.94213},

@@ -34,9 +34,10 @@ NAME_COLUMNS = "id, category, name_fi, name_sv, name_en, municipality_code, size
 PLACE_COLUMNS = f"{NAME_COLUMNS}, NULL::integer, NULL::text, lat, lng"
 NEAREST_FIRST = f"ORDER BY {POSITION_SQL} <-> point(origin_lng, degrees(asinh(tand(origin_lat))))"
 
+# The subselects hide the array lengths, so PostgreSQL reuses one plan instead of replanning.
 SELECT_NEIGHBOURS = text(f"""
     SELECT point_number, neighbours.*
-    FROM unnest(CAST(:lats AS float8[]), CAST(:lngs AS float8[]))
+    FROM unnest((SELECT CAST(:lats AS float8[])), (SELECT CAST(:lngs AS float8[])))
         WITH ORDINALITY AS origins (origin_lat, origin_lng, point_number)
     CROSS JOIN LATERAL (
         (SELECT {PLACE_COLUMNS} FROM places WHERE {IS_LOCALITY_SQL} {NEAREST_FIRST} LIMIT 8)
