@@ -44,7 +44,7 @@ function ResultRow({result, query, onPress}: ResultRowProps) {
   const {formatDecimal} = useFormatter();
   const {distanceKm} = result;
   const details = [
-    result.municipality,
+    result.name !== result.municipality && result.municipality,
     distanceKm !== null &&
       t('places.distance', {
         km:

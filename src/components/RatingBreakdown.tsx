@@ -91,7 +91,7 @@ export function RatingBreakdown({profile}: {profile: DriverProfile}) {
 
 const useStyles = createStyleHook(colors => ({
   average: {maxWidth: '50%'},
-  histogram: {gap: 2},
+  histogram: {rowGap: 2},
   track: {flex: 1, height: 6, borderRadius: 3, backgroundColor: colors.inset},
   bar: {height: 6, borderRadius: 3, backgroundColor: colors.star},
 }));
