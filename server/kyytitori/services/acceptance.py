@@ -75,10 +75,15 @@ async def accept_offer(
 async def can_honor_offer(
     uow: UnitOfWork, offer: Offer, company: Company, vehicle: Vehicle, schedule: TripSchedule
 ) -> bool:
-    """An immediate offer moves with the clock, so it can reach a booking after it was sent."""
+    """Check again what may have changed since the offer was sent.
+
+    An immediate offer moves with the clock into a later booking, and the departure time of a
+    scheduled offer passes.
+    """
     return (
         company.status is CompanyStatus.APPROVED
         and vehicle.removed_at is None
+        and schedule.departure_at >= uow.now
         and not await has_schedule_conflict(
             uow.session, schedule, driver_id=offer.driver_id, vehicle_id=offer.vehicle_id
         )

@@ -20,6 +20,7 @@ from kyytitori.repositories.principals import Principal
 from kyytitori.schemas.common import Page
 from kyytitori.schemas.offers import MAX_ETA_MIN, MAX_PRICE_CENTS, MIN_PRICE_CENTS, OfferForm
 from kyytitori.schemas.requests import DriverRequest
+from kyytitori.services.companies import build_tariff
 from kyytitori.services.offer_views import build_driver_offer
 from kyytitori.services.request_views import build_driver_request, get_end_points
 from kyytitori.services.requests import require_open_request
@@ -60,14 +61,15 @@ async def get_offer_form(uow: UnitOfWork, user: Principal, request_id: UUID) -> 
 
 def calculate_tariff_price_cents(company: Company, request: TripRequest) -> int | None:
     """Return the tariff's price within the limits of an offer, or None without a tariff."""
-    if company.tariff_base_cents is None:
+    tariff = build_tariff(company)
+    if tariff is None:
         return None
     metered_cents = (
-        company.tariff_base_cents
-        + (company.tariff_per_km_cents or 0) * request.distance_km
-        + (company.tariff_per_minute_cents or 0) * request.duration_min
+        tariff.base_cents
+        + tariff.per_km_cents * request.distance_km
+        + tariff.per_minute_cents * request.duration_min
     )
-    price_cents = max(metered_cents, company.tariff_minimum_cents or 0, MIN_PRICE_CENTS)
+    price_cents = max(metered_cents, tariff.minimum_cents, MIN_PRICE_CENTS)
     return min(price_cents, MAX_PRICE_CENTS)
 
 

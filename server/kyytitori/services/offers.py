@@ -3,6 +3,7 @@ from uuid import UUID
 from kyytitori.core.errors.common import NotFoundError, RateLimitedError
 from kyytitori.core.errors.marketplace import (
     DriverUnavailableError,
+    EtaTooLongError,
     OfferExistsError,
     OfferUnavailableError,
     ScheduleConflictError,
@@ -56,7 +57,8 @@ async def send_offer(
         raise NotFoundError
     require_open_request(uow, request)
     await require_offer_allowed(uow, driver, found)
-    await require_usable_vehicle(uow, driver, request, body)
+    await require_suitable_vehicle(uow, driver, request, body.vehicle_id)
+    await require_feasible_schedule(uow, driver, request, body)
 
     if request.pickup_time is not None and not await has_offers(uow.session, request_id):
         context = {
@@ -103,14 +105,21 @@ async def require_offer_allowed(uow: UnitOfWork, driver: Driver, found: RequestF
         raise RateLimitedError(request.expires_at - uow.now)
 
 
-async def require_usable_vehicle(
-    uow: UnitOfWork, driver: Driver, request: TripRequest, body: CreateOfferBody
+async def require_suitable_vehicle(
+    uow: UnitOfWork, driver: Driver, request: TripRequest, vehicle_id: UUID
 ) -> None:
-    if body.vehicle_id not in await list_suitable_vehicle_ids(
+    if vehicle_id not in await list_suitable_vehicle_ids(
         uow.session, request_id=request.id, company_id=driver.company_id
     ):
         raise VehicleUnsuitableError
+
+
+async def require_feasible_schedule(
+    uow: UnitOfWork, driver: Driver, request: TripRequest, body: CreateOfferBody
+) -> None:
     schedule = request.calculate_trip_schedule(body.eta_min, uow.now)
+    if schedule.departure_at < uow.now:
+        raise EtaTooLongError
     if await has_schedule_conflict(
         uow.session, schedule, driver_id=driver.user_id, vehicle_id=body.vehicle_id
     ):

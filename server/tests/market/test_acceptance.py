@@ -162,3 +162,12 @@ async def test_scheduled_trip_starts_before_pickup_time(
     assert trip.promised_pickup_at == clock.now() + timedelta(days=1)
     assert trip.promised_pickup_at - trip.departure_at == timedelta(minutes=eta_min)
     assert trip.promised_pickup_at - trip.active_from == timedelta(minutes=expected_lead_min)
+
+
+async def test_offer_whose_departure_time_has_passed_is_withdrawn(rider, driver, clock):
+    request = await create_request(rider, pickupTime=format_time_ahead(clock, minutes=90))
+    offer = await create_offer(driver, request, etaMin=60)
+    clock.advance(minutes=31)
+
+    assert get_error(await post_acceptance(rider, offer)) == (409, "offer_unavailable")
+    assert await fetch_offer_status(driver, offer) == "withdrawn"

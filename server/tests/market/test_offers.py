@@ -189,3 +189,10 @@ async def test_accepted_offer_cannot_be_withdrawn(rider, driver, offer):
     await post_acceptance(rider, offer)
 
     assert get_error(await post_withdrawal(driver, offer)) == (409, "offer_unavailable")
+
+
+@pytest.mark.parametrize(("eta_min", "expected"), [(45, (200, None)), (46, (422, "eta_too_long"))])
+async def test_eta_must_fit_before_scheduled_pickup(rider, driver, clock, eta_min, expected):
+    request = await create_request(rider, pickupTime=format_time_ahead(clock, minutes=45))
+
+    assert get_error(await post_offer(driver, request, etaMin=eta_min)) == expected

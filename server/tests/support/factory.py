@@ -18,6 +18,7 @@ HELSINKI = Point(60.16862, 24.94213)
 PASILA = Point(60.19562, 24.94213)  # 3 km north of HELSINKI
 HYVINKAA = Point(60.70822, 24.94213)  # 60 km north of HELSINKI
 TAMPERE = Point(61.49827, 23.77149)
+DRIVER_PHONE = "+358507654321"
 
 
 class Actor(AsyncClient):
@@ -111,7 +112,7 @@ class Factory:
         company_id = company_id or (await self.create_company()).id
         vehicle_id = vehicle_id or (await self.create_vehicle(company_id)).id
         client = await self.create_user(
-            role=Role.DRIVER, company_id=company_id, name=name, phone="+358507654321"
+            role=Role.DRIVER, company_id=company_id, name=name, phone=DRIVER_PHONE
         )
         defaults = {
             "available": True,

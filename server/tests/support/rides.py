@@ -1,17 +1,13 @@
 """Steps of a ride through the public API. A `post_` function returns the raw response."""
 
 from tests.support.factory import HELSINKI, TAMPERE
+from tests.support.responses import get_json
 
 PREVIOUS_STATUS = {"arrived": "assigned", "onboard": "arrived", "completed": "onboard"}
 
 
-def get_json(response):
-    assert response.is_success, response.text
-    return response.json()
-
-
-async def post_request(rider, *, pickup=HELSINKI, drop=TAMPERE, headers=None, **fields):
-    body = {
+def build_request_body(pickup=HELSINKI, drop=TAMPERE):
+    return {
         "pickupLat": pickup.lat,
         "pickupLng": pickup.lng,
         "pickupLabel": "Mannerheimintie 1, Helsinki",
@@ -20,7 +16,16 @@ async def post_request(rider, *, pickup=HELSINKI, drop=TAMPERE, headers=None, **
         "dropLabel": "Hämeenkatu 1, Tampere",
         "passengers": 1,
     }
-    return await rider.post("/requests", json=body | fields, headers=headers)
+
+
+async def patch_position(driver, position):
+    body = {"lastLat": position.lat, "lastLng": position.lng}
+    return get_json(await driver.patch("/me/driver", json=body))
+
+
+async def post_request(rider, *, pickup=HELSINKI, drop=TAMPERE, headers=None, **fields):
+    body = build_request_body(pickup, drop) | fields
+    return await rider.post("/requests", json=body, headers=headers)
 
 
 async def post_offer(driver, request, **fields):

@@ -86,3 +86,9 @@ class ReturnPointTooCloseError(ApiError):
 class TripNotRepeatableError(ApiError):
     code = "trip_not_repeatable"
     detail = "Only a trip with status cancelledByDriver can be repeated"
+
+
+class EtaTooLongError(ApiError):
+    status_code = 422
+    code = "eta_too_long"
+    detail = "etaMin exceeds the time left until pickupTime"
