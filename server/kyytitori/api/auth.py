@@ -2,9 +2,13 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
-from kyytitori.api.dependencies import Credentials, CurrentUser, Uow, user_bearer
+from kyytitori.api.dependencies import (
+    CurrentUser,
+    Uow,
+    UserCredentials,
+    get_token,
+)
 from kyytitori.api.routing import create_router
-from kyytitori.core.errors.common import UnauthenticatedError
 from kyytitori.schemas.auth import RequestCodeBody, SignInResult, VerifyCodeBody
 from kyytitori.services import auth
 
@@ -30,13 +34,9 @@ async def verify_sign_in_code(body: VerifyCodeBody, uow: Uow) -> SignInResult:
 
 
 @router.post("/auth/renew")
-async def renew_token(
-    credentials: Annotated[Credentials, Depends(user_bearer)], uow: Uow
-) -> SignInResult:
+async def renew_token(credentials: UserCredentials, uow: Uow) -> SignInResult:
     # CurrentUser would honor an Idempotency-Key and store the new token in the database.
-    if credentials is None:
-        raise UnauthenticatedError
-    return await auth.renew_token(uow, credentials.credentials)
+    return await auth.renew_token(uow, get_token(credentials))
 
 
 @router.post("/auth/logout", status_code=204)

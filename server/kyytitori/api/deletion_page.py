@@ -11,7 +11,7 @@ from pydantic import ValidationError
 from kyytitori.api.auth import IpAddress
 from kyytitori.api.dependencies import Uow
 from kyytitori.api.routing import create_router
-from kyytitori.core.errors.accounts import CodeExpiredError, CodeInvalidError
+from kyytitori.core.errors.accounts import CodeExpiredError, CodeInvalidError, MailboxRejectedError
 from kyytitori.core.errors.base import ApiError
 from kyytitori.core.errors.common import (
     RateLimitedError,
@@ -68,7 +68,7 @@ async def request_deletion_code(
     except RateLimitedError as error:
         # The code from an earlier request may still be valid.
         return render_page("code", language, email=email, error=error)
-    except ServiceUnavailableError as error:
+    except (MailboxRejectedError, ServiceUnavailableError) as error:
         return render_page("email", language, email=email, error=error)
     return render_page("code", language, email=body.email)
 

@@ -55,7 +55,7 @@ class Mail:
 
 class MailGateway(Protocol):
     async def send(self, mail: Mail) -> None:
-        """Raise ServiceUnavailableError when the mail server does not accept `mail`."""
+        """Raise MailboxRejectedError or ServiceUnavailableError when `mail` is not accepted."""
 
 
 @dataclass(frozen=True)

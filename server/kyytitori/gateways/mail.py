@@ -5,6 +5,7 @@ from email.utils import formatdate, make_msgid
 import aiosmtplib
 from email_validator import EmailNotValidError, validate_email
 
+from kyytitori.core.errors.accounts import MailboxRejectedError
 from kyytitori.core.errors.common import ServiceUnavailableError
 from kyytitori.core.settings import Settings
 from kyytitori.gateways.interfaces import Mail
@@ -13,6 +14,17 @@ logger = logging.getLogger(__name__)
 
 # Below the app's request timeout, so that a sign-in gets a 503 before the app gives up.
 SMTP_TIMEOUT_SECONDS = 8
+# Bad address syntax, mailbox unavailable, user not local, mailbox name not allowed, null MX.
+MAILBOX_REPLY_CODES = {501, 550, 551, 553, 556}
+# The enhanced status of a policy refusal, such as a denied relay, which no recipient can correct.
+POLICY_STATUS_PREFIX = "5.7."
+
+
+def is_mailbox_rejected(error: Exception) -> bool:
+    return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and all(
+        reply.code in MAILBOX_REPLY_CODES and not reply.message.startswith(POLICY_STATUS_PREFIX)
+        for reply in error.recipients
+    )
 
 
 class SmtpMailGateway:
@@ -37,6 +49,8 @@ class SmtpMailGateway:
         except (aiosmtplib.SMTPException, OSError, EmailNotValidError) as error:
             # The server's reply can quote the recipient, so only the error's type is logged.
             logger.warning("SMTP delivery failed with %s", type(error).__name__)
+            if is_mailbox_rejected(error):
+                raise MailboxRejectedError from None
             raise ServiceUnavailableError from None
 
     def _build_message(self, mail: Mail) -> EmailMessage:

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from kyytitori.core.errors.accounts import CodeInvalidError
+from kyytitori.gateways.interfaces import Mail
 from kyytitori.models.auth import AuthSession
 from kyytitori.models.operators import Operator
 from kyytitori.models.users import User
@@ -19,7 +20,14 @@ from kyytitori.services.sessions import (
     revoke_sessions,
     start_session,
 )
-from kyytitori.services.sign_in_codes import CodePurpose, consume_code, issue_code
+from kyytitori.services.sign_in_codes import (
+    CodePurpose,
+    consume_code,
+    count_code_request,
+    generate_code,
+    issue_code,
+    store_code,
+)
 from kyytitori.services.unit_of_work import UnitOfWork
 from kyytitori.services.users import build_me
 
@@ -57,12 +65,14 @@ async def find_operator_id(uow: UnitOfWork, email: str) -> UUID | None:
     return await uow.session.scalar(select(Operator.id).where(Operator.email == email))
 
 
-async def send_operator_code(uow: UnitOfWork, body: RequestCodeBody, *, ip_address: str) -> None:
-    """An unknown email gets a stored code but no mail, so that its responses look the same."""
-    is_operator = await find_operator_id(uow, body.email) is not None
-    await issue_code(
-        uow, body, CodePurpose.OPERATOR_SIGN_IN, ip_address=ip_address, should_send=is_operator
-    )
+async def create_operator_code(
+    uow: UnitOfWork, body: RequestCodeBody, *, ip_address: str
+) -> Mail | None:
+    """Return the mail to send. An unknown email gets none, but the same work and a stored code."""
+    await count_code_request(uow, body.email, ip_address=ip_address)
+    code, mail = generate_code(body, CodePurpose.OPERATOR_SIGN_IN)
+    await store_code(uow, body.email, CodePurpose.OPERATOR_SIGN_IN, code)
+    return mail if await find_operator_id(uow, body.email) else None
 
 
 async def sign_in_operator(uow: UnitOfWork, body: VerifyCodeBody) -> OperatorSignInResult:

@@ -7,9 +7,10 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
+from kyytitori.core.errors.accounts import MailboxRejectedError
 from kyytitori.core.errors.common import ServiceUnavailableError
 from kyytitori.core.templates import render_template
-from kyytitori.gateways.interfaces import Attachment, Mail
+from kyytitori.gateways.interfaces import Attachment, Mail, MailGateway
 from kyytitori.models.mail import QueuedAttachment, QueuedMail
 from kyytitori.models.users import Language
 from kyytitori.services.unit_of_work import Runtime, UnitOfWork
@@ -89,13 +90,20 @@ async def claim_next_mail(runtime: Runtime, *, due_at: datetime) -> tuple[UUID, 
         return row.id, Mail(row.recipient, row.subject, row.text, attachments)
 
 
+async def try_send_mail(gateway: MailGateway, mail: Mail) -> bool:
+    """Return whether the mail server accepted `mail`. The gateway logs the cause of a failure."""
+    try:
+        await gateway.send(mail)
+    except (MailboxRejectedError, ServiceUnavailableError):
+        return False
+    return True
+
+
 async def deliver_queued_mail(runtime: Runtime) -> None:
     started_at = runtime.gateways.clock.now()
     while claimed := await claim_next_mail(runtime, due_at=started_at):
         mail_id, mail = claimed
-        try:
-            await runtime.gateways.mail.send(mail)
-        except ServiceUnavailableError:
+        if not await try_send_mail(runtime.gateways.mail, mail):
             logger.warning("delivery of queued mail %s failed and will be retried", mail_id)
             continue
         async with runtime.begin() as uow:

@@ -4,13 +4,15 @@ import hmac
 import secrets
 from datetime import timedelta
 from enum import StrEnum
+from uuid import UUID
 
 from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
-from kyytitori.core.errors.accounts import CodeExpiredError, CodeInvalidError
+from kyytitori.core.errors.accounts import CodeExpiredError, CodeInvalidError, MailboxRejectedError
 from kyytitori.core.errors.common import ServiceUnavailableError
 from kyytitori.core.hashing import calculate_hmac
+from kyytitori.gateways.interfaces import Mail
 from kyytitori.models.auth import SignInCode
 from kyytitori.schemas.auth import RequestCodeBody
 from kyytitori.services.mail import render_mail
@@ -50,38 +52,42 @@ def hash_code(uow: UnitOfWork, email: str, purpose: CodePurpose, code: str) -> s
     return calculate_hmac(f"{purpose}:{email}:{code}", secret=uow.settings.jwt_secret)
 
 
-async def issue_code(
-    uow: UnitOfWork,
-    body: RequestCodeBody,
-    purpose: CodePurpose,
-    *,
-    ip_address: str,
-    should_send: bool = True,
-) -> None:
-    """Mail a new code that replaces the earlier one. A failed delivery keeps the earlier one."""
+async def count_code_request(uow: UnitOfWork, email: str, *, ip_address: str) -> UUID:
+    """Enforce the limits of the address and the email, and return the ID of the email's event."""
     await enforce_rate_limit(
         uow,
         f"code-ip:{ip_address}",
         limit=MAX_HOURLY_CODES_PER_IP_ADDRESS,
         window=timedelta(hours=1),
     )
-    rate_limit_key = build_rate_limit_key(body.email)
+    rate_limit_key = build_rate_limit_key(email)
     await check_rate_limits(uow, rate_limit_key, *EMAIL_RATE_LIMITS)
-    event_id = record_rate_limit_event(uow, rate_limit_key)
+    return record_rate_limit_event(uow, rate_limit_key)
+
+
+def generate_code(body: RequestCodeBody, purpose: CodePurpose) -> tuple[str, Mail]:
+    """Return a random code and the mail that holds it."""
+    code = f"{secrets.randbelow(1_000_000):06}"
+    return code, render_mail(
+        recipient=body.email, language=body.language, template=purpose, context={"code": code}
+    )
+
+
+async def issue_code(
+    uow: UnitOfWork, body: RequestCodeBody, purpose: CodePurpose, *, ip_address: str
+) -> None:
+    """Mail a new code that replaces the earlier one. A failed delivery keeps the earlier one."""
+    event_id = await count_code_request(uow, body.email, ip_address=ip_address)
     # Releases the locks and the connection for the duration of the SMTP exchange.
     await uow.commit()
 
-    code = f"{secrets.randbelow(1_000_000):06}"
-    if should_send:
-        mail = render_mail(
-            recipient=body.email, language=body.language, template=purpose, context={"code": code}
-        )
-        try:
-            await uow.gateways.mail.send(mail)
-        except ServiceUnavailableError:
-            await delete_rate_limit_event(uow, event_id)
-            await uow.commit()
-            raise
+    code, mail = generate_code(body, purpose)
+    try:
+        await uow.gateways.mail.send(mail)
+    except (MailboxRejectedError, ServiceUnavailableError):
+        await delete_rate_limit_event(uow, event_id)
+        await uow.commit()
+        raise
     await store_code(uow, body.email, purpose, code)
 
 

@@ -1,3 +1,7 @@
+import asyncio
+from unittest.mock import Mock
+
+import httpx
 import pytest
 
 from kyytitori.services.operators import add_operator
@@ -9,6 +13,7 @@ from tests.support.accounts import (
     request_code,
     sign_in,
 )
+from tests.support.servers import WAIT_TIMEOUT_SECONDS, run_server, wait_until
 
 PREFIX = "/operator"
 OPERATOR_ROUTE = "/operator/deletion-requests"
@@ -71,3 +76,24 @@ async def test_sign_out_revokes_operator_token(operator):
     await operator.post("/operator/auth/logout")
 
     assert (await operator.get(OPERATOR_ROUTE)).status_code == 401
+
+
+async def test_smtp_failure_does_not_reveal_operator(anonymous, mail, operator):
+    mail.is_available = False
+
+    assert (await post_code(anonymous, operator.email, prefix=PREFIX)).status_code == 204
+
+
+async def test_response_does_not_wait_for_smtp(settings, operator):
+    stalled_mail = Mock(send=Mock(return_value=asyncio.Future()))
+    async with (
+        run_server(settings, mail=stalled_mail) as server,
+        httpx.AsyncClient(
+            base_url=server.url, timeout=WAIT_TIMEOUT_SECONDS, trust_env=False
+        ) as client,
+    ):
+        response = await post_code(client, operator.email, prefix=PREFIX)
+        await wait_until(lambda: stalled_mail.send.called)
+        stalled_mail.send.return_value.set_result(None)
+
+    assert response.status_code == 204

@@ -1,8 +1,10 @@
 import asyncio
 from collections import Counter
+from unittest.mock import AsyncMock
 
 import pytest
 
+from kyytitori.core.errors.accounts import MailboxRejectedError
 from kyytitori.models.users import User
 from tests.support.accounts import (
     EMAIL,
@@ -178,3 +180,9 @@ async def test_no_connection_is_held_during_smtp(anonymous, mail, database, monk
     await post_code(anonymous)
 
     assert connection_counts == [0]
+
+
+async def test_rejected_mailbox_is_422(anonymous, mail):
+    mail.send = AsyncMock(side_effect=MailboxRejectedError)
+
+    assert get_error(await post_code(anonymous)) == (422, "mailbox_rejected")

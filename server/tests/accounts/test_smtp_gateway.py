@@ -1,9 +1,12 @@
 import asyncio
+import ssl
 from email import message_from_bytes, policy
 
 import pytest
+import trustme
 from aiosmtpd.smtp import SMTP
 
+from kyytitori.core.errors.accounts import MailboxRejectedError
 from kyytitori.core.errors.common import ServiceUnavailableError
 from kyytitori.gateways.interfaces import Attachment, Mail
 from kyytitori.gateways.mail import SmtpMailGateway
@@ -14,7 +17,11 @@ MAIL = Mail("aino@example.com", "Hyvää matkaa 🚕", "Åsa Öhman <b>x</b> 45,
 class Inbox:
     def __init__(self):
         self.messages = []
-        self.reply = "250 OK"
+        self.reply = self.recipient_reply = "250 OK"
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 - aiosmtpd's hook name
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
@@ -31,6 +38,34 @@ async def plaintext_server(inbox):
     loop = asyncio.get_running_loop()
     server = await loop.create_server(lambda: SMTP(inbox, hostname="localhost"), "127.0.0.1", 0)
     yield server
+    server.close()
+
+
+@pytest.fixture
+def authority():
+    return trustme.CA()
+
+
+@pytest.fixture
+def trust_authority(authority, monkeypatch):
+    with authority.cert_pem.tempfile() as path:
+        yield lambda: monkeypatch.setenv("SSL_CERT_FILE", path)
+
+
+@pytest.fixture(params=["starttls", "tls"])
+async def tls_gateway(request, create_gateway, inbox, authority):
+    """A gateway whose server accepts mail only over TLS."""
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    authority.issue_cert("127.0.0.1").configure_cert(context)
+    is_implicit = request.param == "tls"
+    options = {} if is_implicit else {"tls_context": context, "require_starttls": True}
+    server = await asyncio.get_running_loop().create_server(
+        lambda: SMTP(inbox, hostname="localhost", **options),
+        "127.0.0.1",
+        0,
+        ssl=context if is_implicit else None,
+    )
+    yield create_gateway(smtp_port=server.sockets[0].getsockname()[1], smtp_tls=request.param)
     server.close()
 
 
@@ -97,3 +132,36 @@ async def test_refusal_is_logged_without_recipient(create_gateway, inbox, caplog
 
     messages = [record.message for record in caplog.records if record.name.startswith("kyytitori")]
     assert messages == ["SMTP delivery failed with SMTPDataError"]
+
+
+async def test_mail_is_delivered_over_tls(tls_gateway, trust_authority, inbox):
+    trust_authority()
+
+    await tls_gateway.send(MAIL)
+
+    assert [message["Subject"] for message in inbox.messages] == [MAIL.subject]
+
+
+async def test_untrusted_certificate_is_refused(tls_gateway, inbox):
+    with pytest.raises(ServiceUnavailableError):
+        await tls_gateway.send(MAIL)
+
+    assert inbox.messages == []
+
+
+@pytest.mark.parametrize(
+    ("reply", "error_class"),
+    [
+        ("550 5.1.1 User unknown", MailboxRejectedError),
+        ("550 No such user", MailboxRejectedError),
+        ("550 5.7.1 Relaying denied", ServiceUnavailableError),
+        ("450 4.2.0 Try again later", ServiceUnavailableError),
+    ],
+)
+async def test_only_unknown_mailbox_is_blamed_on_recipient(
+    create_gateway, inbox, reply, error_class
+):
+    inbox.recipient_reply = reply
+
+    with pytest.raises(error_class):
+        await create_gateway().send(MAIL)

@@ -1,5 +1,8 @@
+from unittest.mock import AsyncMock
+
 import pytest
 
+from kyytitori.core.errors.accounts import MailboxRejectedError
 from tests.support.accounts import EMAIL, build_wrong_code, post_verify, read_code, request_code
 from tests.support.rides import get_json
 
@@ -107,3 +110,11 @@ async def test_smtp_failure_is_explained(anonymous, mail):
     response = await submit(anonymous, "code", email=EMAIL)
 
     assert (response.status_code, "could not send" in response.text) == (503, True)
+
+
+async def test_rejected_mailbox_is_explained(anonymous, mail):
+    mail.send = AsyncMock(side_effect=MailboxRejectedError)
+
+    response = await submit(anonymous, "code", email="aino@example.com")
+
+    assert "This address cannot receive email" in response.text

@@ -31,3 +31,9 @@ class DeletionPendingError(ApiError):
 class SavedPlaceLimitError(ApiError):
     code = "saved_place_limit"
     detail = "The user has the maximum number of saved places"
+
+
+class MailboxRejectedError(ApiError):
+    status_code = 422
+    code = "mailbox_rejected"
+    detail = "The mail server reports that the recipient's mailbox does not exist"
