@@ -23,6 +23,7 @@ import {sizes} from '../../../theme/tokens';
 import {formatVehicle, VehicleSheet} from '../components/VehicleSheet';
 
 const MIN_WIDTH_FOR_AVATAR = 360;
+const MIN_TEXT_WIDTH = 140;
 
 function getDayPart(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour >= 4 && hour < 12) {
@@ -48,6 +49,8 @@ export function Greeting({settings}: {settings: DriverSettings}) {
   );
   useAnnouncement(status);
 
+  // With large text the status tag wraps to a line of its own.
+  const textStyle = [styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}];
   const closeSheet = () => setIsSheetVisible(false);
   const text = (
     <>
@@ -73,12 +76,12 @@ export function Greeting({settings}: {settings: DriverSettings}) {
       {hasChoice ? (
         <Touchable
           accessibilityHint={t('driver.vehicle.choose')}
-          style={styles.text}
+          style={textStyle}
           onPress={() => setIsSheetVisible(true)}>
           {text}
         </Touchable>
       ) : (
-        <Column style={styles.text}>{text}</Column>
+        <Column style={textStyle}>{text}</Column>
       )}
       <Tag
         icon="ellipse"
@@ -109,7 +112,6 @@ const useStyles = createStyleHook(colors => ({
   availableRing: {borderColor: colors.pickup},
   text: {
     flexGrow: 1,
-    flexBasis: 150,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },

@@ -32,7 +32,9 @@ export function EtaField({suggestedEtaMin, isScheduled}: EtaFieldProps) {
   // A refetch may change the suggestion, which must not move the chips.
   const [minuteOptions] = useState(() => getEtaOptions(suggestedEtaMin));
   const isOther =
-    hasChosenOther || !minuteOptions.includes(Number(field.value));
+    hasChosenOther ||
+    fieldState.invalid ||
+    !minuteOptions.includes(Number(field.value));
 
   function selectOption(option: string): void {
     setHasChosenOther(option === OTHER_OPTION);
@@ -63,6 +65,7 @@ export function EtaField({suggestedEtaMin, isScheduled}: EtaFieldProps) {
           label={t('driver.offer.etaMinutes')}
           value={field.value}
           onChangeText={field.onChange}
+          onFocus={() => setHasChosenOther(true)}
           error={fieldState.error?.message}
           inputMode="numeric"
           returnKeyType="done"

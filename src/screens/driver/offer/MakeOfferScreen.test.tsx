@@ -17,6 +17,7 @@ import {
 } from '../../../../dev/jest/interactions';
 import {advanceTime} from '../../../../dev/jest/renderApp';
 import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
+import {en} from '../../../i18n/en';
 
 const PRICE_LABEL = 'Your price, VAT included';
 const OFFERS_PATH = '/requests/{request_id}/offers';
@@ -124,6 +125,18 @@ describe('ETA', () => {
     await pressControl('Send offer');
 
     expect(server.driver.offers).toMatchObject([{etaMin: 25}]);
+  });
+
+  test('a refusal of it by the server is shown at the field', async () => {
+    const {server} = await openRequest(TARIFF);
+    server.failNext('post', OFFERS_PATH, new Refusal(422, 'eta_too_long'));
+
+    await pressControl('Send offer');
+
+    expect(screen.getByLabelText('Minutes to pickup')).toHaveProp(
+      'accessibilityHint',
+      en.errors.eta_too_long,
+    );
   });
 
   test('181 minutes is refused', async () => {

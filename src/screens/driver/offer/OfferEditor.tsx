@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {getErrorCode} from '../../../api/ApiError';
 import {useSendOffer, type OfferForm} from '../../../api/driverOffers';
 import {useDriverSettings} from '../../../api/driverSettings';
 import {Button} from '../../../components/Button';
@@ -38,7 +39,8 @@ export function OfferEditor({
   const {data: settings} = useDriverSettings();
   const {request, suitableVehicleIds, suggestedPriceCents} = form;
   const offer = useSendOffer(request.id);
-  const {control, handleSubmit, setValue} = useFormContext<OfferValues>();
+  const {control, handleSubmit, setError, setValue} =
+    useFormContext<OfferValues>();
   const [price, eta, vehicleId] = useWatch({
     control,
     name: ['price', 'eta', 'vehicleId'],
@@ -52,12 +54,19 @@ export function OfferEditor({
     vehicles.find(({id}) => id === (vehicleId ?? settings?.vehicleId)) ??
     vehicles[0];
 
+  function showFieldError(error: Error): void {
+    if (getErrorCode(error) === 'eta_too_long') {
+      offer.reset();
+      setError('eta', {message: t('errors.eta_too_long')});
+    }
+  }
+
   const submitOffer = handleSubmit(() => {
     if (vehicle && priceCents && etaMin) {
       Keyboard.dismiss();
       offer.mutate(
         {vehicleId: vehicle.id, priceCents, etaMin},
-        {onSuccess: () => haptics.trigger('success')},
+        {onSuccess: () => haptics.trigger('success'), onError: showFieldError},
       );
     }
   });
