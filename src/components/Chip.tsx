@@ -85,7 +85,7 @@ const useStyles = createStyleHook(colors => ({
   },
   chip: {
     minHeight: 36,
-    gap: 6,
+    columnGap: 6,
     paddingHorizontal: 14,
     paddingVertical: spacing.xs,
     borderRadius: radii.chip,
