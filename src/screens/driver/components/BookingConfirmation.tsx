@@ -45,7 +45,6 @@ export function BookingConfirmation({trip}: {trip: DriverTrip}) {
     <>
       <ErrorNotice error={confirmation.error} onRetry={confirmBooking} />
       <Button
-        icon="checkmark-circle-outline"
         label={t('driver.booking.confirm')}
         isLoading={confirmation.isPending}
         onPress={confirmBooking}
