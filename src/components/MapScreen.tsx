@@ -42,7 +42,9 @@ export function MapScreen({
   const [screenHeight, setScreenHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const topPadding = insets.top + MIN_VISIBLE_MAP_HEIGHT;
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const topPadding =
+    insets.top + Math.max(MIN_VISIBLE_MAP_HEIGHT, controlsHeight + spacing.sm);
   const maxSheetHeight = Math.max(0, screenHeight - topPadding);
   const sheetHeight = isCollapsed
     ? COLLAPSED_HEIGHT
@@ -53,7 +55,9 @@ export function MapScreen({
       style={styles.screen}
       onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}>
       {renderMap({top: topPadding, bottom: sheetHeight})}
-      <View style={[styles.top, {top: insets.top}]}>
+      <View
+        style={[styles.top, {top: insets.top}]}
+        onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}>
         <ConnectionBanner />
         {hasBackButton && (
           <View style={styles.backButton}>
