@@ -6,6 +6,7 @@ const hasIosFirebaseFile = existsSync(
 );
 
 module.exports = {
+  project: {ios: {automaticPodsInstallation: true}},
   dependencies: hasIosFirebaseFile
     ? {}
     : {

@@ -1,6 +1,7 @@
 import {createServerAddressSearch} from '../addressSearch';
 import {createNetworkTransport} from '../transport';
 import type {Services} from '../types';
+import {TimePicker} from './TimePicker';
 import {readMapboxToken} from './config';
 import {createCrashReporter} from './crashReports';
 import {files} from './files';
@@ -11,7 +12,6 @@ import {createNotificationService} from './notifications/createNotificationServi
 import {createPushService} from './push';
 import {storage, tokenStore} from './storage';
 import {haptics, system} from './system';
-import {TimePicker} from './TimePicker';
 
 /** Call once, while the bundle loads: Notifee needs its handlers before the app renders. */
 export function createNativeServices(apiUrl: string): Services {

@@ -18,7 +18,9 @@ export const haptics: Haptics = {
 
 export const system: SystemService = {
   getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
-  hideSplashScreen: () => void BootSplash.hide({fade: true}),
+  hideSplashScreen() {
+    void BootSplash.hide({fade: true});
+  },
   openUrl: url => Linking.openURL(url),
   copyText: text => Clipboard.setString(text),
   async shareText(text) {

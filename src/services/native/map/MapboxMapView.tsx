@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../../../theme/ThemeContext';
 import {spacing} from '../../../theme/tokens';
 import type {Coordinates, MapViewProps} from '../../map';
-import {convertToPosition, type MapSize} from './fitCamera';
 import {FittedCamera} from './FittedCamera';
 import {Marker} from './Marker';
+import {convertToPosition, type MapSize} from './fitCamera';
 import {useGestureEnd} from './useGestureEnd';
 
 const LIGHT_STYLE_URL = 'mapbox://styles/mapbox/light-v11';

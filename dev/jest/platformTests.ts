@@ -1,0 +1,8 @@
+import {Platform} from 'react-native';
+
+/** Defines the tests only in the Jest project of `platform`. */
+export function describeOnPlatform(platform: string, defineTests: () => void) {
+  if (Platform.OS === platform) {
+    describe(`on ${platform}`, defineTests);
+  }
+}
