@@ -84,6 +84,8 @@ test('profile of a rider', async ({accounts, openPhone, t}) => {
   await getText(t('account.theme.title')).click();
   await capture(page, 'profile/03-theme');
   await getButton(t('common.close')).click();
+  // The browser scrolls back to the row when the sheet has faded out.
+  await expect(getButton(t('common.close'))).toBeHidden();
 
   await getText(t('account.deletion.request')).click();
   await capture(page, 'profile/04-deletion');
