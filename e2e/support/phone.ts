@@ -1,5 +1,6 @@
 import {test, type Browser, type Page} from '@playwright/test';
 import type {FakeDevice} from '../../dev/standIns/fakeDevice';
+import {POSITIONS} from '../../dev/standIns/positions';
 import type {Account, DriverAccount} from './accounts';
 
 type DeviceState = Partial<FakeDevice['state']>;
@@ -54,7 +55,9 @@ export async function openPhone(
     }, account.token);
   }
   const position =
-    account && 'position' in account ? account.position : undefined;
+    account && 'position' in account
+      ? account.position
+      : POSITIONS['Helsinki, Mannerheimintie'];
   const query = new URLSearchParams({
     release: '',
     geography: String(test.info().file.endsWith('.screens.ts')),
