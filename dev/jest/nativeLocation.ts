@@ -8,7 +8,7 @@ import {
 
 export const HELSINKI = {lat: 60.17, lng: 24.94};
 export const POSITION_UNAVAILABLE = 2;
-export const TIMEOUT = 3;
+const TIMEOUT = 3;
 
 export function buildFix({lat, lng}) {
   return {coords: {latitude: lat, longitude: lng}};
