@@ -8,6 +8,7 @@ import type {ErrorCode, Schemas} from '../api/types';
 const FIELDS_BY_ERROR_CODE: Partial<Record<ErrorCode, string>> = {
   business_id_taken: 'businessId',
   invite_code_invalid: 'inviteCode',
+  mailbox_rejected: 'email',
   plate_taken: 'plate',
 };
 

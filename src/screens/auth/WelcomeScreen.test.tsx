@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {AxiosError} from 'axios';
-import {NETWORK_FAILURE} from '../../../dev/fakeServer/fakeRouter';
+import {NETWORK_FAILURE, Refusal} from '../../../dev/fakeServer/fakeRouter';
 import {
   buildFieldRefusal,
   pressText,
@@ -8,6 +8,7 @@ import {
 } from '../../../dev/jest/accountScenarios';
 import {pressControl, replaceText} from '../../../dev/jest/interactions';
 import {renderApp} from '../../../dev/jest/renderApp';
+import {en} from '../../i18n/en';
 
 async function submitEmail(email = 'aino@example.com') {
   await replaceText('Email', email);
@@ -54,6 +55,15 @@ test("shows the server's refusal of the address beside the field", async () => {
   await submitEmail();
 
   expect(screen.getByHintText(/^Enter an email address/)).toBeOnTheScreen();
+});
+
+test('shows a rejected mailbox beside the field', async () => {
+  const {server} = await renderAccount({signedIn: false});
+  server.failNext('post', '/auth/code', new Refusal(422, 'mailbox_rejected'));
+
+  await submitEmail();
+
+  expect(screen.getByHintText(en.errors.mailbox_rejected)).toBeOnTheScreen();
 });
 
 test('keeps the address after a network failure', async () => {
