@@ -1,14 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy.orm.attributes import flag_modified
-
-from kyytitori.core.clock import HELSINKI
 from kyytitori.core.errors.common import WrongRoleError
 from kyytitori.core.errors.trips import (
     AlreadyRatedError,
     RatingPeriodOverError,
     TripNotCompletedError,
 )
+from kyytitori.core.periods import get_helsinki_date
 from kyytitori.models.drivers import Driver
 from kyytitori.models.ratings import Rating
 from kyytitori.models.trips import RATING_PERIOD, Trip
@@ -21,6 +19,7 @@ from kyytitori.repositories.ratings import (
 )
 from kyytitori.repositories.trip_views import get_trip_record
 from kyytitori.repositories.trips import is_party, lock_driver_and_trip
+from kyytitori.repositories.users import lock_current_user
 from kyytitori.schemas.ratings import CreateRatingBody, DriverProfile, Review
 from kyytitori.schemas.trips import RiderTrip
 from kyytitori.services.driver_views import build_driver_summary
@@ -40,6 +39,7 @@ async def update_rating_average(uow: UnitOfWork, driver: Driver) -> None:
 async def rate_trip(
     uow: UnitOfWork, user: Principal, trip_id: UUID, body: CreateRatingBody
 ) -> RiderTrip:
+    await lock_current_user(uow.session, user.user_id)
     driver, trip = await lock_driver_and_trip(
         uow.session, Trip.id == trip_id, is_party(user.user_id)
     )
@@ -61,8 +61,6 @@ async def rate_trip(
         )
     )
     await update_rating_average(uow, driver)
-    # The rider's view has changed, so it needs a new version.
-    flag_modified(trip, "status")
     await uow.session.flush()
     rider_trip = build_rider_trip(await get_trip_record(uow.session, trip.id, now=uow.now))
     # An event to the driver would tie the anonymous review to this trip.
@@ -75,7 +73,7 @@ def build_review(rating: Rating) -> Review:
         id=rating.id,
         stars=rating.stars,
         comment=None if rating.comment_hidden else rating.comment,
-        created_on=rating.created_at.astimezone(HELSINKI).date(),
+        created_on=get_helsinki_date(rating.created_at),
     )
 
 

@@ -7,6 +7,7 @@ from kyytitori.models.reports import Report, ReportKind
 from kyytitori.models.users import Role
 from kyytitori.repositories.principals import Principal
 from kyytitori.repositories.trips import get_trip_for_party
+from kyytitori.repositories.users import lock_current_user
 from kyytitori.services.rate_limits import enforce_rate_limit
 from kyytitori.services.unit_of_work import UnitOfWork
 
@@ -16,6 +17,7 @@ MAX_REPORTS_PER_HOUR = 10
 async def create_report(
     uow: UnitOfWork, user: Principal, kind: ReportKind, trip_id: UUID, description: str
 ) -> None:
+    await lock_current_user(uow.session, user.user_id)
     await enforce_rate_limit(
         uow, f"report:{user.user_id}", limit=MAX_REPORTS_PER_HOUR, window=timedelta(hours=1)
     )

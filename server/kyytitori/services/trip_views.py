@@ -94,9 +94,12 @@ def build_return_suggestion(record: TripRecord) -> Location | None:
 
 def build_rider_trip(record: TripRecord) -> RiderTrip:
     pickup_time = record["pickup_time"]
-    is_rateable = record["status"] is TripStatus.COMPLETED and record["rating_stars"] is None
+    is_rated = record["rating_stars"] is not None
+    is_rateable = record["status"] is TripStatus.COMPLETED and not is_rated
+    # A rating raises only the rider's version. The driver's would tie the review to this trip.
+    version = record["version"] + 1 if is_rated else record["version"]
     return RiderTrip(
-        **record,
+        **record | {"version": version},
         audience="rider",
         pickup=build_address_stop(record, "pickup"),
         drop=build_address_stop(record, "drop"),
@@ -115,7 +118,8 @@ def build_driver_trip(record: TripRecord) -> DriverTrip:
     is_waiting = record["status"] is TripStatus.ARRIVED
     build_stop = build_area_stop if has_ended else build_address_stop
     return DriverTrip(
-        **record,
+        # Notes can hold a door code or an address.
+        **record | {"notes": "" if has_ended else record["notes"]},
         audience="driver",
         pickup=build_stop(record, "pickup"),
         drop=build_stop(record, "drop"),
