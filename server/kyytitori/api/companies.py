@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import Response, UploadFile
 
-from kyytitori.api.attachments import build_download_response
+from kyytitori.api.attachments import build_download_response, describe_download
 from kyytitori.api.dependencies import CurrentUser, Paging, Uow
 from kyytitori.api.routing import create_router
 from kyytitori.schemas.common import Page
@@ -42,7 +42,7 @@ async def upload_license(
     return await licenses.upload_license(uow, user, company_id, content)
 
 
-@router.get("/companies/{company_id}/license")
+@router.get("/companies/{company_id}/license", **describe_download(licenses.LICENSE_CONTENT_TYPES))
 async def download_license(company_id: UUID, user: CurrentUser, uow: Uow) -> Response:
     return build_download_response(await licenses.download_license(uow, user, company_id))
 

@@ -19,6 +19,7 @@ CONTENT_TYPES_BY_SIGNATURE = {
     b"\xff\xd8\xff": "image/jpeg",
     b"\x89PNG\r\n\x1a\n": "image/png",
 }
+LICENSE_CONTENT_TYPES = tuple(CONTENT_TYPES_BY_SIGNATURE.values())
 
 
 def detect_content_type(content: bytes) -> str:

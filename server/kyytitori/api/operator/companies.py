@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import Query, Response
 
-from kyytitori.api.attachments import build_download_response
+from kyytitori.api.attachments import build_download_response, describe_download
 from kyytitori.api.dependencies import CurrentOperator, Uow
 from kyytitori.api.routing import create_router
 from kyytitori.repositories.operator import companies as repository
@@ -16,7 +16,7 @@ from kyytitori.schemas.operator.companies import (
     RequestChangesBody,
 )
 from kyytitori.services.companies import build_company_detail
-from kyytitori.services.licenses import read_license
+from kyytitori.services.licenses import LICENSE_CONTENT_TYPES, read_license
 from kyytitori.services.operator import companies
 
 router = create_router("operator companies", prefix="/operator/companies")
@@ -36,7 +36,7 @@ async def get_company_as_operator(
     return await companies.get_company_detail(uow, company_id)
 
 
-@router.get("/{company_id}/license")
+@router.get("/{company_id}/license", **describe_download(LICENSE_CONTENT_TYPES))
 async def download_license_as_operator(
     company_id: UUID, operator: CurrentOperator, uow: Uow
 ) -> Response:

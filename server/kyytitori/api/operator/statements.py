@@ -3,13 +3,14 @@ from uuid import UUID
 
 from fastapi import Query, Response
 
-from kyytitori.api.attachments import build_download_response
+from kyytitori.api.attachments import build_download_response, describe_download
 from kyytitori.api.dependencies import CurrentOperator, Uow
 from kyytitori.api.routing import create_router
 from kyytitori.schemas.common import Page
 from kyytitori.schemas.operator.statements import OperatorStatement, StatementQuery
 from kyytitori.schemas.statements import StatementFormat
 from kyytitori.services.operator import statements
+from kyytitori.services.statement_views import CONTENT_TYPES
 
 router = create_router("operator statements", prefix="/operator/statements")
 
@@ -21,7 +22,7 @@ async def search_statements(
     return await statements.list_statements(uow, query)
 
 
-@router.get("/{statement_id}/files/{file_format}")
+@router.get("/{statement_id}/files/{file_format}", **describe_download(CONTENT_TYPES.values()))
 async def download_statement_as_operator(
     statement_id: UUID, file_format: StatementFormat, operator: CurrentOperator, uow: Uow
 ) -> Response:
