@@ -2,7 +2,6 @@ import pytest
 
 from dev.databases import create_temporary_database, delete_user_data, prepare_database
 from kyytitori.core.database import Database
-from kyytitori.core.settings import Settings
 from kyytitori.gateways.call_relay import ExchangeCallRelay
 from kyytitori.gateways.file_storage import DirectoryFileStorage
 from kyytitori.gateways.interfaces import Gateways
@@ -10,6 +9,7 @@ from kyytitori.gateways.push import SocketPushGateway
 from kyytitori.main import create_api
 from kyytitori.services.unit_of_work import Runtime
 from tests.support.factory import Factory
+from tests.support.settings import build_settings
 from tests.support.stand_ins import ManualClock, RecordingEventPublisher, RecordingMailGateway
 
 # These tests need a redis-server executable, so they run only as `pytest tests/cluster`.
@@ -39,16 +39,7 @@ async def database(migrated_database):
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(
-        database_url=database_url,
-        jwt_secret="test-secret-of-at-least-32-characters",
-        public_url="http://127.0.0.1:8000",
-        smtp_host="127.0.0.1",
-        smtp_port=1025,
-        smtp_tls="none",
-        mail_from="Kyytitori <noreply@example.com>",
-        storage_directory=tmp_path / "storage",
-    )
+    return build_settings(database_url, tmp_path / "storage")
 
 
 @pytest.fixture

@@ -19,8 +19,6 @@ class TripStatus(StrEnum):
     NO_SHOW = "noShow"
 
 
-UNFINISHED_STATUSES = (TripStatus.ASSIGNED, TripStatus.ARRIVED, TripStatus.ONBOARD)
-
 # Measured from promised_pickup_at.
 STUCK_TRIP_AGE = timedelta(hours=24)
 CONFIRMATION_WARNING_LEAD_TIME = timedelta(minutes=30)

@@ -71,3 +71,14 @@ async def fetch_company_trips(
         id_column=Trip.id,
         build_item=CompanyTrip.model_validate,
     )
+
+
+async def list_admins(session: AsyncSession, company_id: UUID) -> list[User]:
+    """Return the earliest admin first."""
+    return list(
+        await session.scalars(
+            select(User)
+            .where(User.company_id == company_id, User.role == Role.COMPANY_ADMIN)
+            .order_by(User.created_at)
+        )
+    )

@@ -1,11 +1,12 @@
 """What happens to a company when the data of one of its admins is deleted."""
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, update
 
 from kyytitori.models.companies import Company, CompanyStatus, InviteCode
 from kyytitori.models.mail import QueuedMail
 from kyytitori.models.operators import AuditEntry
-from kyytitori.models.users import Role, User
+from kyytitori.models.users import User
+from kyytitori.repositories.companies import list_admins
 from kyytitori.repositories.memberships import lock_company_drivers
 from kyytitori.services.trip_closure import stop_drivers
 from kyytitori.services.unit_of_work import UnitOfWork
@@ -13,16 +14,13 @@ from kyytitori.services.unit_of_work import UnitOfWork
 
 async def remove_admin(uow: UnitOfWork, company: Company, admin: User) -> None:
     """Close the company if `admin` is its last one. The caller holds the company lock."""
-    successor = await uow.session.scalar(
-        select(User)
-        .where(User.company_id == company.id, User.role == Role.COMPANY_ADMIN, User.id != admin.id)
-        .order_by(User.created_at)
-        .limit(1)
-    )
-    if successor is None:
+    other_admins = [
+        user for user in await list_admins(uow.session, company.id) if user.id != admin.id
+    ]
+    if not other_admins:
         await close_company(uow, company)
     elif company.billing_email == admin.email:
-        company.billing_email = successor.email
+        company.billing_email = other_admins[0].email
 
 
 async def close_company(uow: UnitOfWork, company: Company) -> None:

@@ -1,9 +1,9 @@
 from bisect import bisect_right
 from calendar import monthrange
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, datetime, timedelta
 
-from kyytitori.core.clock import HELSINKI
 from kyytitori.core.errors.common import WrongRoleError
+from kyytitori.core.periods import get_day_start, get_helsinki_date
 from kyytitori.models.drivers import Driver
 from kyytitori.models.trips import Trip
 from kyytitori.repositories.earnings import select_earnings
@@ -24,7 +24,7 @@ HOURS_PER_DAY_BUCKET = 4
 
 def get_bucket_starts(period: EarningsPeriod, now: datetime) -> list[datetime]:
     """Return Europe/Helsinki times. Their arithmetic is wall-clock, so it follows summer time."""
-    midnight = datetime.combine(now.astimezone(HELSINKI).date(), time.min, HELSINKI)
+    midnight = get_day_start(get_helsinki_date(now))
     match period:
         case "day":
             return [midnight.replace(hour=hour) for hour in range(0, 24, HOURS_PER_DAY_BUCKET)]

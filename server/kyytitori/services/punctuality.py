@@ -2,7 +2,7 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kyytitori.core.geometry import Point, calculate_haversine_km
+from kyytitori.core.geometry import build_optional_point, calculate_haversine_km
 from kyytitori.models.drivers import Driver
 from kyytitori.models.requests import TripRequest
 from kyytitori.models.trips import PUNCTUALITY_TOLERANCE, Trip
@@ -14,15 +14,12 @@ MAX_TRIP_COUNT = 100
 
 
 def is_arrival_on_time(trip: Trip, request: TripRequest, driver: Driver, now: datetime) -> bool:
-    if driver.last_lat is None or driver.last_lng is None:
+    position = build_optional_point(driver.last_lat, driver.last_lng)
+    pickup = build_optional_point(request.pickup_lat, request.pickup_lng)
+    if position is None or pickup is None:
         return False
-    if request.pickup_lat is None or request.pickup_lng is None:
-        return False
-    distance_km = calculate_haversine_km(
-        Point(driver.last_lat, driver.last_lng), Point(request.pickup_lat, request.pickup_lng)
-    )
     return (
-        distance_km <= MAX_ARRIVAL_DISTANCE_KM
+        calculate_haversine_km(position, pickup) <= MAX_ARRIVAL_DISTANCE_KM
         and now <= trip.promised_pickup_at + PUNCTUALITY_TOLERANCE
     )
 

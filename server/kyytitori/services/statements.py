@@ -10,8 +10,8 @@ from kyytitori.core.periods import get_helsinki_date
 from kyytitori.models.companies import Company
 from kyytitori.models.statements import Statement
 from kyytitori.models.users import Language
+from kyytitori.repositories.companies import list_admins
 from kyytitori.repositories.locks import lock_row
-from kyytitori.repositories.operator.companies import list_admins
 from kyytitori.repositories.statements import (
     claim_statement_lines,
     get_next_statement_number,

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.accounts import get_items
+from tests.support.responses import list_items
 from tests.support.rides import create_offer, create_request, create_trip, post_offer
 
 
@@ -12,7 +12,7 @@ async def blocked_driver(rider, driver):
 
 
 async def test_block_list_shows_first_name_and_company(rider, blocked_driver):
-    assert await get_items(rider, "/me/blocks") == [
+    assert await list_items(rider, "/me/blocks") == [
         {
             "driverId": str(blocked_driver.id),
             "firstName": "Mikko",
@@ -24,7 +24,7 @@ async def test_block_list_shows_first_name_and_company(rider, blocked_driver):
 async def test_blocked_driver_does_not_see_riders_request(rider, blocked_driver):
     await create_request(rider)
 
-    assert await get_items(blocked_driver, "/me/driver/requests") == []
+    assert await list_items(blocked_driver, "/me/driver/requests") == []
 
 
 async def test_blocked_driver_cannot_offer(rider, blocked_driver):
@@ -35,13 +35,13 @@ async def test_unblocked_driver_sees_riders_request(rider, blocked_driver):
     await rider.delete(f"/me/blocks/{blocked_driver.id}")
     await create_request(rider)
 
-    assert len(await get_items(blocked_driver, "/me/driver/requests")) == 1
+    assert len(await list_items(blocked_driver, "/me/driver/requests")) == 1
 
 
 async def test_blocking_twice_keeps_one_block(rider, blocked_driver):
     await rider.put(f"/me/blocks/{blocked_driver.id}")
 
-    assert len(await get_items(rider, "/me/blocks")) == 1
+    assert len(await list_items(rider, "/me/blocks")) == 1
 
 
 async def test_blocking_withdraws_open_offer(rider, driver):
@@ -50,7 +50,7 @@ async def test_blocking_withdraws_open_offer(rider, driver):
 
     await rider.put(f"/me/blocks/{driver.id}")
 
-    assert await get_items(rider, f"/requests/{request['id']}/offers") == []
+    assert await list_items(rider, f"/requests/{request['id']}/offers") == []
 
 
 async def test_blocking_keeps_offers_to_other_riders(rider, driver, factory):
@@ -61,7 +61,7 @@ async def test_blocking_keeps_offers_to_other_riders(rider, driver, factory):
 
     await rider.put(f"/me/blocks/{driver.id}")
 
-    assert len(await get_items(other_rider, f"/requests/{other_request['id']}/offers")) == 1
+    assert len(await list_items(other_rider, f"/requests/{other_request['id']}/offers")) == 1
 
 
 async def test_driver_without_offer_to_rider_cannot_be_blocked(rider, driver, factory):

@@ -9,7 +9,8 @@ from kyytitori.models.mail import QueuedMail
 from kyytitori.models.notifications import Notification, NotificationType
 from kyytitori.services.cleanup import delete_expired_records
 from kyytitori.services.notifications import email_if_disconnected
-from tests.support.accounts import count_rows, create_invite_code, post_code
+from tests.support.accounts import create_invite_code, post_code
+from tests.support.rows import count_rows
 
 LIFETIMES = [
     (SignInCode, timedelta(minutes=10)),

@@ -4,13 +4,8 @@ from collections import Counter
 from httpx import ASGITransport, AsyncClient
 
 from kyytitori.services.rate_limits import record_rate_limit_event
-from tests.support.accounts import (
-    EMAIL,
-    find_stored_values,
-    get_error,
-    post_code,
-    sign_in,
-)
+from tests.support.accounts import EMAIL, find_stored_values, post_code, sign_in
+from tests.support.responses import get_error
 
 
 async def request_codes(client, clock, count, **interval):

@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from kyytitori.models.notifications import DeviceToken, NotificationType
-from tests.support.accounts import count_rows, get_items, get_row
+from tests.support.responses import list_items
+from tests.support.rows import count_rows, get_row
 
 
 async def register_token(user, token="device-1"):
@@ -27,7 +28,7 @@ async def notification(runtime, rider, events):
 
 
 async def test_notification_stays_pending_until_acknowledged(rider, notification):
-    assert await get_items(rider, "/me/notifications") == [notification]
+    assert await list_items(rider, "/me/notifications") == [notification]
 
 
 async def test_notification_holds_type_and_ids_only(notification):
@@ -37,24 +38,24 @@ async def test_notification_holds_type_and_ids_only(notification):
 async def test_acknowledged_notification_is_not_listed(rider, notification):
     await acknowledge(rider, notification)
 
-    assert await get_items(rider, "/me/notifications") == []
+    assert await list_items(rider, "/me/notifications") == []
 
 
 async def test_foreign_notification_cannot_be_acknowledged(rider, driver, notification):
     await acknowledge(driver, notification)
 
-    assert await get_items(rider, "/me/notifications") == [notification]
+    assert await list_items(rider, "/me/notifications") == [notification]
 
 
 async def test_foreign_notification_is_not_listed(driver, notification):
-    assert await get_items(driver, "/me/notifications") == []
+    assert await list_items(driver, "/me/notifications") == []
 
 
 async def test_notifications_are_listed_oldest_first(runtime, rider, clock, notification):
     clock.advance(minutes=1)
     await send_push(runtime, rider, NotificationType.DRIVER_ARRIVED)
 
-    items = await get_items(rider, "/me/notifications")
+    items = await list_items(rider, "/me/notifications")
 
     assert [item["type"] for item in items] == ["newOffer", "driverArrived"]
 

@@ -5,14 +5,8 @@ import httpx
 import pytest
 
 from kyytitori.services.operators import add_operator
-from tests.support.accounts import (
-    EMAIL,
-    get_error,
-    post_code,
-    post_verify,
-    request_code,
-    sign_in,
-)
+from tests.support.accounts import EMAIL, post_code, post_verify, request_code, sign_in
+from tests.support.responses import get_error
 from tests.support.servers import WAIT_TIMEOUT_SECONDS, run_server, wait_until
 
 PREFIX = "/operator"

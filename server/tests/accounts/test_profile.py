@@ -1,7 +1,6 @@
 import pytest
 
-from tests.support.accounts import get_error, get_field_errors
-from tests.support.rides import get_json
+from tests.support.responses import get_error, get_field_errors, get_json
 
 
 async def patch_me(user, **fields):

@@ -1,9 +1,10 @@
-from tests.support.accounts import get_error, get_items, post_place
-from tests.support.rides import create_request, get_json
+from tests.support.accounts import post_place
+from tests.support.responses import get_error, get_json, list_items
+from tests.support.rides import create_request
 
 
 async def get_labels(user, path="/me/places"):
-    return [place["label"] for place in await get_items(user, path)]
+    return [place["label"] for place in await list_items(user, path)]
 
 
 async def request_trips_to(rider, clock, labels):

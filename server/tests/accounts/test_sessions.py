@@ -4,8 +4,9 @@ import jwt
 import pytest
 
 from kyytitori.models.notifications import DeviceToken
-from tests.support.accounts import count_rows, find_stored_values, get_error, sign_in
-from tests.support.rides import get_json
+from tests.support.accounts import find_stored_values, sign_in
+from tests.support.responses import get_error, get_json
+from tests.support.rows import count_rows
 
 
 def read_payload(token):

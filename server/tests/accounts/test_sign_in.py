@@ -9,15 +9,14 @@ from kyytitori.models.users import User
 from tests.support.accounts import (
     EMAIL,
     build_wrong_code,
-    count_rows,
     find_stored_values,
-    get_error,
-    get_field_errors,
     post_code,
     post_verify,
     request_code,
     sign_in,
 )
+from tests.support.responses import get_error, get_field_errors
+from tests.support.rows import count_rows
 
 
 @pytest.fixture

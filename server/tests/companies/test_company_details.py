@@ -1,8 +1,9 @@
 import pytest
 
 from kyytitori.models.companies import CompanyStatus
-from tests.support.accounts import get_items, post_license
-from tests.support.rides import create_trip, get_json
+from tests.support.accounts import post_license
+from tests.support.responses import get_json, list_items
+from tests.support.rides import create_trip
 
 TARIFF = {"baseCents": 590, "perKmCents": 120, "perMinuteCents": 80, "minimumCents": 1000}
 ADMIN_PATHS = ["", "/trips", "/vehicles", "/drivers", "/invite-codes", "/license"]
@@ -87,7 +88,7 @@ async def test_own_driver_gets_404(driver, admin, company_path, path):
 async def test_company_trip_shows_price_and_fee(rider, driver, admin, company_path):
     await create_trip(rider, driver, status="completed")
 
-    (trip,) = await get_items(admin, f"{company_path}/trips")
+    (trip,) = await list_items(admin, f"{company_path}/trips")
 
     assert (trip["driverName"], trip["finalPriceCents"], trip["feeCents"]) == (
         "Mikko Laine",
@@ -107,13 +108,13 @@ async def test_company_trip_shows_no_rider_data(rider, driver, admin, company_pa
 async def test_unfinished_trip_is_not_listed(rider, driver, admin, company_path):
     await create_trip(rider, driver, status="onboard")
 
-    assert await get_items(admin, f"{company_path}/trips") == []
+    assert await list_items(admin, f"{company_path}/trips") == []
 
 
 async def test_trip_of_another_company_is_not_listed(rider, factory, admin, company_path):
     await create_trip(rider, await factory.create_driver(), status="completed")
 
-    assert await get_items(admin, f"{company_path}/trips") == []
+    assert await list_items(admin, f"{company_path}/trips") == []
 
 
 async def test_company_trips_are_paged_newest_first(rider, driver, admin, company_path, clock):

@@ -3,8 +3,10 @@ import re
 
 import pytest
 
-from tests.support.accounts import create_invite_code, get_error, get_items, post_join
-from tests.support.rides import create_request, get_json
+from kyytitori.services.rate_limits import record_rate_limit_event
+from tests.support.accounts import create_invite_code, post_join
+from tests.support.responses import get_error, get_json, list_items
+from tests.support.rides import create_request
 
 INVALID = (400, "invite_code_invalid")
 
@@ -75,7 +77,7 @@ async def test_list_holds_only_usable_codes(admin, new_user, company_path, clock
     await post_join(new_user, await create_invite_code(admin))
     usable_code = await create_invite_code(admin)
 
-    items = await get_items(admin, f"{company_path}/invite-codes")
+    items = await list_items(admin, f"{company_path}/invite-codes")
 
     assert [item["code"] for item in items] == [usable_code]
 
@@ -107,3 +109,14 @@ async def test_failed_attempt_does_not_use_up_idempotency_key(new_user, code):
     await fail_joins(new_user, 1)
 
     assert (await post_join(new_user, code)).status_code == 200
+
+
+async def test_company_gets_200_codes_a_day(admin, runtime):
+    async with runtime.begin() as uow:
+        for _ in range(199):
+            record_rate_limit_event(uow, f"invites:{admin.company_id}")
+    await create_invite_code(admin)
+
+    response = await admin.post(f"/companies/{admin.company_id}/invite-codes")
+
+    assert get_error(response) == (429, "rate_limited")

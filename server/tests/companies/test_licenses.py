@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.accounts import PDF, get_error, post_license
-from tests.support.rides import get_json
+from tests.support.accounts import PDF, post_license
+from tests.support.responses import get_error, get_json
 
 PNG = b"\x89PNG\r\n\x1a\nimage"
 JPEG = b"\xff\xd8\xff\xe0image"

@@ -2,19 +2,12 @@ import asyncio
 
 import pytest
 
-from tests.support.accounts import (
-    create_invite_code,
-    get_error,
-    get_items,
-    post_join,
-    post_vehicle,
-    remove_driver,
-)
+from tests.support.accounts import create_invite_code, post_join, post_vehicle, remove_driver
+from tests.support.responses import get_error, get_json, list_items
 from tests.support.rides import (
     create_offer,
     create_request,
     create_trip,
-    get_json,
     post_acceptance,
     post_status,
 )
@@ -71,7 +64,7 @@ async def test_second_vehicle_keeps_selection(admin, driver):
 async def test_driver_list_marks_admin(admin, company_path):
     await post_join(admin, None)
 
-    items = await get_items(admin, f"{company_path}/drivers")
+    items = await list_items(admin, f"{company_path}/drivers")
 
     assert [(item["name"], item["isAdmin"]) for item in items] == [
         ("Leena Koskinen", True),
@@ -90,7 +83,7 @@ async def test_removed_driver_returns_to_role_choice(admin, driver):
 async def test_removed_driver_is_not_listed(admin, driver, company_path):
     await remove_driver(admin, driver)
 
-    assert await get_items(admin, f"{company_path}/drivers") == []
+    assert await list_items(admin, f"{company_path}/drivers") == []
 
 
 async def test_removed_driver_is_not_reached_by_requests(admin, driver, rider):
@@ -105,7 +98,7 @@ async def test_removal_withdraws_offers(admin, driver, rider):
 
     await remove_driver(admin, driver)
 
-    assert await get_items(rider, f"/requests/{request['id']}/offers") == []
+    assert await list_items(rider, f"/requests/{request['id']}/offers") == []
 
 
 async def test_removal_cancels_assigned_trip(admin, driver, rider):
@@ -121,7 +114,9 @@ async def test_removal_notifies_rider_of_cancelled_trip(admin, driver, rider):
 
     await remove_driver(admin, driver)
 
-    assert "tripCancelled" in [item["type"] for item in await get_items(rider, "/me/notifications")]
+    assert "tripCancelled" in [
+        item["type"] for item in await list_items(rider, "/me/notifications")
+    ]
 
 
 @pytest.mark.parametrize(
@@ -162,7 +157,7 @@ async def test_removed_driver_joins_another_company_with_rating(factory):
 
     await post_join(driver, await create_invite_code(new_admin))
 
-    (item,) = await get_items(new_admin, f"/companies/{new_admin.company_id}/drivers")
+    (item,) = await list_items(new_admin, f"/companies/{new_admin.company_id}/drivers")
     assert (item["id"], item["ratingCount"], item["available"]) == (str(driver.id), 2, False)
 
 
@@ -176,4 +171,4 @@ async def test_removal_against_acceptance_leaves_no_assigned_trip(admin, driver,
     removal, _ = await asyncio.gather(remove_driver(admin, driver), post_acceptance(rider, offer))
 
     assert removal.status_code == 204
-    assert "assigned" not in [trip["status"] for trip in await get_items(rider, "/trips")]
+    assert "assigned" not in [trip["status"] for trip in await list_items(rider, "/trips")]

@@ -3,14 +3,10 @@ import asyncio
 import pytest
 
 from kyytitori.models.companies import Company, CompanyStatus
-from tests.support.accounts import (
-    COMPANY_FIELDS,
-    count_rows,
-    get_error,
-    get_field_errors,
-    post_company,
-)
-from tests.support.rides import create_request, create_trip, get_json
+from tests.support.accounts import COMPANY_FIELDS, post_company
+from tests.support.responses import get_error, get_field_errors, get_json
+from tests.support.rides import create_request, create_trip
+from tests.support.rows import count_rows
 
 
 async def test_new_company_is_pending(new_user):

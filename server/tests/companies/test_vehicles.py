@@ -3,8 +3,9 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.accounts import get_error, get_field_errors, get_items, post_vehicle
-from tests.support.rides import create_offer, create_request, create_trip, get_json, post_acceptance
+from tests.support.accounts import post_vehicle
+from tests.support.responses import get_error, get_field_errors, get_json, list_items
+from tests.support.rides import create_offer, create_request, create_trip, post_acceptance
 
 
 @pytest.fixture
@@ -13,7 +14,7 @@ def vehicle_path(company_path, driver):
 
 
 async def get_offer_statuses(driver):
-    return [offer["status"] for offer in await get_items(driver, "/me/driver/offers")]
+    return [offer["status"] for offer in await list_items(driver, "/me/driver/offers")]
 
 
 @pytest.mark.parametrize(
@@ -35,7 +36,7 @@ async def test_seat_count_outside_range_is_refused(admin, seats):
 async def test_added_vehicle_is_listed(admin, company_path):
     vehicle = get_json(await post_vehicle(admin, features=["wheelchair"]))
 
-    assert vehicle in await get_items(admin, f"{company_path}/vehicles")
+    assert vehicle in await list_items(admin, f"{company_path}/vehicles")
 
 
 async def test_repeated_feature_is_stored_once(admin):
@@ -78,7 +79,7 @@ async def test_losing_required_feature_withdraws_offer(
 async def test_removed_vehicle_is_not_listed(admin, company_path, vehicle_path):
     await admin.delete(vehicle_path)
 
-    assert await get_items(admin, f"{company_path}/vehicles") == []
+    assert await list_items(admin, f"{company_path}/vehicles") == []
 
 
 async def test_past_trip_keeps_removed_vehicle(admin, rider, driver, vehicle_path):

@@ -1,14 +1,8 @@
 from datetime import datetime, timedelta
 from math import degrees
 
-from sqlalchemy import update
-
 from kyytitori.core.geometry import EARTH_RADIUS_KM, Point
-from tests.support.rides import get_json
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")
+from tests.support.responses import get_json, list_items
 
 
 def format_time_ahead(clock, **duration):
@@ -27,21 +21,8 @@ def build_return_fields(point):
     return {"return_to_lat": point.lat, "return_to_lng": point.lng}
 
 
-async def update_rows(runtime, model, **values):
-    async with runtime.begin() as uow:
-        await uow.session.execute(update(model).values(**values))
-
-
 async def patch_driver(driver, **fields):
     return await driver.patch("/me/driver", json=fields)
-
-
-async def report_position(driver, position):
-    return get_json(await patch_driver(driver, lastLat=position.lat, lastLng=position.lng))
-
-
-async def get_items(actor, path):
-    return get_json(await actor.get(path))["items"]
 
 
 async def fetch_request(rider, request):
@@ -53,15 +34,15 @@ async def fetch_offer_form(driver, request):
 
 
 async def list_visible_requests(driver):
-    return await get_items(driver, "/me/driver/requests")
+    return await list_items(driver, "/me/driver/requests")
 
 
 async def list_request_offers(rider, request):
-    return await get_items(rider, f"/requests/{request['id']}/offers")
+    return await list_items(rider, f"/requests/{request['id']}/offers")
 
 
 async def fetch_driver_offer(driver, offer):
-    offers = await get_items(driver, "/me/driver/offers")
+    offers = await list_items(driver, "/me/driver/offers")
     return next(item for item in offers if item["id"] == offer["id"])
 
 

@@ -11,18 +11,17 @@ from tests.market.helpers import (
     fetch_offer_status,
     fetch_request,
     format_time_ahead,
-    get_error,
     list_request_offers,
-    update_rows,
 )
+from tests.support.responses import get_error, get_json
 from tests.support.rides import (
     create_offer,
     create_request,
-    get_json,
     post_acceptance,
     post_cancellation,
     post_withdrawal,
 )
+from tests.support.rows import update_rows
 
 
 async def accept_and_load_trip(runtime, rider, offer, **fields):

@@ -2,12 +2,14 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from tests.market.helpers import fetch_offer_status, format_time_ahead, get_error, report_position
+from tests.market.helpers import fetch_offer_status, format_time_ahead
 from tests.support.factory import PASILA
+from tests.support.responses import get_error
 from tests.support.rides import (
     create_offer,
     create_request,
     create_trip,
+    patch_position,
     post_acceptance,
     post_offer,
 )
@@ -127,7 +129,7 @@ async def test_trip_that_ends_early_frees_driver(rider, other_rider, driver):
 async def test_overrunning_trip_blocks_immediate_offer(rider, other_rider, driver, clock, status):
     await create_trip(rider, driver, status=status)
     clock.advance(minutes=OCCUPIED_MINUTES + 30)
-    await report_position(driver, PASILA)
+    await patch_position(driver, PASILA)
 
     response = await post_offer(driver, await create_request(other_rider))
 

@@ -7,15 +7,14 @@ from tests.market.helpers import (
     build_return_fields,
     fetch_offer_status,
     format_time_ahead,
-    get_error,
     move_north,
     parse_time,
     patch_driver,
-    report_position,
-    update_rows,
 )
 from tests.support.factory import HELSINKI, TAMPERE
-from tests.support.rides import create_offer, create_request, get_json
+from tests.support.responses import get_error, get_json
+from tests.support.rides import create_offer, create_request, patch_position
+from tests.support.rows import update_rows
 
 
 @pytest.fixture
@@ -118,7 +117,7 @@ async def test_position_in_same_update_allows_going_available(unavailable_driver
 async def test_position_sets_last_seen_at(driver, clock):
     clock.advance(minutes=3)
 
-    settings = await report_position(driver, HELSINKI)
+    settings = await patch_position(driver, HELSINKI)
 
     assert parse_time(settings, "lastSeenAt") == clock.now()
 
@@ -167,7 +166,7 @@ async def test_return_point_at_current_position_is_refused(factory):
 
 @pytest.mark.parametrize(("distance_km", "expected_label"), [(1.9, None), (2.1, "Tampere")])
 async def test_return_point_clears_within_2_km(returning_driver, distance_km, expected_label):
-    settings = await report_position(returning_driver, move_north(TAMPERE, distance_km))
+    settings = await patch_position(returning_driver, move_north(TAMPERE, distance_km))
 
     assert settings["returnToLabel"] == expected_label
 

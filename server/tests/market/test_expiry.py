@@ -5,12 +5,11 @@ from tests.market.helpers import (
     fetch_driver_offer,
     fetch_offer_status,
     fetch_request,
-    get_error,
-    get_items,
     list_request_offers,
     list_visible_requests,
     patch_driver,
 )
+from tests.support.responses import get_error, list_items
 from tests.support.rides import (
     post_acceptance,
     post_cancellation,
@@ -42,7 +41,7 @@ async def test_offer_reads_as_rejected(driver, offer, expired_request):
 
 
 async def test_rider_has_no_open_request(rider, expired_request):
-    assert await get_items(rider, "/requests") == []
+    assert await list_items(rider, "/requests") == []
 
 
 async def test_rider_sees_no_offers(rider, expired_request):

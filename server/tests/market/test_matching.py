@@ -8,10 +8,9 @@ from tests.market.helpers import (
     list_visible_requests,
     move_north,
     patch_driver,
-    report_position,
 )
 from tests.support.factory import HELSINKI, HYVINKAA, PASILA, TAMPERE
-from tests.support.rides import create_request, post_cancellation
+from tests.support.rides import create_request, patch_position, post_cancellation
 
 UTSJOKI = Point(69.85, 27.01)
 
@@ -169,7 +168,7 @@ async def test_driver_who_becomes_eligible_later_sees_request(factory, rider):
 
 
 async def test_driver_on_opposite_side_of_earth_sees_nothing(driver, open_request):
-    await report_position(driver, Point(-HELSINKI.lat, HELSINKI.lng - 180))
+    await patch_position(driver, Point(-HELSINKI.lat, HELSINKI.lng - 180))
 
     assert await list_visible_requests(driver) == []
 

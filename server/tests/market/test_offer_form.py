@@ -4,13 +4,13 @@ from kyytitori.models.companies import Company
 from tests.market.helpers import (
     fetch_offer_form,
     format_time_ahead,
-    get_error,
     list_visible_requests,
     patch_driver,
-    update_rows,
 )
 from tests.support.factory import HYVINKAA
-from tests.support.rides import create_offer, create_request, get_json, post_cancellation
+from tests.support.responses import get_error, get_json
+from tests.support.rides import create_offer, create_request, post_cancellation
+from tests.support.rows import update_rows
 
 
 async def test_form_holds_list_row(driver, open_request):

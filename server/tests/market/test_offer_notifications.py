@@ -2,16 +2,17 @@ import pytest
 
 from kyytitori.models.users import Language, User
 from kyytitori.services.mail import deliver_queued_mail
-from tests.market.helpers import fetch_driver_offer, list_request_offers, update_rows
+from tests.market.helpers import fetch_driver_offer, list_request_offers
+from tests.support.responses import get_json
 from tests.support.rides import (
     create_offer,
     create_request,
     create_trip,
-    get_json,
     post_acceptance,
     post_offer,
     post_withdrawal,
 )
+from tests.support.rows import update_rows
 
 PICKUP_TIME = "2027-01-16T02:30:00Z"
 

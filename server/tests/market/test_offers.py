@@ -5,23 +5,17 @@ import pytest
 from kyytitori.models.companies import Company, CompanyStatus
 from kyytitori.models.deletions import DeletionRequest
 from kyytitori.models.vehicles import Vehicle
-from tests.market.helpers import (
-    fetch_offer_status,
-    format_time_ahead,
-    get_error,
-    get_items,
-    list_request_offers,
-    update_rows,
-)
+from tests.market.helpers import fetch_offer_status, format_time_ahead, list_request_offers
 from tests.support.factory import HYVINKAA
+from tests.support.responses import get_error, get_json, list_items
 from tests.support.rides import (
     create_offer,
     create_request,
-    get_json,
     post_acceptance,
     post_offer,
     post_withdrawal,
 )
+from tests.support.rows import update_rows
 
 
 async def test_rider_sees_offer_with_driver_and_vehicle(rider, open_request, offer):
@@ -54,7 +48,7 @@ async def test_driver_cannot_list_offers_of_request(driver, open_request, offer)
 
 
 async def test_driver_lists_only_own_offers(other_driver, offer):
-    assert await get_items(other_driver, "/me/driver/offers") == []
+    assert await list_items(other_driver, "/me/driver/offers") == []
 
 
 async def test_driver_offers_are_paged_newest_first(driver, other_rider, offer, clock):

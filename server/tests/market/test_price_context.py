@@ -2,9 +2,9 @@ from itertools import cycle
 
 import pytest
 
-from tests.market.helpers import get_error
 from tests.support.factory import HELSINKI, HYVINKAA, TAMPERE
-from tests.support.rides import create_request, create_trip, get_json
+from tests.support.responses import get_error, get_json
+from tests.support.rides import create_request, create_trip
 
 TEN_PRICES = [1000, 2100, 2250, 2300, 2400, 2500, 2600, 2750, 2800, 4000]
 

@@ -3,7 +3,8 @@ from sqlalchemy import Engine, event
 
 from tests.market.helpers import move_north
 from tests.support.factory import HELSINKI
-from tests.support.rides import create_offer, create_request, get_json, post_request
+from tests.support.responses import get_json
+from tests.support.rides import create_offer, create_request, post_request
 
 
 async def count_statements(call):

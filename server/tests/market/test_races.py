@@ -6,17 +6,11 @@ from sqlalchemy import select
 
 from kyytitori.models.trips import Trip
 from kyytitori.services.requests import cancel_open_request, expire_due_requests
-from tests.market.helpers import (
-    fetch_offer_status,
-    fetch_request,
-    get_error,
-    get_items,
-    patch_driver,
-)
+from tests.market.helpers import fetch_offer_status, fetch_request, patch_driver
+from tests.support.responses import get_error, get_json, list_items
 from tests.support.rides import (
     create_offer,
     create_request,
-    get_json,
     post_acceptance,
     post_cancellation,
     post_offer,
@@ -129,7 +123,7 @@ async def test_acceptance_against_new_offer(rider, other_driver, open_request, o
         post_acceptance(rider, offer), post_offer(other_driver, open_request)
     )
 
-    statuses = [item["status"] for item in await get_items(other_driver, "/me/driver/offers")]
+    statuses = [item["status"] for item in await list_items(other_driver, "/me/driver/offers")]
     assert (*get_outcomes(responses), statuses) in [
         (SUCCESS, SUCCESS, ["rejected"]),
         (SUCCESS, (409, "request_closed"), []),
@@ -141,7 +135,7 @@ async def test_acceptance_against_overlapping_offer(rider, other_rider, colleagu
 
     responses = await run_race(post_acceptance(rider, offer), post_offer(colleague, other_request))
 
-    statuses = [item["status"] for item in await get_items(colleague, "/me/driver/offers")]
+    statuses = [item["status"] for item in await list_items(colleague, "/me/driver/offers")]
     assert (*get_outcomes(responses), statuses) in [
         (SUCCESS, SUCCESS, ["withdrawn"]),
         (SUCCESS, (409, "schedule_conflict"), []),

@@ -1,17 +1,12 @@
 import pytest
 
-from tests.market.helpers import (
-    fetch_offer_form,
-    format_time_ahead,
-    get_error,
-    list_visible_requests,
-)
+from tests.market.helpers import fetch_offer_form, format_time_ahead, list_visible_requests
 from tests.support.factory import PASILA
+from tests.support.responses import get_error, get_json
 from tests.support.rides import (
     create_offer,
     create_request,
     create_trip,
-    get_json,
     post_acceptance,
     post_offer,
     post_status,

@@ -6,22 +6,10 @@ import pytest
 from kyytitori.core.geometry import Point
 from kyytitori.models.deletions import DeletionRequest
 from kyytitori.services.requests import cancel_open_request
-from tests.market.helpers import (
-    fetch_offer_status,
-    fetch_request,
-    format_time_ahead,
-    get_error,
-    get_items,
-    parse_time,
-)
+from tests.market.helpers import fetch_offer_status, fetch_request, format_time_ahead, parse_time
 from tests.support.factory import HELSINKI
-from tests.support.rides import (
-    create_request,
-    get_json,
-    post_acceptance,
-    post_cancellation,
-    post_request,
-)
+from tests.support.responses import get_error, get_json, list_items
+from tests.support.rides import create_request, post_acceptance, post_cancellation, post_request
 
 TALLINN = Point(59.437, 24.7536)
 
@@ -149,13 +137,13 @@ async def test_rate_limit_ends_after_retry_after(rate_limited_rider, clock):
 async def test_list_holds_own_open_request(rider, other_rider, open_request):
     await create_request(other_rider)
 
-    assert await get_items(rider, "/requests") == [open_request]
+    assert await list_items(rider, "/requests") == [open_request]
 
 
 async def test_list_omits_closed_request(rider, open_request):
     await post_cancellation(rider, open_request)
 
-    assert await get_items(rider, "/requests") == []
+    assert await list_items(rider, "/requests") == []
 
 
 async def test_foreign_and_missing_request_look_alike(driver, open_request):

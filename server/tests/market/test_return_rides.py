@@ -7,7 +7,8 @@ from tests.market.helpers import (
     list_visible_requests,
     move_north,
 )
-from tests.support.rides import create_offer, create_request, create_trip, get_json
+from tests.support.responses import get_json
+from tests.support.rides import create_offer, create_request, create_trip
 
 # Points on one meridian. 0.4 degrees is 44.5 km, or 55.6 km by road.
 NORTH = Point(61.2, 25.0)

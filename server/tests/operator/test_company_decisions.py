@@ -4,8 +4,9 @@ from uuid import uuid4
 import pytest
 
 from kyytitori.models.companies import CompanyStatus
-from tests.support.office import deliver_mail, list_items
-from tests.support.rides import create_trip, get_json
+from tests.support.office import deliver_mail
+from tests.support.responses import get_json, list_items
+from tests.support.rides import create_trip
 
 DECISIONS = [
     (CompanyStatus.PENDING, "approve", "companyApproved"),

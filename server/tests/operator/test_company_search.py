@@ -1,8 +1,7 @@
 import pytest
 
 from kyytitori.models.companies import CompanyStatus
-from tests.support.office import list_items
-from tests.support.rides import get_json
+from tests.support.responses import get_json, list_items
 
 
 async def search_names(operator, **params):

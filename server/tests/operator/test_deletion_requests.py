@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.office import list_items
+from tests.support.responses import list_items
 from tests.support.rides import create_trip
 
 PATH = "/operator/deletion-requests"

@@ -3,7 +3,8 @@ from datetime import UTC, datetime, timedelta
 from kyytitori.models.companies import CompanyStatus
 from kyytitori.services.daily_metrics import refresh_daily_metrics
 from tests.support.office import complete_trip, post_report
-from tests.support.rides import create_offer, create_request, create_trip, get_json
+from tests.support.responses import get_json
+from tests.support.rides import create_offer, create_request, create_trip
 
 
 async def load_overview(runtime, operator, days=7):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.rides import get_json
+from tests.support.responses import get_json
 
 
 @pytest.fixture

@@ -4,13 +4,14 @@ from tests.support.accounts import (
     PDF,
     create_invite_code,
     find_stored_values,
-    get_row,
     post_company,
     post_join,
     post_license,
 )
 from tests.support.office import issue_statements
-from tests.support.rides import create_trip, get_json
+from tests.support.responses import get_json
+from tests.support.rides import create_trip
+from tests.support.rows import get_row
 
 
 async def read_statements(runtime):

@@ -4,7 +4,7 @@ import pytest
 
 from kyytitori.core.errors.accounts import MailboxRejectedError
 from tests.support.accounts import EMAIL, build_wrong_code, post_verify, read_code, request_code
-from tests.support.rides import get_json
+from tests.support.responses import get_json
 
 
 async def submit(client, step, *, language="en", **fields):

@@ -2,31 +2,37 @@ import asyncio
 from uuid import UUID
 
 import pytest
+from sqlalchemy import text
 
 from kyytitori.models.deletions import DeletionRequest
 from kyytitori.models.users import User
-from kyytitori.services.deletions import process_due_deletions
-from tests.support.accounts import (
-    find_stored_values,
-    get_error,
-    get_items,
-    get_row,
-    post_place,
-    sign_in,
-)
+from kyytitori.services.deletions import process_deletion, process_due_deletions
+from tests.support.accounts import find_stored_values, post_place, sign_in
+from tests.support.responses import get_error, get_json, list_items
 from tests.support.rides import (
     create_offer,
     create_request,
     create_trip,
-    get_json,
     post_acceptance,
     post_offer,
     post_request,
 )
+from tests.support.rows import get_row
+from tests.support.servers import wait_until
 
 
 async def request_deletion(user):
     return get_json(await user.post("/me/deletion"))
+
+
+async def has_blocked_query(runtime):
+    async with runtime.begin(read_only=True) as uow:
+        return await uow.session.scalar(
+            text(
+                "SELECT count(*) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+            )
+        )
 
 
 async def is_deleted(runtime, user):
@@ -103,7 +109,7 @@ async def test_processing_cancels_open_request(rider, driver, delete_user):
 
     await delete_user(rider)
 
-    assert await get_items(driver, "/me/driver/requests") == []
+    assert await list_items(driver, "/me/driver/requests") == []
 
 
 async def test_processing_withdraws_sent_offer(rider, driver, delete_user):
@@ -112,7 +118,7 @@ async def test_processing_withdraws_sent_offer(rider, driver, delete_user):
 
     await delete_user(driver)
 
-    assert await get_items(rider, f"/requests/{request['id']}/offers") == []
+    assert await list_items(rider, f"/requests/{request['id']}/offers") == []
 
 
 @pytest.mark.parametrize("party", ["rider", "driver"])
@@ -167,3 +173,20 @@ async def test_abandoned_trip_does_not_delay_job(rider, driver, runtime, clock):
     await process_due_deletions(runtime)
 
     assert await is_deleted(runtime, rider)
+
+
+@pytest.mark.parametrize(
+    ("action", "body"),
+    [("rating", {"stars": 5, "comment": "Kotikatu"}), ("report", {"description": "Kotikatu"})],
+)
+async def test_text_sent_during_processing_is_not_kept(rider, driver, runtime, action, body):
+    trip = await create_trip(rider, driver, status="completed")
+    deletion = await request_deletion(rider)
+
+    async with runtime.begin() as uow:
+        await process_deletion(uow, UUID(deletion["id"]))
+        write = asyncio.create_task(rider.post(f"/trips/{trip['id']}/{action}", json=body))
+        await wait_until(lambda: has_blocked_query(runtime))
+    await write
+
+    assert await find_stored_values(runtime, ["Kotikatu"]) == set()

@@ -9,16 +9,11 @@ from kyytitori.core.geometry import Point
 from kyytitori.models.idempotency import IdempotencyRecord
 from kyytitori.models.requests import TripRequest
 from kyytitori.models.users import User
-from tests.support.accounts import (
-    count_rows,
-    find_stored_values,
-    get_items,
-    get_row,
-    post_code,
-    post_place,
-)
+from tests.support.accounts import find_stored_values, post_code, post_place
 from tests.support.office import post_report
-from tests.support.rides import create_offer, create_request, create_trip, get_json, post_status
+from tests.support.responses import get_json, list_items
+from tests.support.rides import create_offer, create_request, create_trip, post_status
+from tests.support.rows import count_rows, get_row
 
 PICKUP = Point(60.184371, 24.950417)
 SHARED_TEXTS = ["review text", "rider report", "driver report", "operator note", "cancel reason"]
@@ -62,7 +57,7 @@ async def trip(anonymous, rider, driver, operator, clock):
     await rider.post(f"{path}/summary-email")
     await post_report(rider, path, "rider report")
     await post_report(driver, path, "driver report")
-    report, *_ = await get_items(operator, "/operator/reports")
+    report, *_ = await list_items(operator, "/operator/reports")
     await operator.post(f"/operator/reports/{report['id']}/resolve", json={"note": "operator note"})
 
     return_to = {"returnToLat": 60.451813, "returnToLng": 22.266630, "returnToLabel": "Mökkitie 9"}
@@ -111,7 +106,7 @@ async def test_deleted_riders_vehicle_needs_are_cleared(runtime, delete_user, ri
 async def test_driver_keeps_amounts_of_deleted_riders_trip(delete_user, rider, driver, trip):
     await delete_user(rider)
 
-    (entry,) = await get_items(driver, "/me/driver/earnings")
+    (entry,) = await list_items(driver, "/me/driver/earnings")
 
     assert (entry["finalPriceCents"], entry["feeCents"]) == (3800, 190)
 
@@ -154,4 +149,4 @@ async def test_deleted_driver_leaves_block_list(delete_user, rider, driver, trip
 
     await delete_user(driver)
 
-    assert await get_items(rider, "/me/blocks") == []
+    assert await list_items(rider, "/me/blocks") == []

@@ -1,8 +1,11 @@
 import pytest
 
+from kyytitori.models.ratings import Rating
 from tests.support.accounts import post_place
 from tests.support.office import post_report
-from tests.support.rides import create_trip, get_json, post_status
+from tests.support.responses import get_json
+from tests.support.rides import create_trip, post_status
+from tests.support.rows import update_rows
 
 
 @pytest.fixture
@@ -76,3 +79,11 @@ async def test_new_user_exports_only_profile_and_session(factory, trip):
     export = get_json(await (await factory.create_user()).get("/me/export"))
 
     assert {name for name in export if export[name]} == {"exportedAt", "profile", "sessions"}
+
+
+async def test_hidden_review_is_exported_without_its_text(driver, trip, runtime):
+    await update_rows(runtime, Rating, comment_hidden=True)
+
+    export = get_json(await driver.get("/me/export"))
+
+    assert export["ratingsReceived"] == [{"stars": 4, "comment": None}]

@@ -4,7 +4,7 @@ from typing import NamedTuple
 from pyproj import Transformer
 
 from tests.support.factory import HELSINKI
-from tests.support.rides import get_json
+from tests.support.responses import get_json
 
 PLACE_HEADER = "name,name_sv,category,municipality_code,latitude,longitude,population"
 ADDRESS_HEADER = (

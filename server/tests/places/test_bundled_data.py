@@ -3,7 +3,7 @@ import pytest
 from kyytitori.core.municipalities import MUNICIPALITIES, POSTAL_AREAS
 from kyytitori.services.place_import import load_bundled_places
 from tests.places.support import search_first_label, search_labels
-from tests.support.rides import get_json
+from tests.support.responses import get_json
 
 
 @pytest.mark.parametrize(

@@ -14,7 +14,7 @@ from tests.places.support import (
     write_address_file,
     write_place_file,
 )
-from tests.support.rides import get_json
+from tests.support.responses import get_json
 
 pytestmark = pytest.mark.usefixtures("without_datasets")
 

@@ -1,6 +1,7 @@
 from kyytitori.schemas.positions import PositionReport
 from tests.support.factory import HELSINKI
-from tests.support.rides import create_offer, create_request, create_trip, get_json
+from tests.support.responses import get_json
+from tests.support.rides import create_offer, create_request, create_trip
 from tests.support.servers import run_server
 
 MARKER = PositionReport(lat=0, lng=0)

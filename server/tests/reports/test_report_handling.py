@@ -1,8 +1,9 @@
 import pytest
 
 from kyytitori.services.trip_closure import report_stuck_trips
-from tests.support.office import create_review, list_items, post_report
-from tests.support.rides import create_trip, get_json
+from tests.support.office import create_review, post_report
+from tests.support.responses import get_json, list_items
+from tests.support.rides import create_trip
 
 
 async def get_report_path(operator):

@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.office import create_review, list_items, post_report
+from tests.support.office import create_review, post_report
+from tests.support.responses import list_items
 from tests.support.rides import create_trip
 
 

@@ -2,7 +2,7 @@ import pytest
 from pydantic import ValidationError
 
 from kyytitori.core.settings import Settings
-from tests.support.rides import get_json
+from tests.support.responses import get_json
 
 
 @pytest.mark.parametrize(

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.office import complete_trip, issue_statements, list_items
-from tests.support.rides import get_json
+from tests.support.office import complete_trip, issue_statements
+from tests.support.responses import get_json, list_items
 
 
 async def test_list_starts_with_the_open_month(factory, runtime, driver, admin, statements_path):

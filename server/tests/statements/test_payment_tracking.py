@@ -2,8 +2,8 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.support.office import complete_trip, issue_statements, list_items
-from tests.support.rides import get_json
+from tests.support.office import complete_trip, issue_statements
+from tests.support.responses import get_json, list_items
 
 PATH = "/operator/statements"
 

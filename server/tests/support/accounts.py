@@ -2,10 +2,10 @@
 
 import re
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 
 from kyytitori.models.base import Base
-from tests.support.rides import get_json
+from tests.support.responses import get_json
 
 EMAIL = "aino@example.com"
 PDF = b"%PDF-1.7\nTaxi licence"
@@ -16,18 +16,6 @@ COMPANY_FIELDS = {
     "address": "Runeberginkatu 1, 00100 Helsinki",
     "licenseNumber": "TL-777",
 }
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
-
-
-def get_field_errors(response):
-    return {error["field"]: error["code"] for error in response.json()["fields"]}
-
-
-async def get_items(client, path):
-    return get_json(await client.get(path))["items"]
 
 
 def read_code(mail):
@@ -85,16 +73,6 @@ async def remove_driver(admin, driver):
 async def post_place(user, **fields):
     body = {"kind": "other", "label": "Kaivokatu 1, Helsinki", "lat": 60.17, "lng": 24.94}
     return await user.post("/me/places", json=body | fields)
-
-
-async def count_rows(runtime, model):
-    async with runtime.begin(read_only=True) as uow:
-        return await uow.session.scalar(select(func.count()).select_from(model))
-
-
-async def get_row(runtime, model, row_id):
-    async with runtime.begin(read_only=True) as uow:
-        return await uow.session.get_one(model, row_id)
 
 
 def decode_value(value):

@@ -4,13 +4,11 @@ from datetime import UTC, datetime
 
 from kyytitori.services.mail import deliver_queued_mail
 from kyytitori.services.statements import issue_due_statements
-from tests.support.rides import create_trip, get_json
+from tests.support.factory import PASILA
+from tests.support.responses import get_json
+from tests.support.rides import create_trip, patch_position
 
 FEBRUARY_FIRST = datetime(2027, 2, 1, 4, 0, tzinfo=UTC)
-
-
-async def list_items(client, path, **params):
-    return get_json(await client.get(path, params=params))["items"]
 
 
 async def deliver_mail(runtime):
@@ -25,7 +23,7 @@ async def issue_statements(runtime, *, at=FEBRUARY_FIRST):
 
 async def complete_trip(factory, driver, final_price_cents=3800):
     """Complete a new rider's trip at the clock's current time."""
-    get_json(await driver.patch("/me/driver", json={"lastLat": 60.19, "lastLng": 24.94}))
+    await patch_position(driver, PASILA)
     rider = await factory.create_rider()
     return await create_trip(rider, driver, status="completed", final_price_cents=final_price_cents)
 

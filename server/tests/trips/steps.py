@@ -1,9 +1,9 @@
 from datetime import timedelta
 
-from sqlalchemy import select
-
 from kyytitori.models.fees import FeeEntry
-from tests.support.rides import create_trip, get_json, post_status
+from tests.support.responses import get_json, list_items
+from tests.support.rides import create_trip, post_status
+from tests.support.rows import list_rows
 
 
 async def create_booking(rider, driver, clock):
@@ -16,7 +16,7 @@ async def read_trip(actor, trip):
 
 
 async def list_ids(actor, path, **params):
-    return [item["id"] for item in get_json(await actor.get(path, params=params))["items"]]
+    return [item["id"] for item in await list_items(actor, path, **params)]
 
 
 async def post_cancellation(actor, trip, status):
@@ -27,15 +27,6 @@ async def post_rating(rider, trip, stars=4, **fields):
     return await rider.post(f"/trips/{trip['id']}/rating", json={"stars": stars, **fields})
 
 
-async def move_driver(driver, point):
-    get_json(await driver.patch("/me/driver", json={"lastLat": point.lat, "lastLng": point.lng}))
-
-
-async def list_rows(runtime, model):
-    async with runtime.begin(read_only=True) as uow:
-        return (await uow.session.scalars(select(model))).all()
-
-
 async def list_fee_amounts(runtime):
     return [fee.amount_cents for fee in await list_rows(runtime, FeeEntry)]
 
@@ -43,7 +34,3 @@ async def list_fee_amounts(runtime):
 def list_pushes(events, actor, notification_type):
     pushes = events.get_payloads("notification:new", actor.id)
     return [push for push in pushes if push["type"] == notification_type]
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]

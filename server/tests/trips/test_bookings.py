@@ -1,6 +1,7 @@
 from kyytitori.services.bookings import send_booking_reminders
-from tests.support.rides import get_json, post_status
-from tests.trips.steps import get_refusal, list_pushes, post_cancellation, read_trip
+from tests.support.responses import get_error, get_json
+from tests.support.rides import post_status
+from tests.trips.steps import list_pushes, post_cancellation, read_trip
 
 
 async def post_confirmation(actor, trip):
@@ -70,17 +71,17 @@ async def test_second_confirmation_keeps_the_first_time(driver, booking, clock):
 async def test_booking_cannot_be_confirmed_before_the_reminder(driver, booking, clock):
     clock.advance(hours=2, minutes=59)
 
-    assert get_refusal(await post_confirmation(driver, booking)) == (409, "confirmation_too_early")
+    assert get_error(await post_confirmation(driver, booking)) == (409, "confirmation_too_early")
 
 
 async def test_rider_cannot_confirm(rider, booking, clock):
     clock.advance(hours=3)
 
-    assert get_refusal(await post_confirmation(rider, booking)) == (409, "transition_not_allowed")
+    assert get_error(await post_confirmation(rider, booking)) == (409, "transition_not_allowed")
 
 
 async def test_immediate_trip_cannot_be_confirmed(driver, trip):
-    assert get_refusal(await post_confirmation(driver, trip)) == (409, "transition_not_allowed")
+    assert get_error(await post_confirmation(driver, trip)) == (409, "transition_not_allowed")
 
 
 async def test_arrival_confirms_the_booking(driver, booking, clock):

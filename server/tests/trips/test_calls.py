@@ -5,8 +5,8 @@ from pydantic import SecretStr
 
 from kyytitori.gateways import call_relay
 from kyytitori.gateways.call_relay import ExchangeCallRelay
-from tests.support.rides import get_json
-from tests.trips.steps import get_refusal, post_cancellation
+from tests.support.responses import get_error, get_json
+from tests.trips.steps import post_cancellation
 
 RELAY_PHONE_NUMBER = "+358900000000"
 RELAY_API_KEY = "relay-key-of-at-least-32-characters"
@@ -58,25 +58,25 @@ async def test_code_ends_with_the_trip(rider, trip, exchange):
 
     await post_cancellation(rider, trip, "cancelledByRider")
 
-    assert get_refusal(await post_resolution(exchange, call)) == (404, "not_found")
+    assert get_error(await post_resolution(exchange, call)) == (404, "not_found")
 
 
 async def test_ended_trip_cannot_be_called(rider, completed_trip):
-    assert get_refusal(await post_call(rider, completed_trip)) == (409, "calling_unavailable")
+    assert get_error(await post_call(rider, completed_trip)) == (409, "calling_unavailable")
 
 
 async def test_outsider_cannot_call(factory, trip):
-    assert get_refusal(await post_call(await factory.create_rider(), trip)) == (404, "not_found")
+    assert get_error(await post_call(await factory.create_rider(), trip)) == (404, "not_found")
 
 
 async def test_only_the_exchange_resolves_a_code(rider, anonymous, operator, trip):
     call = get_json(await post_call(rider, trip))
 
     for client in (rider, anonymous, operator):
-        assert get_refusal(await post_resolution(client, call)) == (401, "unauthenticated")
+        assert get_error(await post_resolution(client, call)) == (401, "unauthenticated")
 
 
 async def test_calling_is_unavailable_without_a_relay(app, runtime, gateways, rider, trip):
     app.state.runtime = replace(runtime, gateways=replace(gateways, calls=ExchangeCallRelay(None)))
 
-    assert get_refusal(await post_call(rider, trip)) == (409, "calling_unavailable")
+    assert get_error(await post_call(rider, trip)) == (409, "calling_unavailable")

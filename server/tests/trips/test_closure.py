@@ -6,8 +6,10 @@ import pytest
 from kyytitori.core.errors.trips import FinalPriceExceedsOfferError, StaleStatusError
 from kyytitori.models.reports import Report
 from kyytitori.services.trip_closure import close_stuck_trip, report_stuck_trips, stop_drivers
-from tests.support.rides import create_offer, create_request, get_json, post_status
-from tests.trips.steps import list_fee_amounts, list_pushes, list_rows, read_trip
+from tests.support.responses import get_json
+from tests.support.rides import create_offer, create_request, post_status
+from tests.support.rows import list_rows
+from tests.trips.steps import list_fee_amounts, list_pushes, read_trip
 
 
 async def stop_driver(runtime, driver):

@@ -4,8 +4,9 @@ import pytest
 
 from kyytitori.services.earnings import get_bucket_starts
 from tests.support.factory import PASILA, TAMPERE
-from tests.support.rides import create_trip, get_json
-from tests.trips.steps import get_refusal, move_driver, post_cancellation
+from tests.support.responses import get_error, get_json
+from tests.support.rides import create_trip, patch_position
+from tests.trips.steps import post_cancellation
 
 
 async def read_summary(driver, period):
@@ -20,7 +21,7 @@ async def list_entries(driver, **params):
 async def trips_on_two_days(rider, driver, completed_trip, clock):
     """3800 cents on Friday at noon, and 1000 cents on Saturday at 00:30 Helsinki time."""
     clock.time = datetime(2027, 1, 15, 22, 30, tzinfo=UTC)
-    await move_driver(driver, PASILA)
+    await patch_position(driver, PASILA)
     await create_trip(rider, driver, status="completed", final_price_cents=1000)
 
 
@@ -71,7 +72,7 @@ async def test_colleague_does_not_see_the_earnings(factory, driver, completed_tr
 
 
 async def test_rider_has_no_earnings(rider):
-    assert get_refusal(await rider.get("/me/driver/earnings")) == (403, "wrong_role")
+    assert get_error(await rider.get("/me/driver/earnings")) == (403, "wrong_role")
 
 
 async def test_summary_totals_the_empty_kilometres_of_return_rides(factory, rider):

@@ -3,8 +3,10 @@ from datetime import UTC, datetime
 import pytest
 
 from kyytitori.models.fees import FeeEntry
+from tests.support.responses import get_error
 from tests.support.rides import create_trip, post_status
-from tests.trips.steps import get_refusal, list_fee_amounts, list_rows, read_trip
+from tests.support.rows import list_rows
+from tests.trips.steps import list_fee_amounts, read_trip
 
 
 @pytest.mark.parametrize(
@@ -23,20 +25,20 @@ async def test_completion_writes_one_fee(
 async def test_final_price_above_the_offer_changes_nothing(driver, onboard_trip):
     response = await post_status(driver, onboard_trip, "completed", finalPriceCents=4001)
 
-    assert get_refusal(response) == (422, "final_price_exceeds_offer")
+    assert get_error(response) == (422, "final_price_exceeds_offer")
     assert await read_trip(driver, onboard_trip) == onboard_trip
 
 
 async def test_completion_needs_a_final_price(driver, onboard_trip):
     response = await post_status(driver, onboard_trip, "completed")
 
-    assert get_refusal(response) == (422, "final_price_required")
+    assert get_error(response) == (422, "final_price_required")
 
 
 async def test_final_price_of_zero_is_refused(driver, onboard_trip):
     response = await post_status(driver, onboard_trip, "completed", finalPriceCents=0)
 
-    assert get_refusal(response) == (422, "validation_failed")
+    assert get_error(response) == (422, "validation_failed")
 
 
 async def test_fee_belongs_to_the_helsinki_month(driver, onboard_trip, clock, runtime):

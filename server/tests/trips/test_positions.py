@@ -7,8 +7,8 @@ from kyytitori.models.drivers import Driver
 from kyytitori.repositories.locks import lock_row
 from kyytitori.services.positions import PositionBatcher
 from tests.support.factory import HELSINKI, HYVINKAA, PASILA, TAMPERE
-from tests.support.rides import create_trip, get_json
-from tests.trips.steps import move_driver
+from tests.support.responses import get_json
+from tests.support.rides import create_trip, patch_position
 
 
 @pytest.fixture
@@ -51,7 +51,7 @@ async def test_position_renews_last_seen_at(driver, batcher, clock):
 async def test_buffered_position_does_not_replace_a_newer_one(driver, batcher, clock):
     batcher.add(driver.id, HELSINKI)
     clock.advance(seconds=1)
-    await move_driver(driver, TAMPERE)
+    await patch_position(driver, TAMPERE)
 
     await batcher.flush()
 

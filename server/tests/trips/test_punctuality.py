@@ -4,8 +4,9 @@ from kyytitori.core.geometry import Point
 from kyytitori.services import punctuality
 from kyytitori.services.trip_closure import close_stuck_trip
 from tests.support.factory import HELSINKI
-from tests.support.rides import create_trip, get_json, post_status
-from tests.trips.steps import move_driver, post_cancellation
+from tests.support.responses import get_json
+from tests.support.rides import create_trip, patch_position, post_status
+from tests.trips.steps import post_cancellation
 
 
 async def read_shares(driver):
@@ -21,7 +22,7 @@ async def finish_trip(driver, trip):
 @pytest.fixture
 async def tenth_trip(rider, driver, clock):
     """An assigned trip, promised in 8 minutes, of a driver with nine punctual trips."""
-    await move_driver(driver, HELSINKI)
+    await patch_position(driver, HELSINKI)
     for _ in range(9):
         await create_trip(rider, driver, status="completed")
     clock.advance(seconds=1)
@@ -47,7 +48,7 @@ async def test_arrival_is_on_time_within_three_minutes(
 async def test_arrival_is_on_time_within_300_metres(
     driver, tenth_trip, metres_away, expected_percent
 ):
-    await move_driver(driver, Point(HELSINKI.lat + metres_away / 111_195, HELSINKI.lng))
+    await patch_position(driver, Point(HELSINKI.lat + metres_away / 111_195, HELSINKI.lng))
 
     await finish_trip(driver, tenth_trip)
 

@@ -1,6 +1,7 @@
 import asyncio
 
-from tests.support.rides import create_trip, get_json, post_status
+from tests.support.responses import get_json
+from tests.support.rides import create_trip, post_status
 from tests.trips.steps import list_fee_amounts, post_cancellation, post_rating, read_trip
 
 

@@ -3,8 +3,9 @@ from sqlalchemy import update
 
 from kyytitori.models.ratings import Rating
 from tests.support.factory import PASILA
-from tests.support.rides import create_offer, create_request, create_trip, get_json
-from tests.trips.steps import get_refusal, move_driver, post_rating
+from tests.support.responses import get_error, get_json
+from tests.support.rides import create_offer, create_request, create_trip, patch_position
+from tests.trips.steps import post_rating, read_trip
 
 
 async def read_profile(actor, driver):
@@ -69,7 +70,7 @@ async def test_hidden_comment_keeps_its_stars(rider, driver, runtime):
 async def test_profile_lists_the_latest_twenty_reviews(rider, driver, clock):
     for index in range(21):
         clock.advance(minutes=1)
-        await move_driver(driver, PASILA)
+        await patch_position(driver, PASILA)
         await rate_new_trip(rider, driver, 5, comment=str(index))
 
     reviews = (await read_profile(rider, driver))["reviews"]
@@ -88,11 +89,11 @@ async def test_rating_sends_the_driver_no_event(rider, driver, completed_trip, e
 async def test_trip_is_rated_once(rider, completed_trip):
     await post_rating(rider, completed_trip)
 
-    assert get_refusal(await post_rating(rider, completed_trip)) == (409, "already_rated")
+    assert get_error(await post_rating(rider, completed_trip)) == (409, "already_rated")
 
 
 async def test_unfinished_trip_cannot_be_rated(rider, onboard_trip):
-    assert get_refusal(await post_rating(rider, onboard_trip)) == (409, "trip_not_completed")
+    assert get_error(await post_rating(rider, onboard_trip)) == (409, "trip_not_completed")
 
 
 async def test_trip_can_be_rated_until_the_seventh_day_ends(rider, completed_trip, clock):
@@ -104,24 +105,24 @@ async def test_trip_can_be_rated_until_the_seventh_day_ends(rider, completed_tri
 async def test_trip_cannot_be_rated_after_seven_days(rider, completed_trip, clock):
     clock.advance(days=7, seconds=1)
 
-    assert get_refusal(await post_rating(rider, completed_trip)) == (409, "rating_period_over")
+    assert get_error(await post_rating(rider, completed_trip)) == (409, "rating_period_over")
 
 
 async def test_driver_cannot_rate_their_own_trip(driver, completed_trip):
-    assert get_refusal(await post_rating(driver, completed_trip)) == (403, "wrong_role")
+    assert get_error(await post_rating(driver, completed_trip)) == (403, "wrong_role")
 
 
 async def test_outsider_cannot_rate(factory, completed_trip):
     response = await post_rating(await factory.create_rider(), completed_trip)
 
-    assert get_refusal(response) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("fields", [{"stars": 0}, {"stars": 6}, {"comment": "x" * 501}])
 async def test_rating_outside_the_limits_is_refused(rider, completed_trip, fields):
     response = await post_rating(rider, completed_trip, **fields)
 
-    assert get_refusal(response) == (422, "validation_failed")
+    assert get_error(response) == (422, "validation_failed")
 
 
 async def test_rider_reads_the_profile_of_a_driver_who_has_offered(rider, driver):
@@ -132,4 +133,10 @@ async def test_rider_reads_the_profile_of_a_driver_who_has_offered(rider, driver
 
 async def test_profile_is_hidden_from_everyone_else(factory, driver, trip):
     for outsider in (await factory.create_rider(), await factory.create_driver()):
-        assert get_refusal(await outsider.get(f"/drivers/{driver.id}")) == (404, "not_found")
+        assert get_error(await outsider.get(f"/drivers/{driver.id}")) == (404, "not_found")
+
+
+async def test_rating_does_not_change_the_drivers_view(rider, driver, completed_trip):
+    get_json(await post_rating(rider, completed_trip))
+
+    assert await read_trip(driver, completed_trip) == completed_trip

@@ -1,10 +1,10 @@
 import pytest
 
 from kyytitori.services.mail import deliver_queued_mail
-from tests.support.rides import create_trip, get_json, post_status
+from tests.support.responses import get_error, get_json
+from tests.support.rides import create_trip, post_status
 from tests.trips.steps import (
     create_booking,
-    get_refusal,
     list_fee_amounts,
     list_pushes,
     post_cancellation,
@@ -34,32 +34,32 @@ async def test_each_status_has_a_higher_version(rider, completed_trip, events):
 async def test_assigned_trip_cannot_skip_arrival(driver, trip, status):
     response = await post_status(driver, trip, status, expectedStatus="assigned")
 
-    assert get_refusal(response) == (409, "transition_not_allowed")
+    assert get_error(response) == (409, "transition_not_allowed")
 
 
 @pytest.mark.parametrize("status", ["arrived", "cancelledByDriver"])
 async def test_rider_cannot_set_a_driver_status(rider, trip, status):
     response = await post_cancellation(rider, trip, status)
 
-    assert get_refusal(response) == (409, "transition_not_allowed")
+    assert get_error(response) == (409, "transition_not_allowed")
 
 
 async def test_driver_cannot_cancel_as_the_rider(driver, trip):
     response = await post_cancellation(driver, trip, "cancelledByRider")
 
-    assert get_refusal(response) == (409, "transition_not_allowed")
+    assert get_error(response) == (409, "transition_not_allowed")
 
 
 async def test_outsider_cannot_change_the_status(factory, trip):
     response = await post_status(await factory.create_driver(), trip, "arrived")
 
-    assert get_refusal(response) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 async def test_status_queued_before_a_cancellation_is_stale(rider, driver, trip):
     get_json(await post_cancellation(rider, trip, "cancelledByRider"))
 
-    assert get_refusal(await post_status(driver, trip, "arrived")) == (409, "stale_status")
+    assert get_error(await post_status(driver, trip, "arrived")) == (409, "stale_status")
 
 
 async def test_replayed_status_returns_the_first_result(driver, trip):
@@ -72,7 +72,7 @@ async def test_replayed_status_returns_the_first_result(driver, trip):
 async def test_booking_cannot_be_marked_arrived_before_it_is_active(driver, booking, clock):
     clock.advance(hours=4, minutes=29)
 
-    assert get_refusal(await post_status(driver, booking, "arrived")) == (409, "trip_not_active")
+    assert get_error(await post_status(driver, booking, "arrived")) == (409, "trip_not_active")
 
 
 async def test_arrival_is_pushed_to_the_rider(rider, arrived_trip, events):
@@ -100,14 +100,14 @@ async def test_rider_cancels_before_onboard_without_a_fee(rider, driver, runtime
 async def test_onboard_trip_cannot_be_cancelled(rider, driver, onboard_trip):
     for actor, status in [(rider, "cancelledByRider"), (driver, "cancelledByDriver")]:
         response = await post_cancellation(actor, onboard_trip, status)
-        assert get_refusal(response) == (409, "transition_not_allowed")
+        assert get_error(response) == (409, "transition_not_allowed")
 
 
 @pytest.mark.parametrize("reason", [None, "", "  \n"])
 async def test_cancellation_needs_a_reason(rider, trip, reason):
     response = await post_status(rider, trip, "cancelledByRider", reason=reason)
 
-    assert get_refusal(response) == (422, "reason_required")
+    assert get_error(response) == (422, "reason_required")
 
 
 async def test_driver_cancellation_is_pushed_only_to_the_rider(rider, driver, trip, events):
@@ -168,7 +168,7 @@ async def test_no_show_is_refused_within_five_minutes_of_arrival(driver, arrived
 
     response = await post_status(driver, arrived_trip, "noShow")
 
-    assert get_refusal(response) == (409, "no_show_too_early")
+    assert get_error(response) == (409, "no_show_too_early")
 
 
 async def test_no_show_after_five_minutes_has_no_fee(driver, arrived_trip, clock, runtime):
@@ -186,4 +186,4 @@ async def test_no_show_after_an_early_arrival_counts_from_the_pickup_time(driver
     response = await post_status(driver, arrived_trip, "noShow")
 
     assert arrived_trip["noShowAllowedAt"] == "2027-01-15T15:05:00Z"
-    assert get_refusal(response) == (409, "no_show_too_early")
+    assert get_error(response) == (409, "no_show_too_early")

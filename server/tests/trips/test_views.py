@@ -3,16 +3,9 @@ from sqlalchemy import delete, event
 
 from kyytitori.models.auth import AuthSession
 from tests.support.factory import HELSINKI, PASILA, TAMPERE
-from tests.support.rides import create_trip, get_json, post_status
-from tests.trips.steps import (
-    create_booking,
-    get_refusal,
-    list_ids,
-    move_driver,
-    post_cancellation,
-    post_rating,
-    read_trip,
-)
+from tests.support.responses import get_error, get_json
+from tests.support.rides import create_trip, patch_position, post_status
+from tests.trips.steps import create_booking, list_ids, post_cancellation, post_rating, read_trip
 
 
 async def test_driver_sees_the_first_name_and_address_during_the_trip(driver, trip):
@@ -50,19 +43,19 @@ async def test_rider_sees_the_plate_after_acceptance(trip):
 
 async def test_foreign_trip_is_not_found(factory, admin, trip):
     for outsider in (await factory.create_rider(), await factory.create_driver(), admin):
-        assert get_refusal(await outsider.get(f"/trips/{trip['id']}")) == (404, "not_found")
+        assert get_error(await outsider.get(f"/trips/{trip['id']}")) == (404, "not_found")
 
 
 async def test_trip_needs_an_app_token(anonymous, operator, trip):
     for client in (anonymous, operator):
-        assert get_refusal(await client.get(f"/trips/{trip['id']}")) == (401, "unauthenticated")
+        assert get_error(await client.get(f"/trips/{trip['id']}")) == (401, "unauthenticated")
 
 
 async def test_revoked_session_cannot_read_its_trip(rider, trip, runtime):
     async with runtime.begin() as uow:
         await uow.session.execute(delete(AuthSession).filter_by(user_id=rider.id))
 
-    assert get_refusal(await rider.get(f"/trips/{trip['id']}")) == (401, "unauthenticated")
+    assert get_error(await rider.get(f"/trips/{trip['id']}")) == (401, "unauthenticated")
 
 
 async def test_reading_a_trip_runs_one_statement(rider, trip, database):
@@ -83,7 +76,7 @@ async def test_rider_sees_the_position_and_the_eta_to_the_pickup(trip):
 
 
 async def test_eta_on_board_is_to_the_destination(rider, driver, onboard_trip):
-    await move_driver(driver, TAMPERE)
+    await patch_position(driver, TAMPERE)
 
     assert (await read_trip(rider, onboard_trip))["position"]["etaMin"] == 1
 
@@ -100,7 +93,7 @@ async def test_position_from_before_activation_stays_private(rider, booking, clo
 
 async def test_active_booking_shows_a_new_position(rider, driver, booking, clock):
     clock.advance(hours=4, minutes=30)
-    await move_driver(driver, HELSINKI)
+    await patch_position(driver, HELSINKI)
 
     assert (await read_trip(rider, booking))["position"]["lat"] == HELSINKI.lat
 
@@ -111,7 +104,7 @@ async def test_position_is_hidden_while_the_driver_serves_another_rider(
 ):
     await create_trip(await factory.create_rider(), driver, status=other_status)
     clock.advance(hours=4, minutes=30)
-    await move_driver(driver, HELSINKI)
+    await patch_position(driver, HELSINKI)
 
     assert (await read_trip(rider, booking))["position"] is None
 
@@ -187,3 +180,10 @@ async def test_cancelled_trip_is_not_current(rider, trip):
     await post_status(rider, trip, "cancelledByRider", reason="Plans changed")
 
     assert await list_ids(rider, "/me/current-trips") == []
+
+
+@pytest.mark.parametrize(("status", "expected"), [("onboard", "Door code 4711"), ("completed", "")])
+async def test_driver_sees_the_notes_until_the_trip_ends(rider, driver, status, expected):
+    trip = await create_trip(rider, driver, status=status, notes="Door code 4711")
+
+    assert (await read_trip(driver, trip))["notes"] == expected

@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kyytitori.core.errors.common import NotFoundError
 from kyytitori.models.companies import Company
 from kyytitori.models.drivers import Driver
-from kyytitori.models.users import Role, User
 from kyytitori.models.vehicles import Vehicle
+from kyytitori.repositories.memberships import drives_for
 from kyytitori.repositories.pagination import fetch_page
 from kyytitori.schemas.common import Page
 from kyytitori.schemas.companies import CompanyDetail
@@ -54,24 +54,8 @@ async def get_company(session: AsyncSession, company_id: UUID) -> Company:
     return company
 
 
-async def list_admins(session: AsyncSession, company_id: UUID) -> list[User]:
-    return list(
-        await session.scalars(
-            select(User)
-            .where(User.company_id == company_id, User.role == Role.COMPANY_ADMIN)
-            .order_by(User.created_at)
-        )
-    )
-
-
 async def list_driver_ids(session: AsyncSession, company_id: UUID) -> list[UUID]:
-    return list(
-        await session.scalars(
-            select(Driver.user_id).where(
-                Driver.company_id == company_id, Driver.removed_at.is_(None)
-            )
-        )
-    )
+    return list(await session.scalars(select(Driver.user_id).where(drives_for(company_id))))
 
 
 async def count_vehicles(session: AsyncSession, company_id: UUID) -> int:

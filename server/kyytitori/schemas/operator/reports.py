@@ -7,6 +7,7 @@ from pydantic import Field
 from kyytitori.models.reports import ReportKind
 from kyytitori.models.trips import TripStatus
 from kyytitori.schemas.common import ApiModel, PageQuery
+from kyytitori.schemas.offers import MAX_PRICE_CENTS
 from kyytitori.schemas.operator.common import Note
 from kyytitori.schemas.operator.companies import Contact
 
@@ -21,7 +22,7 @@ class ResolveReportBody(ApiModel):
 
 
 class CloseTripBody(ApiModel):
-    final_price_cents: Annotated[int, Field(ge=1, le=100_000)] | None = Field(
+    final_price_cents: Annotated[int, Field(ge=1, le=MAX_PRICE_CENTS)] | None = Field(
         description="A price completes the trip; null cancels it."
     )
 

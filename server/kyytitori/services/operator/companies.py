@@ -6,12 +6,11 @@ from kyytitori.core.errors.companies import BusinessIdTakenError
 from kyytitori.core.errors.operations import CompanyAbandonedError, CompanyStatusConflictError
 from kyytitori.models.companies import Company, CompanyStatus
 from kyytitori.models.operators import AuditAction
-from kyytitori.repositories.companies import is_business_id_taken
+from kyytitori.repositories.companies import is_business_id_taken, list_admins
 from kyytitori.repositories.locks import lock_row
 from kyytitori.repositories.operator.companies import (
     count_vehicles,
     get_company,
-    list_admins,
     list_driver_ids,
 )
 from kyytitori.repositories.principals import OperatorPrincipal
