@@ -33,6 +33,8 @@ logger = logging.getLogger(__name__)
 
 SHUTDOWN_TIMEOUT_SECONDS = 15
 WORKER_TIMEOUT_SECONDS = 60
+# Without it, connections to a vanished database host would block their pools and jobs for good.
+STATEMENT_TIMEOUT_SECONDS = 60
 
 
 @dataclass(frozen=True)
@@ -68,7 +70,10 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
 
 def create_app(settings: Settings, gateways: ServerGateways) -> FastAPI:
     """Create the whole server: HTTP routes, Socket.IO, the position batcher and the jobs."""
-    runtime = Runtime(settings, gateways, Database(str(settings.database_url)))
+    database = Database(
+        str(settings.database_url), statement_timeout_seconds=STATEMENT_TIMEOUT_SECONDS
+    )
+    runtime = Runtime(settings, gateways, database)
     positions = PositionBatcher(runtime)
     sockets = SocketHandlers(runtime, gateways.events, positions)
     worker_tasks: dict[WorkerTask, timedelta] = {
@@ -86,7 +91,7 @@ def create_app(settings: Settings, gateways: ServerGateways) -> FastAPI:
                     yield
                 await positions.flush()
         finally:
-            await runtime.database.dispose()
+            await database.dispose()
         logger.info("worker stopped")
 
     app = create_api(run_lifespan)

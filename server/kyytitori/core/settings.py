@@ -1,7 +1,10 @@
+from email.utils import parseaddr
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
 from pydantic import (
+    AfterValidator,
     Field,
     HttpUrl,
     PostgresDsn,
@@ -15,6 +18,23 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from kyytitori.core.billing import Bic, Iban, YTunnus
 
 LOOPBACK_HOSTS = frozenset({"localhost", "127.0.0.1", "::1", "[::1]"})
+
+
+def validate_networks(value: str) -> str:
+    """uvicorn ignores an entry that it cannot parse, and every client would share one address."""
+    try:
+        for entry in value.split(","):
+            ip_network(entry.strip())
+    except ValueError:
+        raise ValueError("expected IP addresses or CIDR networks, separated by commas") from None
+    return value
+
+
+def validate_sender(value: str) -> str:
+    _, address = parseaddr(value)
+    if "@" not in address:
+        raise ValueError("expected an email address, optionally as `Name <address>`")
+    return value
 
 
 class DatabaseSettings(BaseSettings):
@@ -33,10 +53,10 @@ class Settings(DatabaseSettings):
     smtp_tls: Literal["starttls", "tls", "none"]
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    mail_from: str
+    mail_from: Annotated[str, AfterValidator(validate_sender)]
     storage_directory: Path
     redis_url: RedisDsn | None = None
-    trusted_proxies: str = "127.0.0.1"
+    trusted_proxies: Annotated[str, AfterValidator(validate_networks)] = "127.0.0.1"
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     metrics_token: Annotated[SecretStr, Field(min_length=32)] | None = None
     relay_phone_number: Annotated[str, Field(pattern=r"^\+[0-9]{6,15}$")] | None = None

@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from sqlalchemy import make_url
 from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database
@@ -23,6 +24,10 @@ async def run_command(command, environment):
         ({"SMTP_PORT": "smtp"}, "SMTP_PORT"),
         ({"RELAY_PHONE_NUMBER": "+358900000000"}, "RELAY_API_KEY"),
         ({"BILLING_IBAN": "FI00 0000"}, "BILLING_IBAN"),
+        ({"MAIL_FROM": "Kyytitori"}, "MAIL_FROM"),
+        ({"TRUSTED_PROXIES": "192.0.2.1 192.0.2.2"}, "TRUSTED_PROXIES"),
+        ({"TRUSTED_PROXIES": "*"}, "TRUSTED_PROXIES"),
+        ({"STORAGE_DIRECTORY": f"{__file__}/storage"}, "STORAGE_DIRECTORY"),
     ],
 )
 async def test_invalid_setting_gives_one_line(environment, changes, expected_variable):
@@ -65,6 +70,24 @@ async def test_command_on_an_empty_database_suggests_migrate():
         result = await run_command("operators add olli@example.com", {"DATABASE_URL": url})
 
     assert "kyytitori migrate" in result.stderr
+
+
+async def test_server_refuses_a_database_with_pending_migrations(environment):
+    async with create_temporary_database() as url:
+        result = await run_command("serve", environment | {"DATABASE_URL": url})
+
+    assert result.exit_code == 1
+    assert "kyytitori migrate" in result.stderr
+
+
+async def test_database_address_can_set_sslmode(database, database_url):
+    url = make_url(database_url).update_query_dict({"sslmode": "prefer"})
+
+    result = await run_command(
+        "migrate", {"DATABASE_URL": url.render_as_string(hide_password=False)}
+    )
+
+    assert result.exit_code == 0
 
 
 async def test_operator_is_added_once(database, environment):
