@@ -20,9 +20,9 @@ def find_free_port():
         return listener.getsockname()[1]
 
 
-async def wait_until(condition):
+async def wait_until(condition, *, timeout_seconds=WAIT_TIMEOUT_SECONDS):
     """Poll `condition`, which may be async, and return its first truthy result."""
-    async with asyncio.timeout(WAIT_TIMEOUT_SECONDS):
+    async with asyncio.timeout(timeout_seconds):
         while True:
             result = condition()
             if result := await result if asyncio.iscoroutine(result) else result:
@@ -45,13 +45,11 @@ class RecordingSocket(socketio.AsyncClient):
         await wait_until(lambda: not self.connected)
 
 
-class RunningServer:
-    """`factory` creates clients whose writes go through this server's gateways."""
+class SocketEndpoint:
+    """Opens sockets to the server at `url`."""
 
-    def __init__(self, app, url):
+    def __init__(self, url):
         self.url = url
-        self.events = app.state.runtime.gateways.events
-        self.factory = Factory(app)
         self.sockets = []
 
     async def start_handshake(self, auth, **options):
@@ -67,6 +65,19 @@ class RunningServer:
         assert client.refusal is None
         return client
 
+    async def close_sockets(self):
+        while self.sockets:
+            await self.sockets.pop().disconnect()
+
+
+class RunningServer(SocketEndpoint):
+    """`factory` creates clients whose writes go through this server's gateways."""
+
+    def __init__(self, app, url):
+        super().__init__(url)
+        self.events = app.state.runtime.gateways.events
+        self.factory = Factory(app)
+
 
 @asynccontextmanager
 async def run_server(settings, **stand_ins):
@@ -79,7 +90,6 @@ async def run_server(settings, **stand_ins):
         try:
             yield running_server
         finally:
-            for client in running_server.sockets:
-                await client.disconnect()
+            await running_server.close_sockets()
             server.should_exit = True
             await task
