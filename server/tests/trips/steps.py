@@ -19,7 +19,7 @@ async def list_ids(actor, path, **params):
     return [item["id"] for item in await list_items(actor, path, **params)]
 
 
-async def post_cancellation(actor, trip, status):
+async def post_trip_cancellation(actor, trip, status):
     return await post_status(actor, trip, status, reason="Plans changed")
 
 

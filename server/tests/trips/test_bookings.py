@@ -1,7 +1,7 @@
 from kyytitori.services.bookings import send_booking_reminders
 from tests.support.responses import get_error, get_json
 from tests.support.rides import post_status
-from tests.trips.steps import list_pushes, post_cancellation, read_trip
+from tests.trips.steps import list_pushes, post_trip_cancellation, read_trip
 
 
 async def post_confirmation(actor, trip):
@@ -43,7 +43,7 @@ async def test_immediate_trip_has_no_reminders(trip, runtime, events):
 
 
 async def test_cancelled_booking_has_no_reminders(rider, booking, clock, runtime, events):
-    await post_cancellation(rider, booking, "cancelledByRider")
+    await post_trip_cancellation(rider, booking, "cancelledByRider")
     events.events.clear()
     clock.advance(hours=5)
 

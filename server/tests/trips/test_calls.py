@@ -6,7 +6,7 @@ from pydantic import SecretStr
 from kyytitori.gateways import call_relay
 from kyytitori.gateways.call_relay import ExchangeCallRelay
 from tests.support.responses import get_error, get_json
-from tests.trips.steps import post_cancellation
+from tests.trips.steps import post_trip_cancellation
 
 RELAY_PHONE_NUMBER = "+358900000000"
 RELAY_API_KEY = "relay-key-of-at-least-32-characters"
@@ -56,7 +56,7 @@ async def test_code_in_use_is_not_issued_again(rider, driver, trip, monkeypatch)
 async def test_code_ends_with_the_trip(rider, trip, exchange):
     call = get_json(await post_call(rider, trip))
 
-    await post_cancellation(rider, trip, "cancelledByRider")
+    await post_trip_cancellation(rider, trip, "cancelledByRider")
 
     assert get_error(await post_resolution(exchange, call)) == (404, "not_found")
 

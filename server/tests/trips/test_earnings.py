@@ -6,7 +6,7 @@ from kyytitori.services.earnings import get_bucket_starts
 from tests.support.factory import PASILA, TAMPERE
 from tests.support.responses import get_error, get_json
 from tests.support.rides import create_trip, patch_position
-from tests.trips.steps import post_cancellation
+from tests.trips.steps import post_trip_cancellation
 
 
 async def read_summary(driver, period):
@@ -62,7 +62,7 @@ def test_buckets_follow_summer_time():
 
 
 async def test_cancelled_trip_earns_nothing(rider, driver, trip):
-    await post_cancellation(rider, trip, "cancelledByRider")
+    await post_trip_cancellation(rider, trip, "cancelledByRider")
 
     assert await list_entries(driver) == []
 

@@ -6,7 +6,7 @@ from kyytitori.services.trip_closure import close_stuck_trip
 from tests.support.factory import HELSINKI
 from tests.support.responses import get_json
 from tests.support.rides import create_trip, patch_position, post_status
-from tests.trips.steps import post_cancellation
+from tests.trips.steps import post_trip_cancellation
 
 
 async def read_shares(driver):
@@ -56,7 +56,7 @@ async def test_arrival_is_on_time_within_300_metres(
 
 
 async def test_driver_cancellation_counts(driver, tenth_trip):
-    await post_cancellation(driver, tenth_trip, "cancelledByDriver")
+    await post_trip_cancellation(driver, tenth_trip, "cancelledByDriver")
 
     assert await read_shares(driver) == (90, 10)
 
@@ -69,7 +69,7 @@ async def test_platform_cancellation_does_not_count(driver, tenth_trip, runtime)
 
 
 async def test_rider_cancellation_before_the_promise_does_not_count(rider, driver, tenth_trip):
-    get_json(await post_cancellation(rider, tenth_trip, "cancelledByRider"))
+    get_json(await post_trip_cancellation(rider, tenth_trip, "cancelledByRider"))
 
     assert await read_shares(driver) == (None, None)
 
@@ -77,15 +77,15 @@ async def test_rider_cancellation_before_the_promise_does_not_count(rider, drive
 async def test_rider_cancellation_of_a_late_taxi_counts_as_late(rider, driver, tenth_trip, clock):
     clock.advance(minutes=12)
 
-    await post_cancellation(rider, tenth_trip, "cancelledByRider")
+    await post_trip_cancellation(rider, tenth_trip, "cancelledByRider")
 
     assert await read_shares(driver) == (90, 0)
 
 
 async def test_only_the_latest_trips_count(rider, driver, tenth_trip, clock, monkeypatch):
     monkeypatch.setattr(punctuality, "MAX_TRIP_COUNT", 10)
-    await post_cancellation(driver, tenth_trip, "cancelledByDriver")
+    await post_trip_cancellation(driver, tenth_trip, "cancelledByDriver")
 
-    await post_cancellation(driver, await create_trip(rider, driver), "cancelledByDriver")
+    await post_trip_cancellation(driver, await create_trip(rider, driver), "cancelledByDriver")
 
     assert await read_shares(driver) == (80, 20)

@@ -2,7 +2,7 @@ import asyncio
 
 from tests.support.responses import get_json
 from tests.support.rides import create_trip, post_status
-from tests.trips.steps import list_fee_amounts, post_cancellation, post_rating, read_trip
+from tests.trips.steps import list_fee_amounts, post_rating, post_trip_cancellation, read_trip
 
 
 def get_outcomes(responses):
@@ -36,7 +36,7 @@ async def test_parallel_ratings_of_one_driver_all_count(rider, driver):
 
 async def test_cancellation_against_boarding_has_one_outcome(rider, driver, arrived_trip):
     responses = await asyncio.gather(
-        post_cancellation(rider, arrived_trip, "cancelledByRider"),
+        post_trip_cancellation(rider, arrived_trip, "cancelledByRider"),
         post_status(driver, arrived_trip, "onboard"),
     )
 
@@ -47,8 +47,8 @@ async def test_cancellation_against_boarding_has_one_outcome(rider, driver, arri
 
 async def test_both_parties_cancelling_has_one_outcome(rider, driver, trip):
     responses = await asyncio.gather(
-        post_cancellation(rider, trip, "cancelledByRider"),
-        post_cancellation(driver, trip, "cancelledByDriver"),
+        post_trip_cancellation(rider, trip, "cancelledByRider"),
+        post_trip_cancellation(driver, trip, "cancelledByDriver"),
     )
 
     assert get_outcomes(responses) == ["ok", "stale_status"]

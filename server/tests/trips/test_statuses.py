@@ -7,7 +7,7 @@ from tests.trips.steps import (
     create_booking,
     list_fee_amounts,
     list_pushes,
-    post_cancellation,
+    post_trip_cancellation,
     read_trip,
 )
 
@@ -39,13 +39,13 @@ async def test_assigned_trip_cannot_skip_arrival(driver, trip, status):
 
 @pytest.mark.parametrize("status", ["arrived", "cancelledByDriver"])
 async def test_rider_cannot_set_a_driver_status(rider, trip, status):
-    response = await post_cancellation(rider, trip, status)
+    response = await post_trip_cancellation(rider, trip, status)
 
     assert get_error(response) == (409, "transition_not_allowed")
 
 
 async def test_driver_cannot_cancel_as_the_rider(driver, trip):
-    response = await post_cancellation(driver, trip, "cancelledByRider")
+    response = await post_trip_cancellation(driver, trip, "cancelledByRider")
 
     assert get_error(response) == (409, "transition_not_allowed")
 
@@ -57,7 +57,7 @@ async def test_outsider_cannot_change_the_status(factory, trip):
 
 
 async def test_status_queued_before_a_cancellation_is_stale(rider, driver, trip):
-    get_json(await post_cancellation(rider, trip, "cancelledByRider"))
+    get_json(await post_trip_cancellation(rider, trip, "cancelledByRider"))
 
     assert get_error(await post_status(driver, trip, "arrived")) == (409, "stale_status")
 
@@ -91,7 +91,7 @@ async def test_completion_pushes_a_rating_prompt(rider, completed_trip, events):
 async def test_rider_cancels_before_onboard_without_a_fee(rider, driver, runtime, status):
     trip = await create_trip(rider, driver, status=status)
 
-    cancelled_trip = get_json(await post_cancellation(rider, trip, "cancelledByRider"))
+    cancelled_trip = get_json(await post_trip_cancellation(rider, trip, "cancelledByRider"))
 
     assert cancelled_trip["cancellationReason"] == "Plans changed"
     assert await list_fee_amounts(runtime) == []
@@ -99,7 +99,7 @@ async def test_rider_cancels_before_onboard_without_a_fee(rider, driver, runtime
 
 async def test_onboard_trip_cannot_be_cancelled(rider, driver, onboard_trip):
     for actor, status in [(rider, "cancelledByRider"), (driver, "cancelledByDriver")]:
-        response = await post_cancellation(actor, onboard_trip, status)
+        response = await post_trip_cancellation(actor, onboard_trip, status)
         assert get_error(response) == (409, "transition_not_allowed")
 
 
@@ -111,14 +111,14 @@ async def test_cancellation_needs_a_reason(rider, trip, reason):
 
 
 async def test_driver_cancellation_is_pushed_only_to_the_rider(rider, driver, trip, events):
-    await post_cancellation(driver, trip, "cancelledByDriver")
+    await post_trip_cancellation(driver, trip, "cancelledByDriver")
 
     assert len(list_pushes(events, rider, "tripCancelled")) == 1
     assert list_pushes(events, driver, "tripCancelled") == []
 
 
 async def test_rider_cancellation_is_pushed_only_to_the_driver(rider, driver, trip, events):
-    await post_cancellation(rider, trip, "cancelledByRider")
+    await post_trip_cancellation(rider, trip, "cancelledByRider")
 
     assert len(list_pushes(events, driver, "tripCancelled")) == 1
     assert list_pushes(events, rider, "tripCancelled") == []
@@ -143,7 +143,7 @@ async def test_disconnected_rider_is_emailed_about_a_cancelled_booking(
     rider = await factory.create_rider(language=language)
     booking = await create_booking(rider, driver, clock)
 
-    await post_cancellation(driver, booking, "cancelledByDriver")
+    await post_trip_cancellation(driver, booking, "cancelledByDriver")
 
     assert expected_subject in await list_cancellation_subjects(runtime, mail, rider)
 
@@ -152,13 +152,13 @@ async def test_connected_rider_is_not_emailed(rider, driver, clock, events, runt
     events.connected_user_ids.add(rider.id)
     booking = await create_booking(rider, driver, clock)
 
-    get_json(await post_cancellation(driver, booking, "cancelledByDriver"))
+    get_json(await post_trip_cancellation(driver, booking, "cancelledByDriver"))
 
     assert await list_cancellation_subjects(runtime, mail, rider) == []
 
 
 async def test_cancelled_immediate_trip_is_not_emailed(rider, driver, trip, runtime, mail):
-    get_json(await post_cancellation(driver, trip, "cancelledByDriver"))
+    get_json(await post_trip_cancellation(driver, trip, "cancelledByDriver"))
 
     assert await list_cancellation_subjects(runtime, mail, rider) == []
 

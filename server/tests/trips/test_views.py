@@ -5,7 +5,13 @@ from kyytitori.models.auth import AuthSession
 from tests.support.factory import HELSINKI, PASILA, TAMPERE
 from tests.support.responses import get_error, get_json
 from tests.support.rides import create_trip, patch_position, post_status
-from tests.trips.steps import create_booking, list_ids, post_cancellation, post_rating, read_trip
+from tests.trips.steps import (
+    create_booking,
+    list_ids,
+    post_rating,
+    post_trip_cancellation,
+    read_trip,
+)
 
 
 async def test_driver_sees_the_first_name_and_address_during_the_trip(driver, trip):
@@ -146,7 +152,7 @@ async def test_list_holds_only_the_users_own_trips(factory, driver, trip):
 
 async def test_list_filters_by_group(rider, driver, completed_trip):
     cancelled_trip = await create_trip(rider, driver)
-    await post_cancellation(rider, cancelled_trip, "cancelledByRider")
+    await post_trip_cancellation(rider, cancelled_trip, "cancelledByRider")
     unfinished_trip = await create_trip(rider, driver)
 
     assert await list_ids(rider, "/trips", group="completed") == [completed_trip["id"]]
