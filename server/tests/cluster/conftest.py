@@ -97,7 +97,7 @@ async def redis(redis_process, api_processes):
     yield redis_process
     if not redis_process.is_running:
         await redis_process.start()
-    await redis_process.wait_for_subscribers(sum(p.worker_count for p in api_processes))
+    await redis_process.wait_for_subscribers(sum(api.worker_count for api in api_processes))
 
 
 @pytest.fixture

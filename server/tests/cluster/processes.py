@@ -13,7 +13,8 @@ import psutil
 from tests.support.servers import SocketEndpoint, find_free_port, wait_until
 
 STARTUP_TIMEOUT_SECONDS = 120
-CONSOLE_SCRIPT = Path(sys.executable).with_name("kyytitori")
+# `poetry -C server install` gives scripts a shebang that works only in server/.
+CHECKOUT_COMMAND = (sys.executable, Path(sys.executable).with_name("kyytitori"))
 
 
 async def run_command(*command, **options):
@@ -92,10 +93,10 @@ class ApiProcess(ServerProcess, SocketEndpoint):
 
     ready_message = "worker started"
 
-    def __init__(self, environment, directory, *, worker_count=1, script=CONSOLE_SCRIPT):
+    def __init__(self, environment, directory, *, worker_count=1, program=CHECKOUT_COMMAND):
         self.port = find_free_port()
         self.worker_count = worker_count
-        command = [script, "serve", f"--port={self.port}", f"--workers={worker_count}"]
+        command = [*program, "serve", f"--port={self.port}", f"--workers={worker_count}"]
         ServerProcess.__init__(self, command, directory, env=environment)
         SocketEndpoint.__init__(self, f"http://127.0.0.1:{self.port}")
 

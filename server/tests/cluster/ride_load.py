@@ -1,13 +1,11 @@
 import asyncio
 
-from sqlalchemy import select
-
 from kyytitori.models.fees import FeeEntry
 from kyytitori.models.offers import Offer
 from kyytitori.models.requests import TripRequest
 from kyytitori.models.trips import Trip
 from tests.support.rides import create_trip
-from tests.support.rows import count_rows
+from tests.support.rows import count_rows, list_rows
 from tests.support.servers import wait_until
 
 RIDER_COUNT = 4
@@ -33,10 +31,7 @@ async def complete_rides_during_fault(factory, cause_fault):
 
 async def assert_stored_once(runtime, trips):
     """Assert that the database holds exactly the completed `trips`, with one of each record."""
-    async with runtime.begin(read_only=True) as uow:
-        rows = await uow.session.execute(select(Trip.id, Trip.status))
-    assert {str(trip_id): status for trip_id, status in rows} == {
-        trip["id"]: "completed" for trip in trips
-    }
+    stored_statuses = {str(row.id): row.status for row in await list_rows(runtime, Trip)}
+    assert stored_statuses == {trip["id"]: "completed" for trip in trips}
     for model in (TripRequest, Offer, FeeEntry):
         assert await count_rows(runtime, model) == len(trips)

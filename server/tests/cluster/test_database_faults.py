@@ -1,7 +1,6 @@
 from dataclasses import replace
 
 import pytest
-from sqlalchemy import update
 
 from kyytitori.core.database import Database
 from kyytitori.models.requests import TripRequest
@@ -9,6 +8,7 @@ from tests.cluster.ride_load import assert_stored_once, complete_rides_during_fa
 from tests.support.factory import HELSINKI, Factory
 from tests.support.responses import get_error
 from tests.support.rides import create_request, create_trip, post_request
+from tests.support.rows import update_rows
 from tests.support.servers import wait_until
 
 UNAVAILABLE = (503, "service_unavailable")
@@ -62,7 +62,7 @@ async def test_first_write_after_a_restart_succeeds(postgres, other_server, ride
     assert (await post_request(rider)).is_success
 
 
-async def test_jobs_resume_after_failing(postgres, server, other_server, runtime, rider):
+async def test_jobs_resume_after_failing(postgres, server, other_server, runtime, clock, rider):
     request = await create_request(rider)
     client = await server.connect(rider)
     log_length = len(other_server.read_log())
@@ -70,8 +70,7 @@ async def test_jobs_resume_after_failing(postgres, server, other_server, runtime
     await wait_until(lambda: "expire_due_requests" in other_server.read_log()[log_length:])
     await postgres.start()
 
-    async with runtime.begin() as uow:
-        await uow.session.execute(update(TripRequest).values(expires_at=uow.now))
+    await update_rows(runtime, TripRequest, expires_at=clock.now())
 
     assert (await client.wait_for_event("request:expired"))["requestId"] == request["id"]
 

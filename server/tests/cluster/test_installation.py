@@ -96,7 +96,7 @@ async def test_installation_migrates_and_completes_a_ride(
     environment = environment | {"DATABASE_URL": empty_database_url, "REDIS_URL": ""}
     await run_command(script, "migrate", env=environment, cwd=tmp_path)
 
-    async with ApiProcess(environment, tmp_path, script=script) as server:
+    async with ApiProcess(environment, tmp_path, program=[script]) as server:
         factory = RemoteFactory(app, server.url)
         session = await sign_in_by_mail(factory.create_client(), smtp)
         rider = factory.create_client(session["token"])

@@ -1,11 +1,9 @@
-from sqlalchemy import update
-
 from kyytitori.models.mail import QueuedMail
 from tests.cluster.clients import sign_in_by_mail
 from tests.support.accounts import EMAIL, post_code
 from tests.support.responses import get_error
 from tests.support.rides import create_trip
-from tests.support.rows import count_rows
+from tests.support.rows import count_rows, update_rows
 from tests.support.servers import wait_until
 
 
@@ -24,7 +22,7 @@ async def test_sign_in_works_at_once_after_the_outage(smtp, anonymous):
 
 
 async def test_mail_queued_during_the_outage_is_sent_once(
-    smtp, api_processes, runtime, rider, driver
+    smtp, api_processes, runtime, clock, rider, driver
 ):
     def count_failed_deliveries():
         return sum(process.read_log().count("will be retried") for process in api_processes)
@@ -40,8 +38,7 @@ async def test_mail_queued_during_the_outage_is_sent_once(
 
     smtp.start()
     # Skips the minute until the first retry.
-    async with runtime.begin() as uow:
-        await uow.session.execute(update(QueuedMail).values(next_attempt_at=uow.now))
+    await update_rows(runtime, QueuedMail, next_attempt_at=clock.now())
     await wait_until(is_outbox_empty)
 
     assert [mail.recipient for mail in smtp.mails] == [rider.email]

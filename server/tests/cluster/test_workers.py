@@ -1,7 +1,6 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select, update
 
 from kyytitori.gateways.redis_events import RedisEventPublisher
 from kyytitori.models.fees import FeeEntry
@@ -14,7 +13,7 @@ from tests.cluster.processes import ApiProcess
 from tests.support.accounts import post_code
 from tests.support.factory import HELSINKI
 from tests.support.rides import create_offer, create_request, create_trip
-from tests.support.rows import count_rows
+from tests.support.rows import count_rows, list_rows, update_rows
 from tests.support.servers import wait_until
 
 LIMITED_ADDRESS = "198.51.100.7"
@@ -115,14 +114,12 @@ async def test_two_workers_issue_and_mail_each_statement_once(
 
     for _ in range(3):
         await create_trip(rider, await factory.create_driver(), status="completed")
-    async with runtime.begin() as uow:
-        await uow.session.execute(update(FeeEntry).values(month="2026-01"))
+    await update_rows(runtime, FeeEntry, month="2026-01")
 
     # Each worker runs every job when it starts.
     async with ApiProcess(environment, tmp_path, worker_count=2):
         await wait_until(has_delivered_all_mail)
 
-    async with runtime.begin(read_only=True) as uow:
-        numbers = await uow.session.scalars(select(Statement.number))
-    assert sorted(numbers) == [1001, 1002, 1003]
+    statements = await list_rows(runtime, Statement)
+    assert sorted(statement.number for statement in statements) == [1001, 1002, 1003]
     assert len(smtp.mails) == 3
