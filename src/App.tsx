@@ -1,11 +1,11 @@
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {CrashBoundary} from './components/CrashBoundary';
-import {ToastProvider} from './components/ToastProvider';
 import {LanguageProvider} from './context/LanguageContext';
 import {QueryProvider} from './context/QueryProvider';
 import {ServicesContext} from './context/ServicesContext';
 import {SessionProvider} from './context/SessionContext';
+import {ToastProvider} from './context/ToastProvider';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {Services} from './services/types';
 import {SocketProvider} from './socket/SocketProvider';

@@ -36,6 +36,19 @@ export class Refusal extends Error {
 export const NETWORK_FAILURE = 'network failure';
 type Failure = Refusal | typeof NETWORK_FAILURE;
 
+/** As on Android, only the header names the type of the Blob. */
+function convertToDownload(
+  response: AxiosResponse,
+  result: unknown,
+): AxiosResponse {
+  const file = result instanceof Blob ? result : new Blob([response.data]);
+  return {
+    ...response,
+    data: new Blob([file]),
+    headers: {'content-type': file.type},
+  };
+}
+
 export type FakeRouter = ReturnType<typeof createFakeRouter>;
 
 export function createFakeRouter(isReachable: () => boolean) {
@@ -91,7 +104,11 @@ export function createFakeRouter(isReachable: () => boolean) {
         throw failure === NETWORK_FAILURE ? networkError : failure;
       }
       const input = {params, query: config.params ?? {}, body: body as never};
-      return buildResponse(200, await route.handler(input));
+      const result = await route.handler(input);
+      const response = buildResponse(200, result);
+      return config.responseType === 'blob'
+        ? convertToDownload(response, result)
+        : response;
     } catch (error) {
       if (!(error instanceof Refusal)) {
         throw error;
@@ -146,4 +163,8 @@ export function getRecord<Item extends {id: string}>(
     throw new Refusal(404, 'not_found');
   }
   return record;
+}
+
+export function buildFieldRefusal(field: string, code: string): Refusal {
+  return new Refusal(422, 'validation_failed', [{field, code}]);
 }

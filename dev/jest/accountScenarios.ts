@@ -1,13 +1,11 @@
-import {screen} from '@testing-library/react-native';
 import type {Me} from '../../src/api/me';
 import {
   createFakeServer,
   type FakeServer,
 } from '../fakeServer/createFakeServer';
-import {Refusal} from '../fakeServer/fakeRouter';
 import {createFakeDevice} from '../standIns/fakeDevice';
 import {pressControl} from './interactions';
-import {advanceTime, renderApp, user} from './renderApp';
+import {advanceTime, renderApp} from './renderApp';
 
 export const NEW_USER: Partial<Me> = {name: '', phone: '', role: null};
 export const DRIVER: Partial<Me> = {
@@ -53,14 +51,4 @@ export function renderAdmin(records: Partial<FakeServer['company']> = {}) {
     me: ADMIN,
     prepareServer: server => Object.assign(server.company, records),
   });
-}
-
-/** Presses a row or a card by one of its texts. */
-export async function pressText(text: string | RegExp) {
-  await user.press(screen.getByText(text));
-  await advanceTime();
-}
-
-export function buildFieldRefusal(field: string, code: string): Refusal {
-  return new Refusal(422, 'validation_failed', [{field, code}]);
 }

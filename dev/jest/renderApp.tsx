@@ -1,8 +1,9 @@
-import {act, render, userEvent} from '@testing-library/react-native';
+import {act, render, screen, userEvent} from '@testing-library/react-native';
 import {App} from '../../src/App';
 import {SESSION_FLAG_KEY} from '../../src/context/SessionContext';
 import {createFakeServer} from '../fakeServer/createFakeServer';
 import {createFakeDevice} from '../standIns/fakeDevice';
+import {findScreenDefects} from './screenDefects';
 import {createTestServices} from './testServices';
 
 export const user = userEvent.setup({
@@ -11,12 +12,19 @@ export const user = userEvent.setup({
 
 const RENDER_PASS_COUNT = 10;
 
-/** React renders only when `act` ends, so chains of effects and reads need several passes. */
+/**
+ * React renders only when `act` ends, so chains of effects and reads need several passes.
+ * Every screen that a test reaches this way is also checked for defects.
+ */
 export async function advanceTime(durationMs = 100) {
   for (let pass = 0; pass < RENDER_PASS_COUNT; pass += 1) {
     await act(() =>
       jest.advanceTimersByTimeAsync(durationMs / RENDER_PASS_COUNT),
     );
+  }
+  const defects = findScreenDefects(screen.toJSON());
+  if (defects.length > 0) {
+    throw new Error(defects.join('\n'));
   }
 }
 
@@ -33,4 +41,17 @@ export async function renderApp({
   const view = render(<App services={createTestServices(server, device)} />);
   await advanceTime(100);
   return {server, device, unmount: view.unmount};
+}
+
+/** Closes the app after its cache has been stored, and launches it again on the same phone. */
+export async function restartApp(
+  {server, device, unmount}: Awaited<ReturnType<typeof renderApp>>,
+  whileClosed?: () => void,
+) {
+  await advanceTime(2000);
+  unmount();
+  whileClosed?.();
+  const app = await renderApp({server, device});
+  await advanceTime();
+  return app;
 }

@@ -8,14 +8,11 @@ import {
   buildRiderOffer,
   buildRiderRequest,
 } from '../fakeServer/records/requests';
-import {buildRiderTrip, formatTimeFromNow} from '../fakeServer/records/trips';
 import {createFakeDevice} from '../standIns/fakeDevice';
 import {pressControl, replaceText} from './interactions';
 import {advanceTime, renderApp} from './renderApp';
 
 const SEARCH_DURATION_MS = 500;
-const CLOCK_REFRESH_MS = 5000;
-const MINUTES_PER_WEEK = 7 * 24 * 60;
 
 export async function typeSearch(fieldLabel: string, text: string) {
   await replaceText(fieldLabel, text);
@@ -71,39 +68,6 @@ export async function renderWithTrips(...trips: RiderTrip[]) {
   const app = await renderApp({server});
   await advanceTime();
   return app;
-}
-
-export function buildCompletedTrip(
-  overrides: Partial<RiderTrip> = {},
-): RiderTrip {
-  return buildRiderTrip({
-    status: 'completed',
-    finalPriceCents: 3800,
-    promisedPickupAt: formatTimeFromNow(-30),
-    onboardAt: formatTimeFromNow(-28),
-    completedAt: formatTimeFromNow(-1),
-    canRateUntil: formatTimeFromNow(MINUTES_PER_WEEK - 1),
-    ...overrides,
-  });
-}
-
-/** Closes the app after its cache has been stored, and launches it again on the same phone. */
-export async function restartApp(
-  {server, device, unmount}: Awaited<ReturnType<typeof renderApp>>,
-  whileClosed?: () => void,
-) {
-  await advanceTime(2000);
-  unmount();
-  whileClosed?.();
-  const app = await renderApp({server, device});
-  await advanceTime();
-  return app;
-}
-
-/** Moves the clock as a suspended app sees it, without running the timers in between. */
-export async function skipMinutes(minutes: number) {
-  jest.setSystemTime(Date.now() + minutes * 60_000 - CLOCK_REFRESH_MS);
-  await advanceTime(CLOCK_REFRESH_MS);
 }
 
 export function getLastBody(server: FakeServer, path: Path<'post'>) {

@@ -8,6 +8,11 @@ jest.mock(
 
 setUpTests();
 
+// React captures a stack for every element, and Jest's limit of 100 frames makes that the main cost.
+Error.stackTraceLimit = 10;
+// The preset's version is a jest.fn, which would record each of React's many clock readings.
+performance.now = Date.now;
+
 beforeEach(() => {
   jest.useFakeTimers({now: new Date('2027-01-15T10:00:00Z')});
 });

@@ -70,7 +70,14 @@ export function createApiClient(
         ...config,
       });
       synchronizeClock(response.headers['x-server-time']);
-      return response.data;
+      // On Android a downloaded Blob has no type of its own.
+      return config.responseType === 'blob'
+        ? response.data.slice(
+            0,
+            response.data.size,
+            response.headers['content-type'],
+          )
+        : response.data;
     } catch (cause) {
       const error = convertToApiError(cause);
       // A late 401 for a replaced token must not end the current session.

@@ -7,10 +7,12 @@ import {
   type QueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {useApi} from '../context/SessionContext';
 import {selectNewer} from '../lib/versions';
 import {getErrorCode} from './ApiError';
-import {closeDriverRequest} from './driverRequests';
+import {closeDriverRequest, type DriverRequest} from './driverRequests';
+import {restartPendingRead} from './queryClient';
 import type {Page, Schemas} from './types';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 import {useWrite} from './useWrite';
@@ -66,6 +68,8 @@ export function storeDriverOffer(
     form =>
       form && {...form, sentOffer: selectLatestOffer(form.sentOffer, offer)},
   );
+  restartPendingRead(queryClient, DRIVER_OFFERS_KEY);
+  restartPendingRead(queryClient, getOfferFormKey(offer.requestId));
   if (offer.requestStatus !== 'open') {
     closeDriverRequest(queryClient, offer.requestId);
   }
@@ -79,6 +83,33 @@ export function useDriverOffers(): PagedQuery<DriverOffer> {
   return usePagedQuery(DRIVER_OFFERS_KEY, (api, cursor) =>
     api.get('/me/driver/offers', {query: {cursor}}),
   );
+}
+
+/** The driver's sent offers. Pages are read back to the oldest of `requests`, which no offer on them predates. */
+export function useSentOffers(requests: DriverRequest[]): DriverOffer[] {
+  const {
+    data: offers = [],
+    hasNextPage,
+    isFetching,
+    isError,
+    fetchNextPage,
+  } = useDriverOffers();
+  const oldestOffer = offers.at(-1);
+  const mayMissOffers =
+    oldestOffer !== undefined &&
+    requests.some(
+      ({createdAt}) =>
+        Date.parse(createdAt) <= Date.parse(oldestOffer.createdAt),
+    );
+  const shouldFetch = mayMissOffers && hasNextPage && !isFetching && !isError;
+
+  useEffect(() => {
+    if (shouldFetch) {
+      void fetchNextPage();
+    }
+  }, [shouldFetch, oldestOffer, fetchNextPage]);
+
+  return offers.filter(offer => offer.status === 'sent');
 }
 
 export function useOfferForm(requestId: string): UseQueryResult<OfferForm> {

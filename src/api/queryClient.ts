@@ -1,4 +1,4 @@
-import {QueryClient} from '@tanstack/react-query';
+import {QueryClient, type QueryKey} from '@tanstack/react-query';
 import {isTransient} from './ApiError';
 
 const READ_RETRY_COUNT = 2;
@@ -20,3 +20,15 @@ export function createQueryClient(): QueryClient {
 
 /** Options of a query whose data is stored on the phone, for an offline launch. */
 export const PERSISTED = {meta: {isPersisted: true}, gcTime: Infinity};
+
+/** Call it after a cache write: the response of a read in flight may predate that write and undo it. */
+export function restartPendingRead(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+): void {
+  if (queryClient.isFetching({queryKey})) {
+    void queryClient
+      .cancelQueries({queryKey}, {revert: false})
+      .then(() => queryClient.invalidateQueries({queryKey}));
+  }
+}

@@ -8,7 +8,7 @@ import {useApi} from '../context/SessionContext';
 import {selectNewer, upsertRecord} from '../lib/versions';
 import {getErrorCode} from './ApiError';
 import type {ApiClient} from './client';
-import {PERSISTED} from './queryClient';
+import {PERSISTED, restartPendingRead} from './queryClient';
 import {RECENT_DESTINATIONS_KEY} from './savedPlaces';
 import type {Schemas} from './types';
 import {useWrite} from './useWrite';
@@ -40,6 +40,7 @@ function storeRequest(queryClient: QueryClient, request: RiderRequest): void {
   queryClient.setQueryData<RiderRequest[]>(OPEN_REQUESTS_KEY, (requests = []) =>
     upsertRecord(requests, request).filter(({status}) => status === 'open'),
   );
+  restartPendingRead(queryClient, OPEN_REQUESTS_KEY);
 }
 
 export function storeClosedRequest(

@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {NETWORK_FAILURE, Refusal} from '../../dev/fakeServer/fakeRouter';
-import {pressText, renderProfile} from '../../dev/jest/accountScenarios';
-import {pressControl, replaceText} from '../../dev/jest/interactions';
+import {renderProfile} from '../../dev/jest/accountScenarios';
+import {
+  pressControl,
+  pressText,
+  replaceText,
+} from '../../dev/jest/interactions';
 import {advanceTime} from '../../dev/jest/renderApp';
 
 const LONGER_THAN_ANY_BACKOFF_MS = 60_000;

@@ -7,10 +7,14 @@ import {
 import {useApi} from '../context/SessionContext';
 import type {Trip} from '../lib/trips';
 import {selectNewer, upsertRecord} from '../lib/versions';
-import {PERSISTED} from './queryClient';
-import type {Schemas} from './types';
+import {PERSISTED, restartPendingRead} from './queryClient';
+import type {Page, RouteParameters, Schemas} from './types';
 import {usePagedQuery, type PagedQuery} from './usePagedQuery';
 import {useWrite} from './useWrite';
+
+type TripGroup = NonNullable<
+  RouteParameters<'get', '/trips'>['query']
+>['group'];
 
 const TRIP_HISTORY_KEY = ['trips', 'history'];
 const CURRENT_TRIPS_KEY = ['trips', 'current'];
@@ -28,12 +32,7 @@ export function storeTrip(queryClient: QueryClient, trip: Trip): void {
     CURRENT_TRIPS_KEY,
     trips => trips && upsertRecord(trips, trip),
   );
-  if (queryClient.isFetching({queryKey: CURRENT_TRIPS_KEY})) {
-    // The response in flight may predate `trip`.
-    void queryClient
-      .cancelQueries({queryKey: CURRENT_TRIPS_KEY}, {revert: false})
-      .then(() => queryClient.invalidateQueries({queryKey: CURRENT_TRIPS_KEY}));
-  }
+  restartPendingRead(queryClient, CURRENT_TRIPS_KEY);
   void queryClient.invalidateQueries({queryKey: TRIP_HISTORY_KEY});
 }
 
@@ -47,9 +46,13 @@ export function useCurrentTrips(): UseQueryResult<Trip[]> {
   });
 }
 
-export function useTripHistory(): PagedQuery<Trip> {
-  return usePagedQuery(TRIP_HISTORY_KEY, (api, cursor) =>
-    api.get('/trips', {query: {cursor}}),
+export function useTripHistory<T extends Trip = Trip>(
+  group?: TripGroup,
+): PagedQuery<T> {
+  return usePagedQuery(
+    [...TRIP_HISTORY_KEY, {group}],
+    (api, cursor) =>
+      api.get('/trips', {query: {cursor, group}}) as Promise<Page<T>>,
   );
 }
 
@@ -91,5 +94,19 @@ export function useChangeTripStatus(tripId: string) {
 export function useStartCall(tripId: string) {
   return useWrite(api =>
     api.post('/trips/{trip_id}/call', {path: {trip_id: tripId}}),
+  );
+}
+
+export function useConfirmBooking(tripId: string) {
+  const queryClient = useQueryClient();
+  return useWrite(
+    api => api.post('/trips/{trip_id}/confirm', {path: {trip_id: tripId}}),
+    {onSuccess: trip => storeTrip(queryClient, trip)},
+  );
+}
+
+export function useEmailTripSummary(tripId: string) {
+  return useWrite(api =>
+    api.post('/trips/{trip_id}/summary-email', {path: {trip_id: tripId}}),
   );
 }

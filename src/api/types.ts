@@ -21,7 +21,11 @@ export type RequestBody<M extends Method, P extends Path<M>> =
   Operation<M, P> extends {requestBody?: Json<infer Body>} ? Body : FormData;
 
 export type ResponseBody<M extends Method, P extends Path<M>> =
-  Operation<M, P> extends {responses: {200: Json<infer Body>}} ? Body : void;
+  Operation<M, P> extends {responses: {200: Json<infer Body>}}
+    ? Body
+    : Operation<M, P> extends {responses: {200: unknown}}
+      ? Blob
+      : void;
 
 export type RouteParameters<M extends Method, P extends Path<M>> =
   Operation<M, P> extends {parameters: infer Parameters} ? Parameters : never;

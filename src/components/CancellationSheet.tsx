@@ -1,6 +1,8 @@
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useChangeTripStatus} from '../api/trips';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {CANCELLATIONS} from '../lib/cancellations';
 import {LIMITS} from '../lib/limits';
 import type {Trip} from '../lib/trips';
 import {Button} from './Button';
@@ -10,17 +12,6 @@ import {ChoiceRow} from './ListRow';
 import {ErrorNotice, Notice} from './Notice';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
-
-const CANCELLATIONS = {
-  rider: {
-    status: 'cancelledByRider',
-    reasons: ['plansChanged', 'driverLate', 'wrongAddress', 'other'],
-  },
-  driver: {
-    status: 'cancelledByDriver',
-    reasons: ['vehicleProblem', 'cannotArrive', 'riderAsked', 'other'],
-  },
-} as const;
 
 interface CancellationForm {
   reason: (typeof CANCELLATIONS)[Trip['audience']]['reasons'][number];
@@ -50,6 +41,7 @@ export function CancellationSheet({
     name: 'reason',
     rules: {required: t('errors.reason_required')},
   });
+  useAnnouncement(fieldState.error?.message);
 
   const submitCancellation = handleSubmit(({reason, details}) =>
     cancellation.mutate(

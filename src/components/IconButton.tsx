@@ -4,6 +4,8 @@ import {Icon, type IconName} from './Icon';
 import {getCircleStyle} from './IconBadge';
 import {Touchable, type TouchableProps} from './Touchable';
 
+const DISABLED_OPACITY = 0.5;
+
 interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
@@ -34,10 +36,11 @@ export function IconButton({
       style={[
         getCircleStyle(size, fills[variant]),
         variant === 'floating' && {boxShadow: floatingShadow},
+        props.disabled && {opacity: DISABLED_OPACITY},
         style,
       ]}
       {...props}>
-      <Icon name={icon} color={props.disabled ? 'border' : color} />
+      <Icon name={icon} color={props.disabled ? 'secondary' : color} />
     </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {
   KeyboardAvoidingView,
@@ -20,9 +21,11 @@ interface OverlayProps extends PropsWithChildren {
 export function Overlay({isVisible, onClose, style, children}: OverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // An event can open another screen. A Modal would cover it, and on iOS block its Modals.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={isVisible}
+      visible={isVisible && isFocused}
       transparent
       animationType="fade"
       statusBarTranslucent

@@ -48,17 +48,13 @@ function Figure({icon, label}: {icon: IconName; label: string}) {
 export function RatingBreakdown({profile}: {profile: DriverProfile}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {formatDecimal} = useFormatter();
+  const {formatRating} = useFormatter();
   const {ratingAvg, ratingCount, onTimePercent, cancelledPercent} = profile;
   return (
     <Card>
       <Row gap="lg">
         <Column align="center" style={styles.average}>
-          <Text variant="hero">
-            {ratingAvg === null
-              ? t('common.rating.new')
-              : formatDecimal(ratingAvg)}
-          </Text>
+          <Text variant="hero">{formatRating(ratingAvg)}</Text>
           <Text variant="caption" color="secondary" align="center">
             {ratingAvg === null
               ? t('rider.driver.noRatings')

@@ -1,10 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {NETWORK_FAILURE} from '../../dev/fakeServer/fakeRouter';
+import {buildCompletedTrip} from '../../dev/fakeServer/records/trips';
 import {pressControl, replaceText} from '../../dev/jest/interactions';
-import {
-  buildCompletedTrip,
-  renderWithTrips,
-} from '../../dev/jest/riderScenarios';
+import {renderWithTrips} from '../../dev/jest/riderScenarios';
 
 const REPORT_PATH = '/trips/{trip_id}/report';
 

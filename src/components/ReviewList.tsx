@@ -11,10 +11,30 @@ import {ReportSheet} from './ReportSheet';
 import {Stars} from './Stars';
 import {Text} from './Text';
 
+function ReportButton({reviewId}: {reviewId: string}) {
+  const {t} = useTranslation();
+  const [isReporting, setIsReporting] = useState(false);
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        icon="flag-outline"
+        color="secondary"
+        label={t('rider.driver.reportReview')}
+        onPress={() => setIsReporting(true)}
+      />
+      <ReportSheet
+        isVisible={isReporting}
+        target={{reviewId}}
+        onClose={() => setIsReporting(false)}
+      />
+    </>
+  );
+}
+
 export function ReviewList({reviews}: {reviews: Schemas['Review'][]}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
-  const [reportedId, setReportedId] = useState<string>();
 
   return (
     <Column>
@@ -32,22 +52,12 @@ export function ReviewList({reviews}: {reviews: Schemas['Review'][]}) {
           <Row gap="none" style={styles.header}>
             <Stars value={review.stars} />
             <Column fill>
-              {/* A date without a time would be read in the phone's zone. */}
               <Text variant="caption" color="secondary" align="right">
-                {formatDate(`${review.createdOn}T00:00:00Z`)}
+                {formatDate(review.createdOn)}
               </Text>
             </Column>
             <View style={styles.reportSlot}>
-              {' '}
-              {!!review.comment && (
-                <IconButton
-                  variant="plain"
-                  icon="flag-outline"
-                  color="secondary"
-                  label={t('rider.driver.reportReview')}
-                  onPress={() => setReportedId(review.id)}
-                />
-              )}
+              {!!review.comment && <ReportButton reviewId={review.id} />}
             </View>
           </Row>
           {!!review.comment && (
@@ -55,13 +65,6 @@ export function ReviewList({reviews}: {reviews: Schemas['Review'][]}) {
           )}
         </Fragment>
       ))}
-      {reportedId && (
-        <ReportSheet
-          isVisible
-          target={{reviewId: reportedId}}
-          onClose={() => setReportedId(undefined)}
-        />
-      )}
     </Column>
   );
 }

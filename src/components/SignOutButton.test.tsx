@@ -6,8 +6,7 @@ import {
 } from '../../dev/fakeServer/records/trips';
 import {DRIVER, renderProfile} from '../../dev/jest/accountScenarios';
 import {pressControl, setReachable} from '../../dev/jest/interactions';
-import {advanceTime} from '../../dev/jest/renderApp';
-import {restartApp} from '../../dev/jest/riderScenarios';
+import {advanceTime, restartApp} from '../../dev/jest/renderApp';
 import {QUERY_CACHE_KEY} from '../context/QueryProvider';
 
 const QUEUE_KEY = 'statusQueue:user-1';

@@ -1,19 +1,21 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSignOut} from '../api/auth';
-import {usePendingStatusCount} from '../hooks/usePendingStatusCount';
+import {StatusQueueContext} from '../context/StatusQueueContext';
 import {Button, type ButtonProps} from './Button';
 import {Dialog} from './Dialog';
 
 export function SignOutButton(props: Pick<ButtonProps, 'variant' | 'icon'>) {
   const {t} = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const {pendingCount, dropQueue} = usePendingStatusCount();
+  // Only the driver's navigator has a queue.
+  const queue = useContext(StatusQueueContext);
+  const pendingCount = queue?.taps.length ?? 0;
   const signOut = useSignOut();
   const hasUnsentTaps = pendingCount > 0;
 
   async function confirmSignOut(): Promise<void> {
-    await dropQueue();
+    await queue?.dropQueue();
     signOut.mutate();
   }
 

@@ -1,5 +1,6 @@
 import {useState, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {countCharacters} from '../lib/text';
 import {createStyleHook, useTheme} from '../theme/ThemeContext';
 import {fonts, radii, sizes, spacing} from '../theme/tokens';
@@ -35,6 +36,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(props.value ?? '');
   const message = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <Column gap="sm">

@@ -4,9 +4,9 @@ import {
   buildDriverTrip,
   formatTimeFromNow,
 } from '../../dev/fakeServer/records/trips';
-import {advanceTime} from '../../dev/jest/renderApp';
+import {renderDriverApp} from '../../dev/jest/driverScenarios';
 import {pressControl, setReachable} from '../../dev/jest/interactions';
-import {renderDriverApp} from '../../dev/jest/renderDriverApp';
+import {advanceTime} from '../../dev/jest/renderApp';
 
 const settings = {available: false};
 

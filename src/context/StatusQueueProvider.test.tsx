@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {NETWORK_FAILURE, Refusal} from '../../dev/fakeServer/fakeRouter';
 import {buildDriverTrip} from '../../dev/fakeServer/records/trips';
-import {advanceTime, renderApp} from '../../dev/jest/renderApp';
+import {renderDriverApp} from '../../dev/jest/driverScenarios';
 import {pressControl, setReachable} from '../../dev/jest/interactions';
-import {renderDriverApp} from '../../dev/jest/renderDriverApp';
+import {advanceTime, renderApp} from '../../dev/jest/renderApp';
 
 const STATUS_PATH = '/trips/{trip_id}/status';
 const getSentTaps = server => server.getRequests('post', STATUS_PATH);

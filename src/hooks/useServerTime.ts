@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useState, useSyncExternalStore} from 'react';
 import {getServerTime} from '../lib/serverClock';
 
 /** Re-renders every `intervalMs`, so call it in the smallest component that shows time. */
@@ -14,17 +14,17 @@ export function useServerTime(intervalMs = 1000): number {
   return getServerTime();
 }
 
+// A single timeout would miss corrections of the clock and time spent suspended.
+function subscribeToSeconds(listener: () => void): () => void {
+  const timer = setInterval(listener, 1000);
+  return () => clearInterval(timer);
+}
+
 /** Re-renders only when `instant` passes. False for null. */
 export function useHasPassed(instant: string | null | undefined): boolean {
   const deadline = instant ? Date.parse(instant) : Infinity;
-  const [, setHasPassed] = useState(false);
-  useEffect(() => {
-    // A single timeout would miss corrections of the clock and time spent suspended.
-    const timer = setInterval(
-      () => setHasPassed(getServerTime() >= deadline),
-      1000,
-    );
-    return () => clearInterval(timer);
-  }, [deadline]);
-  return getServerTime() >= deadline;
+  return useSyncExternalStore(
+    subscribeToSeconds,
+    () => getServerTime() >= deadline,
+  );
 }

@@ -67,3 +67,17 @@ test.each([
 ])('formats %d minutes as %s', (minutes, expected) => {
   expect(getFormatter().formatDuration(minutes)).toBe(expected);
 });
+
+test.each([
+  ['en', '€30–€35'],
+  ['fi', '30–35\u00a0€'],
+  ['sv', '30–35\u00a0€'],
+])('formats a price range in %s as %s', (language, expected) => {
+  expect(getFormatter(language).formatPriceRange(3000, 3500)).toBe(expected);
+});
+
+test('keeps a date without a time on a phone east of Helsinki', () => {
+  moment.tz.setDefault('Asia/Tokyo');
+
+  expect(getFormatter().formatPattern('2027-01-03', 'D.M.')).toBe('3.1.');
+});

@@ -61,6 +61,11 @@ export function createFormatter(language: string, t: TFunction) {
       : t('common.time.inFinland', {time});
   }
 
+  /** "€40" or "€48.50". */
+  function formatPrice(cents: number): string {
+    return (cents % 100 === 0 ? wholeEuros : eurosAndCents).format(cents / 100);
+  }
+
   return {
     formatPattern,
     formatTime,
@@ -77,9 +82,12 @@ export function createFormatter(language: string, t: TFunction) {
             hours: Math.floor(minutes / 60),
             minutes: minutes % 60,
           }),
-    /** "€40" or "€48.50". */
-    formatPrice: (cents: number) =>
-      (cents % 100 === 0 ? wholeEuros : eurosAndCents).format(cents / 100),
+    formatPrice,
+    /** "€30–€35" or "30–35 €". */
+    formatPriceRange: (lowCents: number, highCents: number) =>
+      lowCents === highCents
+        ? formatPrice(lowCents)
+        : `${formatPrice(lowCents).replace(/\s€$/, '')}–${formatPrice(highCents)}`,
     /** Always with cents, for sums and fees. */
     formatAmount: (cents: number) => eurosAndCents.format(cents / 100),
     /** The text of a price input: "40" or "48,50". */
@@ -88,5 +96,10 @@ export function createFormatter(language: string, t: TFunction) {
         ? String(cents / 100)
         : (cents / 100).toFixed(2).replace('.', language === 'en' ? '.' : ','),
     formatDecimal: (value: number) => oneDecimal.format(value),
+    /** "4.8", or "New" for a driver with no ratings. */
+    formatRating: (ratingAvg: number | null) =>
+      ratingAvg === null
+        ? t('common.rating.new')
+        : oneDecimal.format(ratingAvg),
   };
 }

@@ -1,15 +1,10 @@
-import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {CompanyScreen} from '../screens/company/CompanyScreen';
-import {CompanyTripsScreen} from '../screens/company/CompanyTripsScreen';
-import {FeesScreen} from '../screens/company/FeesScreen';
-import {ProfileScreen} from '../screens/profile/ProfileScreen';
-import {TabBar} from './TabBar';
+import {FeesScreen} from '../screens/company/fees/FeesScreen';
+import {CompanyScreen} from '../screens/company/home/CompanyScreen';
+import {CompanyTripsScreen} from '../screens/company/trips/CompanyTripsScreen';
+import {ProfileScreen} from '../screens/profile/home/ProfileScreen';
+import {renderTabBar} from './TabBar';
 import {Stack, STACK_OPTIONS, TAB_OPTIONS, Tabs} from './navigators';
 import {renderSharedScreens} from './sharedScreens';
-
-function renderTabBar(props: BottomTabBarProps) {
-  return <TabBar {...props} />;
-}
 
 function AdminTabs() {
   return (

@@ -1,6 +1,6 @@
-import {CodeEntryScreen} from '../screens/auth/CodeEntryScreen';
-import {WelcomeScreen} from '../screens/auth/WelcomeScreen';
-import {LegalScreen} from '../screens/profile/LegalScreen';
+import {CodeEntryScreen} from '../screens/auth/signIn/CodeEntryScreen';
+import {WelcomeScreen} from '../screens/auth/signIn/WelcomeScreen';
+import {LegalScreen} from '../screens/profile/legal/LegalScreen';
 import {Stack, STACK_OPTIONS} from './navigators';
 
 export function AuthNavigator() {

@@ -1,4 +1,4 @@
-import {AccountLoadingScreen} from '../screens/auth/AccountLoadingScreen';
+import {AccountLoadingScreen} from '../screens/auth/signIn/AccountLoadingScreen';
 import {Stack, STACK_OPTIONS} from './navigators';
 
 export function LoadingNavigator() {

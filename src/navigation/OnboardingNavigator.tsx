@@ -1,6 +1,6 @@
 import {useMe} from '../api/me';
-import {ProfileSetupScreen} from '../screens/auth/ProfileSetupScreen';
-import {RoleChoiceScreen} from '../screens/auth/RoleChoiceScreen';
+import {ProfileSetupScreen} from '../screens/auth/onboarding/ProfileSetupScreen';
+import {RoleChoiceScreen} from '../screens/auth/onboarding/RoleChoiceScreen';
 import {RemovedDriverGate} from './RemovedDriverGate';
 import {hasContactDetails} from './accountState';
 import {Stack, STACK_OPTIONS} from './navigators';

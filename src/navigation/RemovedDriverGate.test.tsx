@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {Refusal} from '../../dev/fakeServer/fakeRouter';
 import {buildDriverTrip} from '../../dev/fakeServer/records/trips';
-import {advanceTime} from '../../dev/jest/renderApp';
+import {renderDriverApp} from '../../dev/jest/driverScenarios';
 import {pressControl} from '../../dev/jest/interactions';
-import {renderDriverApp} from '../../dev/jest/renderDriverApp';
+import {advanceTime} from '../../dev/jest/renderApp';
 
 async function removeDriverOnTrip() {
   const trip = buildDriverTrip({status: 'onboard'});

@@ -1,6 +1,4 @@
-import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {ProfileScreen} from '../screens/profile/ProfileScreen';
-import {BlockedDriversScreen} from '../screens/rider/BlockedDriversScreen';
+import {ProfileScreen} from '../screens/profile/home/ProfileScreen';
 import {RequestDraftProvider} from '../screens/rider/RequestDraftContext';
 import {ActiveTripScreen} from '../screens/rider/activeTrip/ActiveTripScreen';
 import {DriverDetailScreen} from '../screens/rider/driverDetail/DriverDetailScreen';
@@ -14,13 +12,12 @@ import {SavedPlacesScreen} from '../screens/rider/places/SavedPlacesScreen';
 import {StopOnMapScreen} from '../screens/rider/places/StopOnMapScreen';
 import {StopSearchScreen} from '../screens/rider/places/StopSearchScreen';
 import {RateScreen} from '../screens/rider/rate/RateScreen';
+import {BlockedDriversScreen} from '../screens/rider/trips/BlockedDriversScreen';
 import {MyTripsScreen} from '../screens/rider/trips/MyTripsScreen';
 import {TripDetailScreen} from '../screens/rider/trips/TripDetailScreen';
-import {TabBar} from './TabBar';
+import {renderTabBar} from './TabBar';
 import {Stack, STACK_OPTIONS, TAB_OPTIONS, Tabs} from './navigators';
 import {renderSharedScreens} from './sharedScreens';
-
-const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 function RiderTabs() {
   useOpenEndedTrip();

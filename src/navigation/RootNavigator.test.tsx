@@ -7,8 +7,7 @@ import {
   renderProfile,
 } from '../../dev/jest/accountScenarios';
 import {pressControl, setReachable} from '../../dev/jest/interactions';
-import {advanceTime, renderApp} from '../../dev/jest/renderApp';
-import {restartApp} from '../../dev/jest/riderScenarios';
+import {advanceTime, renderApp, restartApp} from '../../dev/jest/renderApp';
 import {createFakeDevice} from '../../dev/standIns/fakeDevice';
 
 const READ_RETRIES_DURATION_MS = 5000;

@@ -9,7 +9,6 @@ import {StatusBar} from 'react-native';
 import {useMeQuery} from '../api/me';
 import {useServices} from '../context/ServicesContext';
 import {useSession} from '../context/SessionContext';
-import {useAccountSync} from '../hooks/useAccountSync';
 import {useTheme} from '../theme/ThemeContext';
 import {AdminNavigator} from './AdminNavigator';
 import {AuthNavigator} from './AuthNavigator';
@@ -23,6 +22,7 @@ import {
   getInitialNavigationState,
   type AccountState,
 } from './accountState';
+import {useAccountSync} from './hooks/useAccountSync';
 
 const NAVIGATORS: Record<AccountState, ComponentType> = {
   signedOut: AuthNavigator,

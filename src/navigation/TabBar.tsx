@@ -66,6 +66,10 @@ export function TabBar({
   );
 }
 
+export function renderTabBar(props: BottomTabBarProps) {
+  return <TabBar {...props} />;
+}
+
 const useStyles = createStyleHook(colors => ({
   bar: {
     flexDirection: 'row',

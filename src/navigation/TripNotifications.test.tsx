@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {NETWORK_FAILURE} from '../../dev/fakeServer/fakeRouter';
 import {buildRiderOffer} from '../../dev/fakeServer/records/requests';
 import {
+  buildCompletedTrip,
   buildDriverTrip,
   buildRiderTrip,
   formatTimeFromNow,
@@ -13,7 +14,7 @@ import {
   setReachable,
 } from '../../dev/jest/interactions';
 import {advanceTime} from '../../dev/jest/renderApp';
-import {buildCompletedTrip, renderOffers} from '../../dev/jest/riderScenarios';
+import {renderOffers} from '../../dev/jest/riderScenarios';
 
 const NEW_OFFER = {
   id: 'notification-1',

@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useMe} from '../api/me';
 import {useServices} from '../context/ServicesContext';
-import {useNotificationDelivery} from '../hooks/useNotificationDelivery';
-import {usePickupReminders} from '../hooks/usePickupReminders';
 import type {NotificationTarget} from '../services/notifications';
+import {useNotificationDelivery} from './hooks/useNotificationDelivery';
+import {usePickupReminders} from './hooks/usePickupReminders';
 
 /** The signed-in user's notifications. Mount it only when navigation is ready. */
 export function TripNotifications(): null {

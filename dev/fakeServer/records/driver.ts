@@ -1,5 +1,5 @@
 import type {Schemas} from '../../../src/api/types';
-import {buildVehicle, formatTimeFromNow} from './trips';
+import {buildItinerary, buildVehicle, formatTimeFromNow} from './trips';
 
 export function buildDriverSettings(): Schemas['DriverSettings'] {
   return {
@@ -29,12 +29,7 @@ export function buildDriverRequest(
     version: 1,
     pickup: {label: 'Kluuvi, Helsinki', lat: 60.17, lng: 24.94},
     drop: {label: 'Helsinki Airport, Vantaa', lat: 60.32, lng: 24.96},
-    pickupTime: null,
-    passengers: 2,
-    notes: '',
-    requiredFeatures: [],
-    distanceKm: 21,
-    durationMin: 26,
+    ...buildItinerary(),
     distanceToPickupKm: 3,
     returnRide: null,
     previousPriceCents: null,

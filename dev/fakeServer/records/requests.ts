@@ -1,5 +1,5 @@
 import type {Schemas} from '../../../src/api/types';
-import {buildDriverSummary, formatTimeFromNow} from './trips';
+import {buildDriverSummary, buildItinerary, formatTimeFromNow} from './trips';
 
 export function buildRiderRequest(
   overrides: Partial<Schemas['RiderRequest']> = {},
@@ -14,12 +14,7 @@ export function buildRiderRequest(
     dropLabel: 'Helsinki Airport, Vantaa',
     dropLat: 60.3172,
     dropLng: 24.9633,
-    pickupTime: null,
-    passengers: 2,
-    notes: '',
-    requiredFeatures: [],
-    distanceKm: 21,
-    durationMin: 26,
+    ...buildItinerary(),
     reachedDriverCount: 14,
     tripId: null,
     expiresAt: formatTimeFromNow(10),

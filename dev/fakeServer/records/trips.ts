@@ -1,6 +1,8 @@
 import type {Schemas} from '../../../src/api/types';
 import type {DriverTrip, RiderTrip} from '../../../src/lib/trips';
 
+const MINUTES_PER_WEEK = 7 * 24 * 60;
+
 export function formatTimeFromNow(minutes: number): string {
   return new Date(Date.now() + minutes * 60_000).toISOString();
 }
@@ -33,6 +35,18 @@ export function buildVehicle(
   };
 }
 
+/** The fields that a trip shares with both views of its request. */
+export function buildItinerary() {
+  return {
+    pickupTime: null,
+    passengers: 2,
+    notes: '',
+    requiredFeatures: [],
+    distanceKm: 21,
+    durationMin: 26,
+  };
+}
+
 function buildTripBase() {
   return {
     id: 'trip-1',
@@ -42,12 +56,7 @@ function buildTripBase() {
     status: 'assigned' as const,
     pickup: {label: 'Mannerheimintie 1, Helsinki', lat: 60.1686, lng: 24.9421},
     drop: {label: 'Helsinki Airport, Vantaa', lat: 60.3172, lng: 24.9633},
-    pickupTime: null,
-    passengers: 2,
-    notes: '',
-    requiredFeatures: [],
-    distanceKm: 21,
-    durationMin: 26,
+    ...buildItinerary(),
     vehicle: buildVehicle(),
     priceCents: 4000,
     finalPriceCents: null,
@@ -90,4 +99,18 @@ export function buildDriverTrip(
     returnSuggestion: null,
     ...overrides,
   };
+}
+
+export function buildCompletedTrip(
+  overrides: Partial<RiderTrip> = {},
+): RiderTrip {
+  return buildRiderTrip({
+    status: 'completed',
+    finalPriceCents: 3800,
+    promisedPickupAt: formatTimeFromNow(-30),
+    onboardAt: formatTimeFromNow(-28),
+    completedAt: formatTimeFromNow(-1),
+    canRateUntil: formatTimeFromNow(MINUTES_PER_WEEK - 1),
+    ...overrides,
+  });
 }

@@ -64,8 +64,16 @@ function addStatementRoutes(router: FakeRouter, records: CompanyRecords): void {
       records.statements.find(({month}) => month === params.month) ??
       buildOpenStatement({month: params.month}),
   );
-  router.handle('get', `${COMPANY}/statements/{month}/pdf`, () => 'pdf');
-  router.handle('get', `${COMPANY}/statements/{month}/csv`, () => 'csv');
+  router.handle(
+    'get',
+    `${COMPANY}/statements/{month}/pdf`,
+    () => new Blob(['pdf']),
+  );
+  router.handle(
+    'get',
+    `${COMPANY}/statements/{month}/csv`,
+    () => new Blob(['csv']),
+  );
 }
 
 export function addCompanyRoutes(
@@ -93,7 +101,11 @@ export function addCompanyRoutes(
   router.handle('post', `${COMPANY}/license`, () =>
     Object.assign(records.detail, {hasLicenseFile: true}),
   );
-  router.handle('get', `${COMPANY}/license`, () => 'pdf');
+  router.handle(
+    'get',
+    `${COMPANY}/license`,
+    () => new Blob(['pdf'], {type: 'application/pdf'}),
+  );
   router.handle('get', `${COMPANY}/trips`, () => buildPage(records.trips));
   addDriverRoutes(router, records);
   addVehicleRoutes(router, records);

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildRiderOffer} from '../../../dev/fakeServer/records/requests';
+import {buildCompletedTrip} from '../../../dev/fakeServer/records/trips';
 import {emitEvent, pressControl} from '../../../dev/jest/interactions';
 import {
-  buildCompletedTrip,
   chooseDestination,
   renderRiderHome,
 } from '../../../dev/jest/riderScenarios';

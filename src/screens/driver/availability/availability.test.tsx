@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {Refusal} from '../../../../dev/fakeServer/fakeRouter';
+import {renderDriverApp} from '../../../../dev/jest/driverScenarios';
 import {pressControl, setReachable} from '../../../../dev/jest/interactions';
 import {advanceTime} from '../../../../dev/jest/renderApp';
-import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 
 const UNAVAILABLE = {settings: {available: false}};
 

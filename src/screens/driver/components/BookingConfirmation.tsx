@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useConfirmBooking} from '../../../api/driverTrips';
+import {useConfirmBooking} from '../../../api/trips';
 import {Button} from '../../../components/Button';
 import {ErrorNotice, Notice} from '../../../components/Notice';
 import {useServices} from '../../../context/ServicesContext';

@@ -124,7 +124,11 @@ export function PriceField({
             keyboardAppearance={isDark ? 'dark' : 'light'}
             selectTextOnFocus
             allowFontScaling={false}
-            style={[styles.input, {width: estimateTextWidth(field.value)}]}
+            style={[
+              styles.input,
+              !isSymbolFirst && styles.inputBeforeSymbol,
+              {width: estimateTextWidth(field.value)},
+            ]}
           />
         </Pressable>
         <IconButton
@@ -168,7 +172,7 @@ const useStyles = createStyleHook(colors => ({
     padding: 0,
     fontFamily: fonts.extraBold,
     fontSize: typography.hero.fontSize,
-    textAlign: 'center',
     color: colors.text,
   },
+  inputBeforeSymbol: {textAlign: 'right'},
 }));

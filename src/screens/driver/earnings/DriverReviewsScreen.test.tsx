@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {renderDriverApp} from '../../../../dev/jest/driverScenarios';
 import {pressControl} from '../../../../dev/jest/interactions';
-import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 
 async function openReviews(profile) {
   const {server} = await renderDriverApp();

@@ -18,20 +18,17 @@ export function EarningsCard({period, summary}: EarningsCardProps) {
   const {firstDate, lastDate, emptyKmSaved} = summary;
 
   function formatDateRange(): string {
-    // Noon UTC is on the same date in Helsinki, whatever the phone's zone.
-    const formatDate = (date: string, pattern: string) =>
-      formatPattern(`${date}T12:00:00Z`, pattern);
     const fullPattern = t('driver.earnings.datePattern');
-    const last = formatDate(lastDate, fullPattern);
+    const last = formatPattern(lastDate, fullPattern);
     if (firstDate === lastDate) {
       return last;
     }
     const isSameMonth =
-      formatDate(firstDate, 'M') === formatDate(lastDate, 'M');
+      formatPattern(firstDate, 'M') === formatPattern(lastDate, 'M');
     const firstPattern = isSameMonth
       ? t('driver.earnings.dayOfMonthPattern')
       : fullPattern;
-    return `${formatDate(firstDate, firstPattern)}–${last}`;
+    return `${formatPattern(firstDate, firstPattern)}–${last}`;
   }
 
   return (

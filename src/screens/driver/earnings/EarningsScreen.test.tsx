@@ -4,9 +4,9 @@ import {
   buildEarningsEntry,
   buildEarningsSummary,
 } from '../../../../dev/fakeServer/records/driver';
+import {renderDriverApp} from '../../../../dev/jest/driverScenarios';
 import {pressControl, setReachable} from '../../../../dev/jest/interactions';
 import {advanceTime} from '../../../../dev/jest/renderApp';
-import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 
 async function openEarnings(summary = {}, earnings = [buildEarningsEntry()]) {
   const app = await renderDriverApp({

@@ -5,17 +5,20 @@ import {
   buildDriverRequest,
   buildEarningsSummary,
 } from '../../../../dev/fakeServer/records/driver';
-import {buildVehicle} from '../../../../dev/fakeServer/records/trips';
+import {
+  buildVehicle,
+  formatTimeFromNow,
+} from '../../../../dev/fakeServer/records/trips';
+import {
+  createDriverServer,
+  renderDriverApp,
+} from '../../../../dev/jest/driverScenarios';
 import {
   emitEvent,
   pressControl,
   replaceText,
 } from '../../../../dev/jest/interactions';
 import {advanceTime, renderApp} from '../../../../dev/jest/renderApp';
-import {
-  createDriverServer,
-  renderDriverApp,
-} from '../../../../dev/jest/renderDriverApp';
 
 const CLOSED = {requestId: 'request-1', version: 2, status: 'accepted'};
 const queryRequest = () => screen.queryByText('Kluuvi, Helsinki');
@@ -173,6 +176,41 @@ describe('request list', () => {
     });
 
     expect(screen.getByText('Offered €40')).toBeOnTheScreen();
+  });
+
+  test('marks a request whose offer is beyond the first page', async () => {
+    const server = createDriverServer({requests: [buildDriverRequest()]});
+    const laterOffer = buildDriverOffer({
+      id: 'offer-2',
+      requestId: 'request-2',
+    });
+    server.handle('get', '/me/driver/offers', ({query}) =>
+      query.cursor
+        ? buildPage([buildDriverOffer()])
+        : {items: [laterOffer], nextCursor: 'page-2'},
+    );
+
+    await renderApp({server});
+    await advanceTime();
+
+    expect(screen.getByText('Offered €40')).toBeOnTheScreen();
+  });
+
+  test('reads no page of offers older than every request', async () => {
+    const server = createDriverServer({requests: [buildDriverRequest()]});
+    const items = [buildDriverOffer({createdAt: formatTimeFromNow(-60)})];
+    server.handle('get', '/me/driver/offers', () => ({
+      items,
+      nextCursor: 'page-2',
+    }));
+
+    await renderApp({server});
+    const readCount = server.getRequests('get', '/me/driver/offers').length;
+    await advanceTime(1000);
+
+    expect(server.getRequests('get', '/me/driver/offers')).toHaveLength(
+      readCount,
+    );
   });
 
   test('renders only the first rows of 500', async () => {

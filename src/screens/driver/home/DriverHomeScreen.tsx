@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Animated, {FadeInDown, LinearTransition} from 'react-native-reanimated';
-import {useDriverOffers} from '../../../api/driverOffers';
+import {useSentOffers} from '../../../api/driverOffers';
 import {
   useDriverRequests,
   type DriverRequest,
@@ -31,20 +31,19 @@ function RequestList({settings, refetchSettings}: RequestListProps) {
   const {t} = useTranslation();
   const {available} = settings;
   const query = useDriverRequests(available);
-  const {data: offers} = useDriverOffers();
+
   const refreshProps = usePullToRefresh(() =>
     Promise.all([refetchSettings(), available && query.refetch()]),
   );
   const requests = (available && query.data) || [];
+  const sentOffers = useSentOffers(requests);
   const count = requests.length;
   useAnnouncement(
     count > 0 ? t('driver.home.requestCount', {count}) : undefined,
   );
 
   function renderRequest({item}: {item: DriverRequest}) {
-    const sentOffer = offers?.find(
-      offer => offer.requestId === item.id && offer.status === 'sent',
-    );
+    const sentOffer = sentOffers.find(offer => offer.requestId === item.id);
     return (
       <Animated.View entering={FadeInDown} style={styles.row}>
         <RequestCard request={item} offeredCents={sentOffer?.priceCents} />

@@ -16,7 +16,7 @@ import {ServiceAreaChips} from './ServiceAreaChips';
 
 function TodayFigures({ratingAvg}: {ratingAvg: number | null}) {
   const {t} = useTranslation();
-  const {formatPrice, formatDecimal} = useFormatter();
+  const {formatPrice, formatRating} = useFormatter();
   const {data: today} = useEarningsSummary('day');
   return (
     <SummaryCard>
@@ -35,10 +35,7 @@ function TodayFigures({ratingAvg}: {ratingAvg: number | null}) {
           },
           {
             label: t('driver.home.rating'),
-            value:
-              ratingAvg === null
-                ? t('common.rating.new')
-                : formatDecimal(ratingAvg),
+            value: formatRating(ratingAvg),
           },
         ]}
       />

@@ -9,6 +9,7 @@ import {
   buildVehicle,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
+import {renderDriverApp} from '../../../../dev/jest/driverScenarios';
 import {
   emitEvent,
   pressControl,
@@ -16,7 +17,6 @@ import {
   setReachable,
 } from '../../../../dev/jest/interactions';
 import {advanceTime} from '../../../../dev/jest/renderApp';
-import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 import {en} from '../../../i18n/en';
 
 const PRICE_LABEL = 'Your price, VAT included';

@@ -8,13 +8,13 @@ import {
   buildDriverTrip,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
+import {renderDriverApp} from '../../../../dev/jest/driverScenarios';
 import {
   emitEvent,
   pressControl,
   replaceText,
 } from '../../../../dev/jest/interactions';
 import {advanceTime, user} from '../../../../dev/jest/renderApp';
-import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 
 const PRICE_LABEL = 'Final price, VAT included';
 

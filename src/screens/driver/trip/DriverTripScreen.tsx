@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useTrip} from '../../../api/trips';
-import {Header} from '../../../components/Header';
-import {QueryView} from '../../../components/QueryView';
-import {Screen} from '../../../components/Screen';
+import {QueryScreen} from '../../../components/QueryScreen';
 import {useStatusQueue} from '../../../context/StatusQueueContext';
 import {applyPendingTaps} from '../../../lib/statusTaps';
 import {isUnfinished, type DriverTrip} from '../../../lib/trips';
@@ -21,19 +19,17 @@ export function DriverTripView({
   const query = useTrip<DriverTrip>(tripId);
   const {taps} = useStatusQueue();
 
-  if (!query.data) {
-    return (
-      <Screen
-        header={<Header title={t('driver.ended.header')} onBack={onDone} />}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
-  const trip = applyPendingTaps(query.data, taps);
-  return isUnfinished(trip) ? (
-    <UnfinishedTrip trip={trip} />
-  ) : (
-    <EndedTrip trip={trip} onDone={onDone} />
+  return (
+    <QueryScreen title={t('driver.ended.header')} query={query} onBack={onDone}>
+      {storedTrip => {
+        const trip = applyPendingTaps(storedTrip, taps);
+        return isUnfinished(trip) ? (
+          <UnfinishedTrip trip={trip} />
+        ) : (
+          <EndedTrip trip={trip} onDone={onDone} />
+        );
+      }}
+    </QueryScreen>
   );
 }
 

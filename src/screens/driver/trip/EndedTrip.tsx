@@ -11,6 +11,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {translateReason} from '../../../lib/cancellations';
 import {getServerTime} from '../../../lib/serverClock';
 import type {DriverTrip} from '../../../lib/trips';
 import {QueueNotice} from '../components/QueueNotice';
@@ -39,9 +40,11 @@ function Outcome({trip}: {trip: DriverTrip}) {
         <Text variant="title" align="center" role="heading">
           {title}
         </Text>
-        {trip.cancellationReason && (
+        {!!trip.cancellationReason && (
           <Text align="center">
-            {t('driver.request.notes', {notes: trip.cancellationReason})}
+            {t('driver.request.notes', {
+              notes: translateReason(trip.cancellationReason, t),
+            })}
           </Text>
         )}
         <Text color="secondary" align="center">

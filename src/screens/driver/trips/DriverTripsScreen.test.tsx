@@ -4,9 +4,9 @@ import {
   buildDriverTrip,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
+import {renderDriverApp} from '../../../../dev/jest/driverScenarios';
 import {emitEvent, pressControl} from '../../../../dev/jest/interactions';
 import {advanceTime} from '../../../../dev/jest/renderApp';
-import {renderDriverApp} from '../../../../dev/jest/renderDriverApp';
 
 function buildBooking(overrides = {}) {
   return buildDriverTrip({

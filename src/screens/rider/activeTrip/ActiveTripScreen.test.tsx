@@ -9,11 +9,9 @@ import {
   emitEvent,
   pressControl,
   setReachable,
-} from '../../../../dev/jest/interactions';
-import {
-  renderWithTrips,
   skipMinutes,
-} from '../../../../dev/jest/riderScenarios';
+} from '../../../../dev/jest/interactions';
+import {renderWithTrips} from '../../../../dev/jest/riderScenarios';
 import type {RiderTrip} from '../../../lib/trips';
 
 function renderActiveTrip(overrides: Partial<RiderTrip> = {}) {

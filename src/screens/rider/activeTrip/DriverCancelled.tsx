@@ -6,6 +6,7 @@ import {RouteTimeline} from '../../../components/RouteTimeline';
 import {Screen} from '../../../components/Screen';
 import {ValueRow} from '../../../components/ValueRow';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {translateReason} from '../../../lib/cancellations';
 import type {RiderTrip} from '../../../lib/trips';
 import {RepeatRequestButton} from '../components/RepeatRequestButton';
 
@@ -32,7 +33,7 @@ export function DriverCancelled({trip}: {trip: RiderTrip}) {
             <Divider />
             <ValueRow
               label={t('rider.receipt.reason')}
-              value={trip.cancellationReason}
+              value={translateReason(trip.cancellationReason, t)}
             />
           </>
         )}

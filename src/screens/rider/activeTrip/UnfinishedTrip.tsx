@@ -3,6 +3,7 @@ import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/Layout';
 import {MapScreen} from '../../../components/MapScreen';
+import {TripRouteMap} from '../../../components/RouteMap';
 import {RouteTimeline} from '../../../components/RouteTimeline';
 import {Text} from '../../../components/Text';
 import {TripProgress} from '../../../components/TripStatusViews';
@@ -12,10 +13,9 @@ import {useHasPassed} from '../../../hooks/useServerTime';
 import {shortenLabel} from '../../../lib/stops';
 import type {RiderTrip} from '../../../lib/trips';
 import {DriverIdentity} from '../components/DriverIdentity';
-import {Plate} from '../components/Plate';
-import {TripRouteMap} from '../components/RouteMap';
-import {BookingConfirmation} from './BookingConfirmation';
-import {TaxiMap} from './TaxiMap';
+import {ActiveTripMap} from './ActiveTripMap';
+import {ConfirmationNotice} from './ConfirmationNotice';
+import {Plate} from './Plate';
 import {TripActions} from './TripActions';
 import {PositionAge, TripHeadline} from './TripHeadline';
 
@@ -65,7 +65,7 @@ export function UnfinishedTrip({trip}: {trip: RiderTrip}) {
       hasBackButton
       renderMap={padding =>
         isActive ? (
-          <TaxiMap trip={trip} padding={padding} />
+          <ActiveTripMap trip={trip} padding={padding} />
         ) : (
           <TripRouteMap trip={trip} padding={padding} />
         )
@@ -76,7 +76,7 @@ export function UnfinishedTrip({trip}: {trip: RiderTrip}) {
         <BookingHeading trip={trip} />
       )}
       {trip.pickupTime && trip.status === 'assigned' && (
-        <BookingConfirmation trip={trip} />
+        <ConfirmationNotice trip={trip} />
       )}
       <DriverIdentity
         driver={trip.driver}

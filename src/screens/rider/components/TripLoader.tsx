@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTrip} from '../../../api/trips';
-import {Header} from '../../../components/Header';
-import {QueryView} from '../../../components/QueryView';
-import {Screen} from '../../../components/Screen';
+import {QueryScreen} from '../../../components/QueryScreen';
 import type {RiderTrip} from '../../../lib/trips';
 
 interface TripLoaderProps {
@@ -16,12 +14,9 @@ interface TripLoaderProps {
 export function TripLoader({tripId, children}: TripLoaderProps) {
   const {t} = useTranslation();
   const query = useTrip<RiderTrip>(tripId);
-  if (query.data) {
-    return children(query.data);
-  }
   return (
-    <Screen header={<Header title={t('rider.trip.title')} />}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <QueryScreen title={t('rider.trip.title')} query={query}>
+      {children}
+    </QueryScreen>
   );
 }

@@ -77,6 +77,21 @@ describe('pickup', () => {
     expect(screen.getByText(/Your location was not found/)).toBeOnTheScreen();
   });
 
+  test('is not an earlier position when the phone loses its fix', async () => {
+    const {device} = await renderRiderHome();
+    jest
+      .spyOn(device.services.location, 'getCurrentPosition')
+      .mockRejectedValue(new Error('timeout'));
+
+    await pressControl('My trips', 'tab');
+    await pressControl('Home', 'tab');
+
+    expect(
+      screen.queryByRole('button', {name: /^Pickup: Mannerheimintie/}),
+    ).toBeNull();
+    expect(screen.getByText(/Your location was not found/)).toBeOnTheScreen();
+  });
+
   test('follows the phone when Home is shown again', async () => {
     const {device} = await renderRiderHome();
     const position = {lat: 60.2, lng: 24.9};

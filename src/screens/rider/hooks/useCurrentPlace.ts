@@ -19,7 +19,8 @@ export function useCurrentPlace() {
     // Each reading is a new object, so that the map centres on it again.
     structuralSharing: false,
   });
-  const position = positionQuery.data;
+  // The previous reading may be from another place, hours ago.
+  const position = positionQuery.isError ? undefined : positionQuery.data;
   const precisePosition = access === 'granted' ? position : undefined;
   const placeQuery = useNamedPoint(precisePosition);
   const refreshPosition = useCallback(() => {

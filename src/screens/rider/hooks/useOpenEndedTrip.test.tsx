@@ -1,14 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {
+  buildCompletedTrip,
   buildRiderTrip,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
 import {emitEvent, pressControl} from '../../../../dev/jest/interactions';
-import {
-  buildCompletedTrip,
-  renderWithTrips,
-  restartApp,
-} from '../../../../dev/jest/riderScenarios';
+import {restartApp} from '../../../../dev/jest/renderApp';
+import {renderWithTrips} from '../../../../dev/jest/riderScenarios';
 
 test('opens Rate when the trip is completed while the rider is on Home', async () => {
   const {server} = await renderWithTrips(buildRiderTrip());

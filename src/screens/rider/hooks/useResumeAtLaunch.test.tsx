@@ -1,17 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {buildRiderRequest} from '../../../../dev/fakeServer/records/requests';
 import {
+  buildCompletedTrip,
   buildRiderTrip,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
 import {pressControl, setReachable} from '../../../../dev/jest/interactions';
+import {restartApp} from '../../../../dev/jest/renderApp';
 import {
-  buildCompletedTrip,
   chooseDestination,
   renderOffers,
   renderRiderHome,
   renderWithTrips,
-  restartApp,
 } from '../../../../dev/jest/riderScenarios';
 
 const HOME_TITLE = 'Where to, Aino?';

@@ -16,13 +16,10 @@ import {
   emitEvent,
   pressControl,
   setReachable,
+  skipMinutes,
 } from '../../../../dev/jest/interactions';
 import {advanceTime, renderApp} from '../../../../dev/jest/renderApp';
-import {
-  getLastBody,
-  renderOffers,
-  skipMinutes,
-} from '../../../../dev/jest/riderScenarios';
+import {getLastBody, renderOffers} from '../../../../dev/jest/riderScenarios';
 
 describe('while waiting', () => {
   test('shows a 10:00 countdown', async () => {

@@ -63,8 +63,7 @@ export function OffersScreen({route}: ScreenProps<'Offers'>) {
   const {t} = useTranslation();
   const openAboveTabs = useOpenAboveTabs();
   const query = useRequest(route.params.requestId);
-  const request = query.data;
-  const tripId = request?.tripId;
+  const tripId = query.data?.tripId;
 
   // This screen stays mounted under Driver detail, so it also follows an acceptance made there.
   useEffect(() => {
@@ -73,8 +72,8 @@ export function OffersScreen({route}: ScreenProps<'Offers'>) {
     }
   }, [tripId, openAboveTabs]);
 
-  if (request && request.status !== 'accepted') {
-    return <RequestOffers request={request} />;
+  if (query.data && query.data.status !== 'accepted') {
+    return <RequestOffers request={query.data} />;
   }
   return (
     <Screen header={<Header title={t('rider.offers.title')} />}>

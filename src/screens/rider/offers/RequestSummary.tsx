@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {usePriceContext, type RiderRequest} from '../../../api/requests';
-import type {Schemas} from '../../../api/types';
 import {Card, Divider} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Column, Row} from '../../../components/Layout';
@@ -13,14 +12,8 @@ import {spacing} from '../../../theme/tokens';
 
 export function RequestSummary({request}: {request: RiderRequest}) {
   const {t} = useTranslation();
-  const {formatPickupTime, formatPrice} = useFormatter();
+  const {formatPickupTime, formatPriceRange} = useFormatter();
   const usualRange = usePriceContext(request.id).data?.usualRange;
-
-  function formatRange({lowCents, highCents}: Schemas['PriceRange']): string {
-    return lowCents === highCents
-      ? formatPrice(lowCents)
-      : `${formatPrice(lowCents)}–${formatPrice(highCents)}`;
-  }
 
   return (
     <Card variant="inset" style={styles.card}>
@@ -52,7 +45,10 @@ export function RequestSummary({request}: {request: RiderRequest}) {
             <Icon name="stats-chart" size={14} color="accent" />
             <Text variant="caption" color="secondary">
               {t('rider.offers.usualPrice', {
-                range: formatRange(usualRange),
+                range: formatPriceRange(
+                  usualRange.lowCents,
+                  usualRange.highCents,
+                ),
                 tripCount: usualRange.tripCount,
               })}
             </Text>

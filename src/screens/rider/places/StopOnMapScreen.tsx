@@ -9,11 +9,11 @@ import {DestinationPin, PickupPin} from '../../../components/MapPins';
 import {ErrorNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {useServices} from '../../../context/ServicesContext';
+import {useMapCamera} from '../../../hooks/useMapCamera';
 import type {ScreenProps} from '../../../navigation/types';
 import type {Coordinates} from '../../../services/map';
 import {STOP_TITLE_KEYS} from '../components/StopButton';
 import {useCurrentPlace, useStops} from '../hooks/useCurrentPlace';
-import {useMapCamera} from '../hooks/useMapCamera';
 import {useSelectStop} from './useSelectStop';
 
 const HELSINKI_CENTRE = {lat: 60.1699, lng: 24.9384};

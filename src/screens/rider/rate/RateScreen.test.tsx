@@ -1,13 +1,14 @@
 import {act, screen} from '@testing-library/react-native';
 import {NETWORK_FAILURE} from '../../../../dev/fakeServer/fakeRouter';
-import {formatTimeFromNow} from '../../../../dev/fakeServer/records/trips';
-import {pressControl} from '../../../../dev/jest/interactions';
-import {advanceTime, user} from '../../../../dev/jest/renderApp';
 import {
   buildCompletedTrip,
+  formatTimeFromNow,
+} from '../../../../dev/fakeServer/records/trips';
+import {pressControl} from '../../../../dev/jest/interactions';
+import {advanceTime, restartApp, user} from '../../../../dev/jest/renderApp';
+import {
   getLastBody,
   renderWithTrips,
-  restartApp,
 } from '../../../../dev/jest/riderScenarios';
 
 const RATING_PATH = '/trips/{trip_id}/rating';

@@ -6,6 +6,7 @@ import {STAR_VALUES} from '../../../components/Stars';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useServices} from '../../../context/ServicesContext';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {spacing} from '../../../theme/tokens';
 
 export type StarValue = (typeof STAR_VALUES)[number];
@@ -19,6 +20,7 @@ interface StarPickerProps {
 export function StarPicker({value, error, onChange}: StarPickerProps) {
   const {t} = useTranslation();
   const {haptics} = useServices();
+  useAnnouncement(error);
   const caption = value
     ? t(`rider.rate.meaning.${value}`)
     : t('rider.rate.tapStar');

@@ -2,15 +2,13 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
 import {NETWORK_FAILURE} from '../../../../dev/fakeServer/fakeRouter';
 import {
+  buildCompletedTrip,
   buildRiderTrip,
   formatTimeFromNow,
 } from '../../../../dev/fakeServer/records/trips';
 import {pressControl} from '../../../../dev/jest/interactions';
 import {advanceTime} from '../../../../dev/jest/renderApp';
-import {
-  buildCompletedTrip,
-  renderWithTrips,
-} from '../../../../dev/jest/riderScenarios';
+import {renderWithTrips} from '../../../../dev/jest/riderScenarios';
 import type {RiderTrip} from '../../../lib/trips';
 
 function buildPastTrip(overrides: Partial<RiderTrip> = {}) {

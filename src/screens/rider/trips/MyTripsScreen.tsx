@@ -1,13 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useRiderTrips} from '../../../api/riderTrips';
+import {useTripHistory} from '../../../api/trips';
 import {ChipGroup} from '../../../components/Chip';
 import {EmptyState} from '../../../components/EmptyState';
 import {TabHeader} from '../../../components/Header';
 import {PagedList} from '../../../components/PagedList';
 import {Screen} from '../../../components/Screen';
 import {useFormatter} from '../../../hooks/useFormatter';
+import type {RiderTrip} from '../../../lib/trips';
 import {ChipStrip} from '../components/ChipStrip';
 import {TripCard} from './TripCard';
 
@@ -18,7 +19,9 @@ export function MyTripsScreen() {
   const navigation = useNavigation();
   const {formatDay} = useFormatter();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
-  const query = useRiderTrips(filter === 'all' ? undefined : filter);
+  const query = useTripHistory<RiderTrip>(
+    filter === 'all' ? undefined : filter,
+  );
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMe} from '../../../api/me';
-import {useEmailTripSummary} from '../../../api/tripSummaries';
+import {useEmailTripSummary} from '../../../api/trips';
 import {Column} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
 import {ErrorNotice} from '../../../components/Notice';

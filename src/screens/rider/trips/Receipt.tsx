@@ -3,6 +3,7 @@ import {Card, Divider} from '../../../components/Card';
 import {Text} from '../../../components/Text';
 import {ValueRow} from '../../../components/ValueRow';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {translateReason} from '../../../lib/cancellations';
 import type {RiderTrip} from '../../../lib/trips';
 
 export function Receipt({trip}: {trip: RiderTrip}) {
@@ -36,7 +37,7 @@ export function Receipt({trip}: {trip: RiderTrip}) {
       {!!trip.cancellationReason && (
         <ValueRow
           label={t('rider.receipt.reason')}
-          value={trip.cancellationReason}
+          value={translateReason(trip.cancellationReason, t)}
         />
       )}
       <Divider />

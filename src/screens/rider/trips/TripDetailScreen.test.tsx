@@ -1,9 +1,11 @@
 import {screen} from '@testing-library/react-native';
-import {formatTimeFromNow} from '../../../../dev/fakeServer/records/trips';
+import {
+  buildCompletedTrip,
+  formatTimeFromNow,
+} from '../../../../dev/fakeServer/records/trips';
 import {pressControl} from '../../../../dev/jest/interactions';
 import {user} from '../../../../dev/jest/renderApp';
 import {
-  buildCompletedTrip,
   getLastBody,
   renderWithTrips,
 } from '../../../../dev/jest/riderScenarios';

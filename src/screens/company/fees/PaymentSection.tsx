@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {Schemas} from '../../../api/types';
+import {Icon} from '../../../components/Icon';
+import {Column, Row} from '../../../components/Layout';
+import {ListSection} from '../../../components/ListSection';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {spacing} from '../../../theme/tokens';
+import {useCopyText} from '../hooks/useCopyText';
+
+const PAYMENT_FIELDS = [
+  'payeeName',
+  'iban',
+  'reference',
+  'virtualBarcode',
+] as const;
+
+function CopyRow({label, value}: {label: string; value: string}) {
+  const {t} = useTranslation();
+  const copyText = useCopyText();
+  return (
+    <Touchable
+      accessibilityHint={t('company.copy')}
+      onPress={() => copyText(value)}>
+      <Row gap="md" style={styles.row}>
+        <Column fill>
+          <Text variant="caption" color="secondary">
+            {label}
+          </Text>
+          <Text variant="label" isTabular>
+            {value}
+          </Text>
+        </Column>
+        <Icon name="copy-outline" color="accent" />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function PaymentSection({
+  payment,
+}: {
+  payment: Schemas['PaymentDetails'];
+}) {
+  const {t} = useTranslation();
+  return (
+    <ListSection title={t('company.statement.paymentDetails')}>
+      {PAYMENT_FIELDS.map(field => {
+        const value = payment[field];
+        return value ? (
+          <CopyRow
+            key={field}
+            label={t(`company.statement.payment.${field}`)}
+            value={value}
+          />
+        ) : null;
+      })}
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({row: {paddingVertical: spacing.md}});
