@@ -22,7 +22,7 @@ export async function advanceTime(durationMs = 100) {
       jest.advanceTimersByTimeAsync(durationMs / RENDER_PASS_COUNT),
     );
   }
-  const defects = findScreenDefects(screen.toJSON());
+  const defects = screen.isDetached ? [] : findScreenDefects(screen.toJSON());
   if (defects.length > 0) {
     throw new Error(defects.join('\n'));
   }

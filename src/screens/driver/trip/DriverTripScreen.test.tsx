@@ -247,6 +247,15 @@ describe('ended trip', () => {
     expect(screen.getByText('“Too late”')).toBeOnTheScreen();
   });
 
+  test("a listed reason is shown in the driver's language", async () => {
+    await endTrip({
+      status: 'cancelledByRider',
+      cancellationReason: 'Kuljettaja on myöhässä',
+    });
+
+    expect(screen.getByText('“The driver is late”')).toBeOnTheScreen();
+  });
+
   test('one tap sets the suggested return-to point', async () => {
     const {server} = await endTrip({...COMPLETED, returnSuggestion});
 

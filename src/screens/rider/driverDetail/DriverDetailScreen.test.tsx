@@ -70,6 +70,17 @@ describe('profile', () => {
     expect(screen.getByText('Cancelled 2% of trips')).toBeOnTheScreen();
   });
 
+  test('keeps a report that is closed unsent', async () => {
+    await renderDriverDetail();
+    await pressControl('Report this review');
+    await user.paste(screen.getByDisplayValue(''), 'It names a person');
+
+    await pressControl('Close');
+    await pressControl('Report this review');
+
+    expect(screen.getByDisplayValue('It names a person')).toBeOnTheScreen();
+  });
+
   test('reports a review', async () => {
     const {server} = await renderDriverDetail();
 
