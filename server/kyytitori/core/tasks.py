@@ -2,6 +2,8 @@ import asyncio
 from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import asynccontextmanager, suppress
 
+CANCELLATION_RETRY_SECONDS = 0.1
+
 
 @asynccontextmanager
 async def run_in_background(
@@ -12,6 +14,8 @@ async def run_in_background(
     try:
         yield
     finally:
-        task.cancel()
+        # Before Python 3.12, asyncio.wait_for swallows a cancellation that meets its result.
+        while task.cancel():
+            await asyncio.wait([task], timeout=CANCELLATION_RETRY_SECONDS)
         with suppress(asyncio.CancelledError):
             await task

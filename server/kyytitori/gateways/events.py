@@ -1,14 +1,16 @@
 """Socket.IO delivery within one worker."""
 
 import logging
-from collections.abc import AsyncIterator, Collection
+from collections.abc import AsyncIterator, Callable, Collection, Mapping
 from contextlib import asynccontextmanager
 from uuid import UUID
 
 import socketio
 from pydantic import BaseModel
 
-from kyytitori.gateways.interfaces import EventName
+from kyytitori.core.tasks import run_in_background
+from kyytitori.gateways.interfaces import EventName, KeyT
+from kyytitori.gateways.paced_manager import PacedManager
 from kyytitori.schemas.offers import RiderOffer
 
 NAMESPACE = "/"
@@ -32,10 +34,10 @@ def format_request_room(request_id: UUID) -> str:
 
 
 class SocketEventPublisher:
-    def __init__(self, client_manager: socketio.AsyncManager | None = None) -> None:
+    def __init__(self, client_manager: PacedManager | None = None) -> None:
         self._local_user_ids: set[UUID] = set()
         self.server = socketio.AsyncServer(
-            client_manager,
+            client_manager or PacedManager(),
             async_mode="asgi",
             transports=["websocket"],
             # There are no cookies to protect, and React Native's Origin fails the default check.
@@ -49,7 +51,8 @@ class SocketEventPublisher:
 
     @asynccontextmanager
     async def run(self) -> AsyncIterator[None]:
-        yield
+        async with run_in_background(self.server.manager.send_bulk_events):
+            yield
         await self.server.shutdown()
 
     async def publish(
@@ -62,6 +65,17 @@ class SocketEventPublisher:
         # emit(to=[]) would broadcast to every socket.
         if rooms:
             await self.server.emit(name, payload.model_dump(mode="json"), to=rooms)
+
+    async def publish_to_groups(
+        self,
+        name: EventName,
+        build_payload: Callable[[KeyT], BaseModel],
+        *,
+        user_ids_by_key: Mapping[KeyT, Collection[UUID]],
+    ) -> None:
+        for key, user_ids in user_ids_by_key.items():
+            if recipient_ids := self._filter_recipients(user_ids):
+                await self.publish(name, build_payload(key), user_ids=recipient_ids)
 
     async def join_request_room(self, *, rider_id: UUID, request_id: UUID) -> None:
         for sid in self.list_local_sids(format_user_room(rider_id)):

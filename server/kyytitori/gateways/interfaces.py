@@ -1,9 +1,9 @@
 """Everything outside the database that a use case can reach."""
 
-from collections.abc import Collection
+from collections.abc import Callable, Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Literal, Protocol
+from typing import Literal, Protocol, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -12,6 +12,8 @@ from kyytitori.core.clock import Clock
 from kyytitori.core.database import Transaction
 from kyytitori.models.notifications import DeviceToken, NotificationType
 from kyytitori.schemas.trips import RelayCall
+
+KeyT = TypeVar("KeyT")
 
 EventName = Literal[
     "offer:new",
@@ -29,6 +31,15 @@ class EventPublisher(Protocol):
     async def publish(
         self, name: EventName, payload: BaseModel, *, user_ids: Collection[UUID]
     ) -> None: ...
+
+    async def publish_to_groups(
+        self,
+        name: EventName,
+        build_payload: Callable[[KeyT], BaseModel],
+        *,
+        user_ids_by_key: Mapping[KeyT, Collection[UUID]],
+    ) -> None:
+        """Send each group its own payload, which is built only if someone can receive it."""
 
     async def join_request_room(self, *, rider_id: UUID, request_id: UUID) -> None: ...
 

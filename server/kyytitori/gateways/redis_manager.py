@@ -9,6 +9,7 @@ from redis.exceptions import RedisError
 from socketio.async_pubsub_manager import AsyncPubSubManager
 
 from kyytitori.core.metrics import DROPPED_WORKER_MESSAGES
+from kyytitori.gateways.paced_manager import PacedManager
 
 logger = logging.getLogger(__name__)
 
@@ -20,7 +21,7 @@ HEALTH_CHECK_SECONDS = 5
 WorkerMessage = dict[str, Any]
 
 
-class QueuedRedisManager(AsyncPubSubManager):  # type: ignore[misc]
+class QueuedRedisManager(AsyncPubSubManager, PacedManager):  # type: ignore[misc]
     """Socket.IO's pub/sub manager on Redis.
 
     socketio.AsyncRedisManager makes each write wait for Redis, backs off for up to a minute and

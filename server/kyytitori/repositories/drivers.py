@@ -1,15 +1,19 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kyytitori.core.errors.common import NotFoundError, WrongRoleError
 from kyytitori.models.companies import Company
 from kyytitori.models.drivers import Driver
 from kyytitori.models.vehicles import Vehicle
-from kyytitori.repositories.locks import lock_row
+from kyytitori.repositories.locks import build_lock_statement, lock_row
 from kyytitori.repositories.principals import Principal
+
+LOCK_COMPANY_VEHICLE = build_lock_statement(Vehicle, shared=False).where(
+    Vehicle.company_id == bindparam("company_id"), Vehicle.removed_at.is_(None)
+)
 
 
 def get_company_id(user: Principal) -> UUID:
@@ -38,12 +42,8 @@ async def lock_own_driver(session: AsyncSession, user: Principal) -> tuple[Compa
 async def lock_company_vehicle(
     session: AsyncSession, vehicle_id: UUID, company_id: UUID
 ) -> Vehicle:
-    vehicle = await session.scalar(
-        select(Vehicle)
-        .where(Vehicle.id == vehicle_id, Vehicle.company_id == company_id)
-        .where(Vehicle.removed_at.is_(None))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
+    vehicle: Vehicle | None = await session.scalar(
+        LOCK_COMPANY_VEHICLE, {"row_id": vehicle_id, "company_id": company_id}
     )
     if vehicle is None:
         raise NotFoundError

@@ -1,9 +1,19 @@
 from collections.abc import Sequence
 from datetime import datetime
-from typing import Any
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, any_, bindparam, exists, literal_column, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    exists,
+    literal_column,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kyytitori.core.errors.common import NotFoundError
@@ -40,15 +50,29 @@ SELECT_OFFER_DETAILS = (
     .join(Company, Company.id == Offer.company_id)
     .order_by(Offer.sequence_number)
 )
-# Every change to an offer runs this statement, so it is built once.
-SELECT_DETAILS_BY_IDS = SELECT_OFFER_DETAILS.where(Offer.id == any_(bindparam("offer_ids")))
+# The subselect hides the array's length, so PostgreSQL reuses one plan instead of replanning.
+OFFER_IDS = select(bindparam("offer_ids", type_=ARRAY(Uuid))).scalar_subquery().cast(ARRAY(Uuid))
+SELECT_DETAILS_BY_IDS = SELECT_OFFER_DETAILS.where(Offer.id == any_(OFFER_IDS))
 
 
-async def list_offer_details(session: AsyncSession, offer_ids: list[UUID]) -> Sequence[Row[Any]]:
-    return (await session.execute(SELECT_DETAILS_BY_IDS, {"offer_ids": offer_ids})).all()
+class OfferDetails(NamedTuple):
+    """A row of SELECT_OFFER_DETAILS."""
+
+    offer: Offer
+    request: TripRequest
+    trip_id: UUID | None
+    driver: Driver
+    vehicle: Vehicle
+    driver_name: str
+    company_name: str
 
 
-async def list_request_offer_details(session: AsyncSession, request_id: UUID) -> Sequence[Row[Any]]:
+async def list_offer_details(session: AsyncSession, offer_ids: list[UUID]) -> list[OfferDetails]:
+    result = await session.execute(SELECT_DETAILS_BY_IDS, {"offer_ids": offer_ids})
+    return [OfferDetails(*row) for row in result]
+
+
+async def list_request_offer_details(session: AsyncSession, request_id: UUID) -> list[OfferDetails]:
     """Return the request's sent offers, or its accepted one."""
     result = await session.execute(
         SELECT_OFFER_DETAILS.where(
@@ -56,7 +80,7 @@ async def list_request_offer_details(session: AsyncSession, request_id: UUID) ->
             Offer.status.in_([OfferStatus.SENT, OfferStatus.ACCEPTED]),
         )
     )
-    return result.all()
+    return [OfferDetails(*row) for row in result]
 
 
 async def get_offer(session: AsyncSession, offer_id: UUID, owner: ColumnElement[bool]) -> Offer:

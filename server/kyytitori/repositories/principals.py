@@ -17,6 +17,7 @@ class Principal:
     role: Role | None
     company_id: UUID | None
     language: Language
+    name: str
 
 
 @dataclass(frozen=True, slots=True)
@@ -27,7 +28,7 @@ class OperatorPrincipal:
 
 # Every authenticated call runs this statement, so it is built once.
 SELECT_PRINCIPAL = (
-    select(AuthSession.id, User.id, User.role, User.company_id, User.language)
+    select(AuthSession.id, User.id, User.role, User.company_id, User.language, User.name)
     .join(User, User.id == AuthSession.user_id)
     .where(AuthSession.id == bindparam("auth_session_id"))
 )

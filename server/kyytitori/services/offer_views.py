@@ -3,11 +3,9 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
-
 from kyytitori.models.offers import Offer, OfferStatus
 from kyytitori.models.requests import RequestStatus, TripRequest
-from kyytitori.repositories.offers import list_offer_details
+from kyytitori.repositories.offers import OfferDetails, list_offer_details
 from kyytitori.schemas.offers import DriverOffer, OfferBase, RiderOffer
 from kyytitori.schemas.vehicles import VehicleDescription
 from kyytitori.services.driver_views import build_driver_summary
@@ -28,16 +26,16 @@ def get_shared_fields(offer: Offer, request: TripRequest, now: datetime) -> dict
     return fields
 
 
-def build_rider_offer(details: Row[Any], *, now: datetime) -> RiderOffer:
+def build_rider_offer(details: OfferDetails, *, now: datetime) -> RiderOffer:
     return RiderOffer(
-        **get_shared_fields(details.Offer, details.TripRequest, now),
+        **get_shared_fields(details.offer, details.request, now),
         audience="rider",
         driver=build_driver_summary(
-            details.Driver, driver_name=details.driver_name, company_name=details.company_name
+            details.driver, driver_name=details.driver_name, company_name=details.company_name
         ),
-        vehicle=VehicleDescription.model_validate(details.Vehicle),
-        is_return_ride=details.Offer.empty_km_saved is not None,
-        requires_price_agreement=requires_price_agreement(details.Offer),
+        vehicle=VehicleDescription.model_validate(details.vehicle),
+        is_return_ride=details.offer.empty_km_saved is not None,
+        requires_price_agreement=requires_price_agreement(details.offer),
     )
 
 
@@ -57,20 +55,22 @@ def build_driver_offer(
     )
 
 
+def publish_offer(uow: UnitOfWork, details: OfferDetails) -> DriverOffer:
+    """Send a flushed offer to its rider and its driver, and return the driver's view."""
+    offer, request = details.offer, details.request
+    uow.publish(
+        "offer:new" if offer.status is OfferStatus.SENT else "offer:update",
+        build_rider_offer(details, now=uow.now),
+        user_ids=[request.rider_id],
+    )
+    driver_offer = build_driver_offer(offer, request, now=uow.now, trip_id=details.trip_id)
+    uow.publish("offer:update", driver_offer, user_ids=[offer.driver_id])
+    return driver_offer
+
+
 async def publish_offers(uow: UnitOfWork, offers: Sequence[Offer]) -> list[DriverOffer]:
-    """Send each offer to its rider and its driver, and return the drivers' views."""
     if not offers:
         return []
     await uow.session.flush()
-    driver_offers = []
-    for details in await list_offer_details(uow.session, [offer.id for offer in offers]):
-        offer, request = details.Offer, details.TripRequest
-        uow.publish(
-            "offer:new" if offer.status is OfferStatus.SENT else "offer:update",
-            build_rider_offer(details, now=uow.now),
-            user_ids=[request.rider_id],
-        )
-        driver_offer = build_driver_offer(offer, request, now=uow.now, trip_id=details.trip_id)
-        uow.publish("offer:update", driver_offer, user_ids=[offer.driver_id])
-        driver_offers.append(driver_offer)
-    return driver_offers
+    rows = await list_offer_details(uow.session, [offer.id for offer in offers])
+    return [publish_offer(uow, details) for details in rows]

@@ -10,6 +10,7 @@ from kyytitori.core.errors.marketplace import (
     VehicleUnsuitableError,
 )
 from kyytitori.core.money import calculate_fee_cents
+from kyytitori.models.companies import Company
 from kyytitori.models.drivers import Driver
 from kyytitori.models.notifications import NotificationType
 from kyytitori.models.offers import Offer
@@ -24,6 +25,7 @@ from kyytitori.repositories.matching import (
 )
 from kyytitori.repositories.offers import (
     SELECT_DRIVER_OFFERS,
+    OfferDetails,
     find_sent_offer,
     get_offer,
     has_offers,
@@ -37,7 +39,7 @@ from kyytitori.schemas.common import Page, PageQuery
 from kyytitori.schemas.offers import CreateOfferBody, DriverOffer, FeeEstimate, RiderOffer
 from kyytitori.services.drivers import require_approved_company, require_recent_position
 from kyytitori.services.notifications import email_if_disconnected
-from kyytitori.services.offer_views import build_driver_offer, build_rider_offer, publish_offers
+from kyytitori.services.offer_views import build_driver_offer, build_rider_offer, publish_offer
 from kyytitori.services.offer_withdrawal import withdraw_sent_offers
 from kyytitori.services.requests import require_open_request
 from kyytitori.services.unit_of_work import UnitOfWork
@@ -49,8 +51,8 @@ async def send_offer(
     uow: UnitOfWork, user: Principal, request_id: UUID, body: CreateOfferBody
 ) -> DriverOffer:
     # Acceptance takes the same locks in the same order, so it sees this offer or precedes it.
-    driver = await lock_eligible_driver(uow, user)
-    await lock_company_vehicle(uow.session, body.vehicle_id, driver.company_id)
+    company, driver = await lock_eligible_driver(uow, user)
+    vehicle = await lock_company_vehicle(uow.session, body.vehicle_id, driver.company_id)
     request = await lock_row(uow.session, TripRequest, request_id)
     found = await find_request_for_driver(uow.session, request_id, driver.user_id, now=uow.now)
     if found is None or not found.is_visible:
@@ -80,19 +82,20 @@ async def send_offer(
         created_at=uow.now,
     )
     uow.session.add(offer)
-    (driver_offer,) = await publish_offers(uow, [offer])
     await uow.send_push(request.rider_id, NotificationType.NEW_OFFER, request_id=request_id)
-    return driver_offer
+    await uow.session.flush()
+    details = OfferDetails(offer, request, None, driver, vehicle, user.name, company.name)
+    return publish_offer(uow, details)
 
 
-async def lock_eligible_driver(uow: UnitOfWork, user: Principal) -> Driver:
+async def lock_eligible_driver(uow: UnitOfWork, user: Principal) -> tuple[Company, Driver]:
     company, driver = await lock_own_driver(uow.session, user)
     await require_no_pending_deletion(uow.session, user.user_id)
     require_approved_company(company)
     if not driver.available:
         raise DriverUnavailableError
     require_recent_position(driver, uow.now)
-    return driver
+    return company, driver
 
 
 async def require_offer_allowed(uow: UnitOfWork, driver: Driver, found: RequestForDriver) -> None:

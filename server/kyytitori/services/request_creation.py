@@ -24,7 +24,7 @@ from kyytitori.repositories.principals import Principal
 from kyytitori.repositories.requests import insert_open_request, lock_rider_state
 from kyytitori.schemas.requests import CreateRequestBody, RiderRequest
 from kyytitori.services.areas import describe_areas
-from kyytitori.services.request_views import build_driver_requests, build_rider_request
+from kyytitori.services.request_views import build_rider_request, create_driver_request_builder
 from kyytitori.services.requests import expire_if_overdue
 from kyytitori.services.unit_of_work import UnitOfWork
 
@@ -53,12 +53,14 @@ async def create_request(
     request.reached_driver_count = sum(map(len, driver_groups.values()))
     await insert_open_request(uow.session, request)
 
+    events = uow.gateways.events
     uow.call_after_commit(
-        partial(uow.gateways.events.join_request_room, rider_id=user.user_id, request_id=request.id)
+        partial(events.join_request_room, rider_id=user.user_id, request_id=request.id)
     )
-    views = build_driver_requests(request, list(driver_groups))
-    for view, driver_ids in zip(views, driver_groups.values(), strict=True):
-        uow.publish("request:new", view, user_ids=driver_ids)
+    build_view = create_driver_request_builder(request)
+    uow.call_after_commit(
+        partial(events.publish_to_groups, "request:new", build_view, user_ids_by_key=driver_groups)
+    )
     return build_rider_request(request, now=uow.now)
 
 

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Callable
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -58,15 +58,10 @@ def build_driver_request(request: TripRequest, match: Match) -> DriverRequest:
     )
 
 
-def build_driver_requests(request: TripRequest, matches: Sequence[Match]) -> list[DriverRequest]:
-    """Build one view per match. Copying the first is several times faster than building each."""
-    if not matches:
-        return []
-    first_view = build_driver_request(request, matches[0])
-    return [
-        first_view.model_copy(update=build_match_fields(match, first_view.distance_km))
-        for match in matches
-    ]
+def create_driver_request_builder(request: TripRequest) -> Callable[[Match], DriverRequest]:
+    """Return a function for many views of `request`. Copying is faster than building each."""
+    template = build_driver_request(request, Match(0, None, None))
+    return lambda match: template.model_copy(update=build_match_fields(match, template.distance_km))
 
 
 def build_match_fields(match: Match, distance_km: int) -> dict[str, Any]:

@@ -34,6 +34,10 @@ class RecordingEventPublisher:
     async def publish(self, name, payload, *, user_ids):
         self.events.append(RecordedEvent(name, payload.model_dump(mode="json"), set(user_ids)))
 
+    async def publish_to_groups(self, name, build_payload, *, user_ids_by_key):
+        for key, user_ids in user_ids_by_key.items():
+            await self.publish(name, build_payload(key), user_ids=user_ids)
+
     async def join_request_room(self, *, rider_id, request_id):
         self.request_rooms.append((rider_id, request_id))
 
