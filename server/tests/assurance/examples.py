@@ -5,7 +5,7 @@ import os
 
 from hypothesis import HealthCheck, settings
 
-# For a longer search: EXAMPLE_MULTIPLIER=20 pytest tests/assurance
+# For a longer search: EXAMPLE_MULTIPLIER=10 pytest tests/assurance
 EXAMPLE_MULTIPLIER = int(os.environ.get("EXAMPLE_MULTIPLIER", 1))
 
 

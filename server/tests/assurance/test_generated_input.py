@@ -39,9 +39,11 @@ def generate_cases(draw, operation, call, values):
     negative_cases = operation.as_strategy(schemathesis.GenerationMode.NEGATIVE)
     has_input = bool(operation.body or operation.query or operation.path_parameters)
     case = draw(positive_cases | negative_cases if has_input else positive_cases)
+    options = call.build_options(values)
     for fields, real_fields in (
         (case.path_parameters, call.get_path_parameters(values)),
-        (case.body, call.build_options(values).get("json", {})),
+        (case.query, options.get("params", {})),
+        (case.body, options.get("json", {})),
     ):
         for name in fields if isinstance(fields, dict) else ():
             if name in real_fields and draw(st.integers(0, 3)) < 3:
