@@ -35,7 +35,7 @@ class QueuedRedisManager(AsyncPubSubManager, PacedManager):  # type: ignore[misc
         on_command: Callable[[WorkerMessage], Awaitable[None]],
         on_messages_lost: Callable[[], Awaitable[None]],
     ) -> None:
-        super().__init__(channel=CHANNEL)
+        AsyncPubSubManager.__init__(self, channel=CHANNEL)
         self._redis = redis
         self._on_command = on_command
         self._on_messages_lost = on_messages_lost
