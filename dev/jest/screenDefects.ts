@@ -16,7 +16,7 @@ function findOwnDefect(node: ReactTestRendererJSON): string | undefined {
   const isInput = type === 'TextInput';
   const isPressable =
     type === 'Text' ? props.onPress : props.onClick && props.accessible;
-  if (props['aria-hidden'] || !(isInput || isPressable)) {
+  if (!isInput && !isPressable) {
     return undefined;
   }
   const name = props.accessibilityLabel ?? props['aria-label'] ?? getText(node);
@@ -29,11 +29,15 @@ function findOwnDefect(node: ReactTestRendererJSON): string | undefined {
     : `<${type}> control "${name}" has no role`;
 }
 
-/** Lists controls with no role or label, and text outside <Text>, which is an error on a phone. */
+/**
+ * Lists controls with no role or label, and text outside <Text>, which is an error on a phone.
+ * Views hidden from screen readers are skipped.
+ */
 export function findScreenDefects(tree: Node | Node[] | null): string[] {
   return [tree ?? []]
     .flat()
     .filter(node => typeof node !== 'string')
+    .filter(node => !node.props['aria-hidden'])
     .flatMap(node =>
       [findOwnDefect(node) ?? [], findScreenDefects(node.children)].flat(),
     );

@@ -9,7 +9,7 @@ export function Skyline() {
   return (
     <G>
       <Rect width={360} height={236} fill={colors.sky} />
-      <Circle cx={308} cy={46} r={22} fill={colors.onFill} opacity={0.9} />
+      <Circle cx={44} cy={32} r={19} fill={colors.onFill} opacity={0.9} />
       <Path
         d="M0 200v-68h34v-20h32v34h22v-22l30-14 32 10V98q0-26 27-30V58h2V46h3v12h2v10q27 4 27 30v22l32-10 26 14v20h24v-36l10-38 10 38v22h30v12h17v58z"
         fill={colors.skyline}

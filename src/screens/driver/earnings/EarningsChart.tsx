@@ -55,7 +55,7 @@ export function EarningsChart({period, buckets}: EarningsChartProps) {
       role="img"
       aria-label={description}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <View style={styles.bars}>
+      <View aria-hidden style={styles.bars}>
         {width > 0 && (
           <BarChart
             data={bars}
