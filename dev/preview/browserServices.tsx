@@ -14,6 +14,8 @@ import {BrowserMapView} from './map/BrowserMapView';
 import {options} from './options';
 
 const TOKEN_KEY = 'token';
+// A text input, because Chromium's time input shows AM and PM in an English browser.
+const TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 const storage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(`${options.phoneName}:${key}`),
@@ -48,23 +50,23 @@ const files: FileService = {
 };
 
 function BrowserTimePicker({value, label, onChange}: TimePickerProps) {
-  const {colors, isDark} = useTheme();
+  const {colors} = useTheme();
   const style = {
     padding: 12,
     border: 'none',
     borderRadius: radii.control,
     background: colors.inset,
     color: colors.text,
-    colorScheme: isDark ? 'dark' : 'light',
     font: `22px ${fonts.bold}`,
   };
   return (
     <input
-      type="time"
       aria-label={label}
-      value={value}
+      defaultValue={value}
       style={style}
-      onChange={({target}) => target.value && onChange(target.value)}
+      onChange={({target}) =>
+        TIME_PATTERN.test(target.value) && onChange(target.value)
+      }
     />
   );
 }

@@ -5,8 +5,6 @@ from datetime import datetime, timedelta
 from random import Random
 from uuid import UUID, uuid4
 
-from kyytitori.services.areas import Area
-
 from kyytitori.core.clock import format_month
 from kyytitori.core.estimates import estimate_duration_min, estimate_road_km
 from kyytitori.core.geometry import Point
@@ -17,6 +15,7 @@ from kyytitori.models.offers import Offer, OfferStatus
 from kyytitori.models.ratings import Rating
 from kyytitori.models.requests import RequestStatus, TripRequest
 from kyytitori.models.trips import Trip, TripStatus
+from kyytitori.services.areas import Area
 
 BASE_FARE_CENTS = 900
 STOPS = {
