@@ -62,7 +62,8 @@ export function Button({
           <Text
             variant={look.fill ? 'heading' : 'label'}
             color={color}
-            align="center">
+            align="center"
+            style={styles.label}>
             {label}
           </Text>
           {trailingIcon && <Icon name={trailingIcon} color={color} />}
@@ -88,4 +89,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   fill: {flexGrow: 1},
+  label: {minWidth: 0},
 });
