@@ -26,7 +26,6 @@ export const test = base.extend<TestFixtures, {workerServer: TestServer}>({
     {option: true},
   ],
   workerServer: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires the destructuring
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

@@ -2,8 +2,8 @@ import {useQuery} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
 import type {LocationAccess} from '../../../src/services/location';
 import type {NotificationPermission} from '../../../src/services/notifications';
-import {POSITIONS, type PositionName} from '../../standIns/positions';
 import type {FakeDevice} from '../../standIns/fakeDevice';
+import {POSITIONS, type PositionName} from '../../standIns/positions';
 import {options} from '../options';
 
 const LOCATION_ACCESSES: LocationAccess[] = [
