@@ -27,7 +27,7 @@ class AuthSession(Base):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
     operator_id: Mapped[UUID | None] = mapped_column(ForeignKey("operators.id"))
     created_at: Mapped[datetime]
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class RateLimitEvent(Base):

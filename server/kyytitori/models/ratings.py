@@ -11,7 +11,7 @@ class Rating(Base):
     __tablename__ = "ratings"
     __table_args__ = (
         CheckConstraint("stars BETWEEN 1 AND 5", name="stars_range"),
-        Index(None, "driver_id", "created_at"),
+        Index(None, "driver_id", "created_at", postgresql_include=["stars"]),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -18,6 +18,7 @@ class Report(Base):
     __tablename__ = "reports"
     __table_args__ = (
         Index("ix_reports_open", "created_at", postgresql_where=text("resolved_at IS NULL")),
+        Index(None, "kind", "created_at"),
     )
 
     id: Mapped[UuidPrimaryKey]

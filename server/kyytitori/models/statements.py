@@ -18,6 +18,7 @@ class Statement(Base):
         UniqueConstraint("company_id", "month"),
         CheckConstraint("total_cents = fee_total_cents + vat_cents", name="total_is_sum"),
         Index("ix_statements_unpaid", "due_date", postgresql_where=text("paid_at IS NULL")),
+        Index("ix_statements_unpaid_order", "issued_at", postgresql_where=text("paid_at IS NULL")),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -38,6 +38,16 @@ def build_overlap_constraint(column_name: str) -> ExcludeConstraint:
     )
 
 
+def build_cancelled_trip_index(column_name: str) -> Index:
+    return Index(
+        f"ix_trips_{column_name}_cancelled",
+        column_name,
+        "promised_pickup_at",
+        "id",
+        postgresql_where=text("ended_at IS NOT NULL AND completed_at IS NULL"),
+    )
+
+
 class Trip(Base):
     __tablename__ = "trips"
     __table_args__ = (
@@ -53,6 +63,8 @@ class Trip(Base):
         CheckConstraint("final_price_cents BETWEEN 1 AND price_cents", name="final_price_range"),
         Index(None, "rider_id", "promised_pickup_at"),
         Index(None, "driver_id", "promised_pickup_at"),
+        build_cancelled_trip_index("rider_id"),
+        build_cancelled_trip_index("driver_id"),
         Index(None, "rider_id", "ended_at"),
         Index(None, "driver_id", "ended_at"),
         Index(None, "driver_id", "completed_at"),

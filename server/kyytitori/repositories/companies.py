@@ -13,6 +13,7 @@ from kyytitori.models.vehicles import Vehicle
 from kyytitori.repositories.locks import lock_row
 from kyytitori.repositories.pagination import fetch_page
 from kyytitori.repositories.principals import Principal
+from kyytitori.repositories.trip_views import select_value
 from kyytitori.schemas.common import Page, PageQuery
 from kyytitori.schemas.companies import CompanyTrip
 
@@ -51,15 +52,13 @@ async def fetch_company_trips(
             Trip.id.label("trip_id"),
             Trip.completed_at,
             Trip.final_price_cents,
-            User.name.label("driver_name"),
-            Vehicle.plate,
+            select_value(User.name, User.id == Trip.driver_id).label("driver_name"),
+            select_value(Vehicle.plate, Vehicle.id == Trip.vehicle_id).label("plate"),
             TripRequest.pickup_area,
             TripRequest.drop_area,
             FeeEntry.amount_cents.label("fee_cents"),
         )
-        .join(User, User.id == Trip.driver_id)
-        .join(Vehicle, Vehicle.id == Trip.vehicle_id)
-        .join(TripRequest, TripRequest.id == Trip.request_id)
+        .join_from(Trip, TripRequest, TripRequest.id == Trip.request_id)
         .join(FeeEntry, FeeEntry.trip_id == Trip.id)
         .where(Trip.company_id == company_id, Trip.completed_at.is_not(None))
     )

@@ -307,6 +307,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("paid_at IS NULL"),
     )
+    op.create_index(
+        "ix_statements_unpaid_order",
+        "statements",
+        ["issued_at"],
+        unique=False,
+        postgresql_where=sa.text("paid_at IS NULL"),
+    )
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -371,6 +378,9 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
@@ -748,6 +758,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_trips_completed_at"), "trips", ["completed_at"], unique=False)
     op.create_index(
+        "ix_trips_driver_id_cancelled",
+        "trips",
+        ["driver_id", "promised_pickup_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NOT NULL AND completed_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_trips_driver_id_completed_at"),
         "trips",
         ["driver_id", "completed_at"],
@@ -768,6 +785,13 @@ def upgrade() -> None:
         ["promised_pickup_at"],
         unique=False,
         postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        "ix_trips_rider_id_cancelled",
+        "trips",
+        ["rider_id", "promised_pickup_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("ended_at IS NOT NULL AND completed_at IS NULL"),
     )
     op.create_index(
         op.f("ix_trips_rider_id_ended_at"), "trips", ["rider_id", "ended_at"], unique=False
@@ -845,6 +869,7 @@ def upgrade() -> None:
         "ratings",
         ["driver_id", "created_at"],
         unique=False,
+        postgresql_include=["stars"],
     )
     op.create_table(
         "reports",
@@ -866,6 +891,9 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reports_created_at"), "reports", ["created_at"], unique=False)
     op.create_index(
+        op.f("ix_reports_kind_created_at"), "reports", ["kind", "created_at"], unique=False
+    )
+    op.create_index(
         "ix_reports_open",
         "reports",
         ["created_at"],
@@ -882,9 +910,12 @@ def downgrade() -> None:
     op.drop_index(
         "ix_reports_open", table_name="reports", postgresql_where=sa.text("resolved_at IS NULL")
     )
+    op.drop_index(op.f("ix_reports_kind_created_at"), table_name="reports")
     op.drop_index(op.f("ix_reports_created_at"), table_name="reports")
     op.drop_table("reports")
-    op.drop_index(op.f("ix_ratings_driver_id_created_at"), table_name="ratings")
+    op.drop_index(
+        op.f("ix_ratings_driver_id_created_at"), table_name="ratings", postgresql_include=["stars"]
+    )
     op.drop_table("ratings")
     op.drop_index(
         "ix_fee_entries_uninvoiced",
@@ -897,6 +928,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_trips_rider_id_promised_pickup_at"), table_name="trips")
     op.drop_index(op.f("ix_trips_rider_id_ended_at"), table_name="trips")
     op.drop_index(
+        "ix_trips_rider_id_cancelled",
+        table_name="trips",
+        postgresql_where=sa.text("ended_at IS NOT NULL AND completed_at IS NULL"),
+    )
+    op.drop_index(
         op.f("ix_trips_promised_pickup_at"),
         table_name="trips",
         postgresql_where=sa.text("ended_at IS NULL"),
@@ -904,6 +940,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_trips_driver_id_promised_pickup_at"), table_name="trips")
     op.drop_index(op.f("ix_trips_driver_id_ended_at"), table_name="trips")
     op.drop_index(op.f("ix_trips_driver_id_completed_at"), table_name="trips")
+    op.drop_index(
+        "ix_trips_driver_id_cancelled",
+        table_name="trips",
+        postgresql_where=sa.text("ended_at IS NOT NULL AND completed_at IS NULL"),
+    )
     op.drop_index(op.f("ix_trips_completed_at"), table_name="trips")
     op.drop_index(op.f("ix_trips_company_id_completed_at"), table_name="trips")
     op.drop_table("trips")
@@ -955,6 +996,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_deletion_requests_status_created_at"), table_name="deletion_requests")
     op.drop_table("deletion_requests")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_index(
         "uq_vehicles_company_id_plate",
@@ -964,6 +1006,11 @@ def downgrade() -> None:
     op.drop_table("vehicles")
     op.drop_index(op.f("ix_users_company_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(
+        "ix_statements_unpaid_order",
+        table_name="statements",
+        postgresql_where=sa.text("paid_at IS NULL"),
+    )
     op.drop_index(
         "ix_statements_unpaid", table_name="statements", postgresql_where=sa.text("paid_at IS NULL")
     )

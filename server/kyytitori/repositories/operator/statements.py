@@ -3,7 +3,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, and_, case, or_, select
+from sqlalchemy import ColumnElement, Select, and_, any_, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kyytitori.models.companies import Company
@@ -24,9 +24,14 @@ def match_overdue(today: date) -> ColumnElement[bool]:
 def match_statement(search_text: str) -> ColumnElement[bool]:
     # A bank prints a reference in groups, with leading zeros or with the RF prefix.
     digits = re.sub(r"^RF\d\d", "", search_text.upper().replace(" ", "")).lstrip("0")
-    return or_(
-        match_company(search_text), Statement.number.cast(Text) == digits, digits == REFERENCE
-    )
+    # Each alternative can use an index, so the search does not read every statement.
+    company_ids = select(Company.id).where(match_company(search_text)).correlate(None)
+    conditions = [Statement.company_id == any_(func.array(company_ids.scalar_subquery()))]
+    if re.fullmatch(r"[0-9]{1,9}", digits):
+        # A reference is the statement's number followed by a check digit.
+        is_reference = and_(Statement.number == int(digits) // 10, digits == REFERENCE)
+        conditions += [Statement.number == int(digits), is_reference]
+    return or_(*conditions)
 
 
 def select_statements(today: date) -> Select[Any]:
