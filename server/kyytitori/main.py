@@ -17,6 +17,7 @@ from kyytitori.api.socket_handlers import SocketHandlers
 from kyytitori.api.socket_limits import SocketLimitMiddleware
 from kyytitori.core.clock import SystemClock
 from kyytitori.core.database import Database
+from kyytitori.core.garbage_collection import collect_all_objects, collect_young_objects
 from kyytitori.core.settings import Settings
 from kyytitori.gateways.call_relay import ExchangeCallRelay
 from kyytitori.gateways.events import MAX_MESSAGE_BYTES, SocketEventPublisher
@@ -80,6 +81,8 @@ def create_app(settings: Settings, gateways: ServerGateways) -> FastAPI:
         positions.flush: timedelta(seconds=0.5),
         sockets.disconnect_expired_sockets: timedelta(seconds=1),
         sockets.disconnect_revoked_sockets: timedelta(seconds=30),
+        collect_young_objects: timedelta(seconds=0.5),
+        collect_all_objects: timedelta(minutes=10),
     }
 
     @asynccontextmanager
