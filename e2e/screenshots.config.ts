@@ -5,30 +5,42 @@ import type {Variant} from './support/phone';
 const SMALL = {width: 320, height: 568};
 const LARGE = {width: 430, height: 932};
 
-// Every language, theme, size and text scale occurs, without rendering each combination.
+// Every pair of a language, a theme, a size and a text scale occurs in at least one variant.
 const VARIANTS: Record<string, Variant> = {
-  'en-light': {
+  'en-light-large': {
     language: 'en',
     colorScheme: 'light',
-    viewport: {width: 390, height: 844},
+    viewport: LARGE,
     fontScale: 1,
   },
-  'fi-dark-small': {
-    language: 'fi',
+  'en-dark-small-200': {
+    language: 'en',
     colorScheme: 'dark',
     viewport: SMALL,
-    fontScale: 1,
+    fontScale: 2,
   },
-  'sv-dark-large': {
-    language: 'sv',
+  'fi-dark-large': {
+    language: 'fi',
     colorScheme: 'dark',
     viewport: LARGE,
     fontScale: 1,
   },
-  'fi-light-200': {
+  'fi-light-small-200': {
     language: 'fi',
     colorScheme: 'light',
-    viewport: {width: 360, height: 780},
+    viewport: SMALL,
+    fontScale: 2,
+  },
+  'sv-dark-small': {
+    language: 'sv',
+    colorScheme: 'dark',
+    viewport: SMALL,
+    fontScale: 1,
+  },
+  'sv-light-large-200': {
+    language: 'sv',
+    colorScheme: 'light',
+    viewport: LARGE,
     fontScale: 2,
   },
 };
