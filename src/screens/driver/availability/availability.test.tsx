@@ -153,7 +153,7 @@ describe('refusals', () => {
     expect(screen.getByText('Available')).toBeOnTheScreen();
   });
 
-  test('an admin with no vehicle is taken to the vehicles', async () => {
+  test('an admin with no vehicle is taken to the vehicle form', async () => {
     await renderDriverApp({
       isAdmin: true,
       settings: {available: false, vehicles: []},
@@ -161,6 +161,6 @@ describe('refusals', () => {
 
     await pressControl('Add a vehicle');
 
-    expect(screen.getByRole('heading', {name: 'Vehicles'})).toBeOnTheScreen();
+    expect(screen.getByLabelText('Plate number')).toBeOnTheScreen();
   });
 });

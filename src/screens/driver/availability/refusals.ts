@@ -9,7 +9,7 @@ import type {IconName} from '../../../components/Icon';
 const REFUSALS = {
   company_pending: {icon: 'hourglass-outline', route: 'Company'},
   company_suspended: {icon: 'pause-circle-outline', route: 'Company'},
-  vehicle_required: {icon: 'car-sport-outline', route: 'Vehicles'},
+  vehicle_required: {icon: 'car-sport-outline', route: 'AddVehicle'},
 } as const;
 
 /** Why the driver cannot go available. */

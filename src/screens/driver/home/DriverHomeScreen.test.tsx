@@ -76,6 +76,14 @@ describe('request list', () => {
     expect(screen.getByText('No requests right now')).toBeOnTheScreen();
   });
 
+  test('does not propose a wider radius at 100 km', async () => {
+    await renderDriverApp({settings: {radiusKm: 100}});
+
+    expect(screen.getByText(/^Requests within 100 km/)).not.toHaveTextContent(
+      /Widen/,
+    );
+  });
+
   test('can be retried after a failure', async () => {
     const server = createDriverServer();
     server.handle('get', '/me/driver/requests', () => {

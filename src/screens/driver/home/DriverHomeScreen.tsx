@@ -17,6 +17,7 @@ import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
+import {LIMITS} from '../../../lib/limits';
 import {spacing} from '../../../theme/tokens';
 import {HomeHeader} from './HomeHeader';
 import {RequestCard} from './RequestCard';
@@ -29,7 +30,7 @@ interface RequestListProps {
 
 function RequestList({settings, refetchSettings}: RequestListProps) {
   const {t} = useTranslation();
-  const {available} = settings;
+  const {available, radiusKm} = settings;
   const query = useDriverRequests(available);
 
   const refreshProps = usePullToRefresh(() =>
@@ -57,7 +58,12 @@ function RequestList({settings, refetchSettings}: RequestListProps) {
         <EmptyState
           icon="radio-outline"
           title={t('driver.home.emptyTitle')}
-          body={t('driver.home.emptyBody', {km: settings.radiusKm})}
+          body={t(
+            radiusKm < LIMITS.radiusKm.max
+              ? 'driver.home.emptyBody'
+              : 'driver.home.emptyBodyAtMaxRadius',
+            {km: radiusKm},
+          )}
         />
       )}
     </QueryView>
