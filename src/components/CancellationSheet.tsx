@@ -4,6 +4,7 @@ import {useChangeTripStatus} from '../api/trips';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {CANCELLATIONS} from '../lib/cancellations';
 import {LIMITS} from '../lib/limits';
+import type {StatusTap} from '../lib/statusTaps';
 import type {Trip} from '../lib/trips';
 import {Button} from './Button';
 import {FormField} from './FormField';
@@ -21,12 +22,15 @@ interface CancellationForm {
 interface CancellationSheetProps {
   isVisible: boolean;
   trip: Trip;
+  /** Receives the cancellation instead of the server. A driver's goes through the status queue. */
+  onEnqueue?: (body: StatusTap['body']) => void;
   onClose: () => void;
 }
 
 export function CancellationSheet({
   isVisible,
   trip,
+  onEnqueue,
   onClose,
 }: CancellationSheetProps) {
   const {t} = useTranslation();
@@ -43,17 +47,19 @@ export function CancellationSheet({
   });
   useAnnouncement(fieldState.error?.message);
 
-  const submitCancellation = handleSubmit(({reason, details}) =>
-    cancellation.mutate(
-      {
-        status,
-        expectedStatus: trip.status,
-        reason:
-          reason === 'other' ? details : t(`trips.cancel.reasons.${reason}`),
-      },
-      {onSuccess: onClose},
-    ),
-  );
+  const submitCancellation = handleSubmit(({reason, details}) => {
+    const body = {
+      status,
+      expectedStatus: trip.status,
+      reason:
+        reason === 'other' ? details : t(`trips.cancel.reasons.${reason}`),
+    };
+    if (onEnqueue) {
+      onEnqueue(body);
+    } else {
+      cancellation.mutate(body, {onSuccess: onClose});
+    }
+  });
 
   return (
     <Sheet

@@ -14,6 +14,7 @@ import {createStyleHook} from '../theme/ThemeContext';
 import {floatingShadow, radii, sizes, spacing} from '../theme/tokens';
 import {ConnectionBanner} from './ConnectionBanner';
 import {BackButton} from './Header';
+import {Column} from './Layout';
 
 const COLLAPSED_HEIGHT = 120;
 const SNAP_POINTS = [COLLAPSED_HEIGHT];
@@ -26,6 +27,8 @@ interface MapScreenProps extends PropsWithChildren {
   hasBackButton?: boolean;
   /** Floats at the right edge above the sheet. */
   mapButton?: ReactNode;
+  /** The main action, which stays in view while the sheet scrolls or collapses. */
+  footer?: ReactNode;
 }
 
 /** A full-screen map under a draggable sheet that fits its children. */
@@ -33,6 +36,7 @@ export function MapScreen({
   renderMap,
   hasBackButton,
   mapButton,
+  footer,
   children,
 }: MapScreenProps) {
   const {t} = useTranslation();
@@ -50,52 +54,63 @@ export function MapScreen({
     ? COLLAPSED_HEIGHT
     : Math.min(contentHeight + HANDLE_HEIGHT, maxSheetHeight);
 
+  const bottomInsetStyle = !isAboveTabBar && {
+    paddingBottom: insets.bottom + spacing.md,
+  };
+
   return (
-    <View
-      style={styles.screen}
-      onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}>
-      {renderMap({top: topPadding, bottom: sheetHeight})}
+    <Column fill>
       <View
-        style={[styles.top, {top: insets.top}]}
-        onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}>
-        <ConnectionBanner />
-        {hasBackButton && (
-          <View style={styles.backButton}>
-            <BackButton variant="floating" />
+        style={styles.mapArea}
+        onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}>
+        {renderMap({top: topPadding, bottom: sheetHeight})}
+        <View
+          style={[styles.top, {top: insets.top}]}
+          onLayout={event =>
+            setControlsHeight(event.nativeEvent.layout.height)
+          }>
+          <ConnectionBanner />
+          {hasBackButton && (
+            <View style={styles.backButton}>
+              <BackButton variant="floating" />
+            </View>
+          )}
+        </View>
+        {mapButton && sheetHeight < maxSheetHeight && (
+          <View style={[styles.mapButton, {bottom: sheetHeight + spacing.lg}]}>
+            {mapButton}
           </View>
         )}
+        <BottomSheet
+          index={1}
+          snapPoints={SNAP_POINTS}
+          topInset={topPadding}
+          animateOnMount={false}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={t('common.detailsSheet')}
+          backgroundStyle={styles.sheet}
+          handleIndicatorStyle={styles.handle}
+          onChange={index => setIsCollapsed(index === 0)}>
+          <BottomSheetScrollView
+            onContentSizeChange={(_, height) => setContentHeight(height)}
+            contentContainerStyle={[
+              styles.content,
+              !footer && bottomInsetStyle,
+            ]}>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
       </View>
-      {mapButton && sheetHeight < maxSheetHeight && (
-        <View style={[styles.mapButton, {bottom: sheetHeight + spacing.lg}]}>
-          {mapButton}
-        </View>
+      {footer && (
+        <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>
       )}
-      <BottomSheet
-        index={1}
-        snapPoints={SNAP_POINTS}
-        topInset={topPadding}
-        animateOnMount={false}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={t('common.detailsSheet')}
-        backgroundStyle={styles.sheet}
-        handleIndicatorStyle={styles.handle}
-        onChange={index => setIsCollapsed(index === 0)}>
-        <BottomSheetScrollView
-          onContentSizeChange={(_, height) => setContentHeight(height)}
-          contentContainerStyle={[
-            styles.content,
-            !isAboveTabBar && {paddingBottom: insets.bottom + spacing.md},
-          ]}>
-          {children}
-        </BottomSheetScrollView>
-      </BottomSheet>
-    </View>
+    </Column>
   );
 }
 
 const useStyles = createStyleHook(colors => ({
-  screen: {flex: 1, backgroundColor: colors.inset},
+  mapArea: {flex: 1, overflow: 'hidden', backgroundColor: colors.inset},
   top: {position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none'},
   backButton: {
     alignSelf: 'flex-start',
@@ -115,6 +130,14 @@ const useStyles = createStyleHook(colors => ({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
   },
 }));

@@ -17,6 +17,6 @@ export function applyPendingTaps(
   if (!lastTap || !isUnfinished(trip)) {
     return trip;
   }
-  const {status, finalPriceCents = null} = lastTap.body;
-  return {...trip, status, finalPriceCents};
+  const {status, finalPriceCents = null, reason = null} = lastTap.body;
+  return {...trip, status, finalPriceCents, cancellationReason: reason};
 }

@@ -13,12 +13,19 @@ export function QueueNotice({tripId}: {tripId?: string}) {
     const statuses = taps.map(({body}) =>
       t(`common.tripStatus.${body.status}`),
     );
+    const hasCancellation = taps.some(
+      ({body}) => body.status === 'cancelledByDriver',
+    );
     return (
       <Notice
         tone="warning"
         icon="cloud-upload-outline"
         title={t('driver.queue.pending', {statuses: statuses.join(', ')})}
-        message={t('driver.queue.pendingBody')}
+        message={t(
+          hasCancellation
+            ? 'driver.queue.pendingCancellation'
+            : 'driver.queue.pendingBody',
+        )}
       />
     );
   }

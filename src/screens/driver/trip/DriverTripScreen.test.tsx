@@ -13,10 +13,12 @@ import {
   emitEvent,
   pressControl,
   replaceText,
+  setReachable,
 } from '../../../../dev/jest/interactions';
 import {advanceTime, user} from '../../../../dev/jest/renderApp';
 
 const PRICE_LABEL = 'Final price, VAT included';
+const STATUS_PATH = '/trips/{trip_id}/status';
 
 async function openTrip(overrides = {}) {
   const trip = buildDriverTrip(overrides);
@@ -156,6 +158,15 @@ describe('no-show', () => {
     expect(screen.queryByRole('button', {name: 'No-show'})).toBeNull();
   });
 
+  test('after an offline arrival, says when the wait starts', async () => {
+    const {server} = await openTrip();
+    await setReachable(server, false);
+
+    await pressControl('Arrived');
+
+    expect(screen.getByText(/starts once your arrival/)).toBeOnTheScreen();
+  });
+
   test('ends the trip after the wait', async () => {
     const {trip} = await openTrip({
       status: 'arrived',
@@ -172,17 +183,20 @@ describe('no-show', () => {
 
 describe('cancellation', () => {
   async function openCancellation() {
-    const app = await openTrip();
     await pressControl('Trip options');
     await pressControl(/Cancel trip/);
-    return app;
+  }
+
+  async function cancelTrip() {
+    await openCancellation();
+    await pressControl('Vehicle problem', 'radio');
+    await pressControl('Yes, cancel trip');
   }
 
   test('sends the chosen reason', async () => {
-    const {trip} = await openCancellation();
+    const {trip} = await openTrip();
 
-    await pressControl('Vehicle problem', 'radio');
-    await pressControl('Yes, cancel trip');
+    await cancelTrip();
 
     expect(trip).toMatchObject({
       status: 'cancelledByDriver',
@@ -191,7 +205,8 @@ describe('cancellation', () => {
   });
 
   test('sends a typed reason', async () => {
-    const {trip} = await openCancellation();
+    const {trip} = await openTrip();
+    await openCancellation();
 
     await pressControl('Another reason', 'radio');
     await replaceText('Tell us why', 'Road closed');
@@ -201,12 +216,36 @@ describe('cancellation', () => {
   });
 
   test('needs a reason', async () => {
-    const {trip} = await openCancellation();
+    const {trip} = await openTrip();
+    await openCancellation();
 
     await pressControl('Yes, cancel trip');
 
     expect(screen.getByText('Choose a reason.')).toBeOnTheScreen();
     expect(trip.status).toBe('assigned');
+  });
+
+  test('while offline, says that the rider does not know yet', async () => {
+    const {server} = await openTrip();
+    await setReachable(server, false);
+
+    await cancelTrip();
+
+    expect(screen.getByText(/^The rider does not know/)).toBeOnTheScreen();
+  });
+
+  test('is sent after a pending arrival when the connection returns', async () => {
+    const {server} = await openTrip();
+    await setReachable(server, false);
+    await pressControl('Arrived');
+    await cancelTrip();
+
+    await setReachable(server, true);
+
+    expect(server.getRequests('post', STATUS_PATH)).toMatchObject([
+      {body: {status: 'arrived', expectedStatus: 'assigned'}},
+      {body: {status: 'cancelledByDriver', expectedStatus: 'arrived'}},
+    ]);
   });
 
   test('is not offered once the rider is on board', async () => {

@@ -37,7 +37,11 @@ function Outcome({trip}: {trip: DriverTrip}) {
     <Animated.View entering={FadeInDown}>
       <Column gap="sm" align="center">
         <IconBadge size={80} {...OUTCOME_BADGES[status]} />
-        <Text variant="title" align="center" role="heading">
+        <Text
+          variant="title"
+          align="center"
+          role="heading"
+          maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         {!!trip.cancellationReason && (

@@ -4,30 +4,41 @@ import {Button} from '../../../components/Button';
 import {useCountdownText} from '../../../components/Countdown';
 import {Dialog} from '../../../components/Dialog';
 import {Text} from '../../../components/Text';
+import {useStatusQueue} from '../../../context/StatusQueueContext';
 import {useHasPassed} from '../../../hooks/useServerTime';
+import type {DriverTrip} from '../../../lib/trips';
 
-function WaitingTime({deadline}: {deadline: string}) {
-  const {t} = useTranslation();
-  const time = useCountdownText(deadline);
+function WaitingNote({text}: {text: string}) {
   return (
     <Text variant="chip" color="secondary" align="center" isTabular>
-      {t('driver.noShow.wait', {time})}
+      {text}
     </Text>
   );
 }
 
-interface NoShowButtonProps {
-  /** Null until the server has received the arrival, from which it counts the wait. */
-  allowedAt: string | null;
-  onConfirm: () => void;
+function WaitingTime({deadline}: {deadline: string}) {
+  const {t} = useTranslation();
+  const time = useCountdownText(deadline);
+  return <WaitingNote text={t('driver.noShow.wait', {time})} />;
 }
 
-export function NoShowButton({allowedAt, onConfirm}: NoShowButtonProps) {
+export function NoShowButton({trip}: {trip: DriverTrip}) {
   const {t} = useTranslation();
-  const isAllowed = useHasPassed(allowedAt);
+  const {enqueueTap, isDelayed} = useStatusQueue();
+  const {noShowAllowedAt} = trip;
+  const isAllowed = useHasPassed(noShowAllowedAt);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const markNoShow = () =>
+    enqueueTap(trip.id, {status: 'noShow', expectedStatus: trip.status});
+
+  // The server counts the wait from when it receives the arrival.
+  if (noShowAllowedAt === null) {
+    return (
+      isDelayed && <WaitingNote text={t('driver.noShow.waitNotStarted')} />
+    );
+  }
   if (!isAllowed) {
-    return allowedAt && <WaitingTime deadline={allowedAt} />;
+    return <WaitingTime deadline={noShowAllowedAt} />;
   }
   return (
     <>
@@ -42,7 +53,7 @@ export function NoShowButton({allowedAt, onConfirm}: NoShowButtonProps) {
         tone="error"
         title={t('driver.noShow.title')}
         body={t('driver.noShow.body')}
-        action={{label: t('driver.noShow.confirm'), onPress: onConfirm}}
+        action={{label: t('driver.noShow.confirm'), onPress: markNoShow}}
         closeLabel={t('driver.noShow.keepWaiting')}
         onClose={() => setIsDialogVisible(false)}
       />

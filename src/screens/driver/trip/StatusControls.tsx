@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useStatusQueue} from '../../../context/StatusQueueContext';
 import type {DriverTrip, TripStatus} from '../../../lib/trips';
 import {FinalPriceSheet} from './FinalPriceSheet';
-import {NoShowButton} from './NoShowButton';
 import {SwipeToConfirm} from './SwipeToConfirm';
 
 function getNextStatus(
@@ -28,12 +27,6 @@ export function StatusControls({trip}: {trip: DriverTrip}) {
 
   return (
     <>
-      {trip.status === 'arrived' && (
-        <NoShowButton
-          allowedAt={trip.noShowAllowedAt}
-          onConfirm={() => changeStatus('noShow')}
-        />
-      )}
       <SwipeToConfirm
         label={t(`driver.trip.confirm.${nextStatus}`)}
         onConfirm={() =>

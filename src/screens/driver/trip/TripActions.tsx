@@ -8,6 +8,7 @@ import {Column, Row} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
 import {ReportSheet} from '../../../components/ReportSheet';
 import {useServices} from '../../../context/ServicesContext';
+import {useStatusQueue} from '../../../context/StatusQueueContext';
 import {useToast} from '../../../context/ToastContext';
 import {useRelayCall} from '../../../hooks/useRelayCall';
 import {buildDirectionsUrl} from '../../../lib/directions';
@@ -19,6 +20,7 @@ export function TripActions({trip}: {trip: DriverTrip}) {
   const {t} = useTranslation();
   const {system} = useServices();
   const showToast = useToast();
+  const {enqueueTap} = useStatusQueue();
   const call = useRelayCall(trip.id);
   // The options expand in place, because iOS cannot open a modal while another one closes.
   const [isExpanded, setIsExpanded] = useState(false);
@@ -80,6 +82,7 @@ export function TripActions({trip}: {trip: DriverTrip}) {
       <CancellationSheet
         isVisible={sheet === 'cancellation'}
         trip={trip}
+        onEnqueue={body => enqueueTap(trip.id, body)}
         onClose={closeSheet}
       />
       <ReportSheet

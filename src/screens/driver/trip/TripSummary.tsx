@@ -39,17 +39,19 @@ export function TripSummary({
 
   return (
     <>
-      <Row gap="md">
-        <Column fill>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
-            {title}
+      <Column>
+        <Row gap="md" align="baseline">
+          <Column fill>
+            <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+              {title}
+            </Text>
+          </Column>
+          <Text variant="title" maxFontSizeMultiplier={1.2}>
+            {formatPrice(trip.priceCents)}
           </Text>
-          <Text color="secondary">{details.filter(Boolean).join(' · ')}</Text>
-        </Column>
-        <Text variant="title" maxFontSizeMultiplier={1.2}>
-          {formatPrice(trip.priceCents)}
-        </Text>
-      </Row>
+        </Row>
+        <Text color="secondary">{details.filter(Boolean).join(' · ')}</Text>
+      </Column>
       {requiredFeatures.length > 0 && (
         <Row wrap>
           <FeatureTags features={requiredFeatures} />

@@ -6,6 +6,7 @@ import type {DriverTrip} from '../../../lib/trips';
 import {BookingConfirmation} from '../components/BookingConfirmation';
 import {LocationNotice} from '../components/LocationNotice';
 import {QueueNotice} from '../components/QueueNotice';
+import {NoShowButton} from './NoShowButton';
 import {StatusControls} from './StatusControls';
 import {TripActions} from './TripActions';
 import {TripMap} from './TripMap';
@@ -20,7 +21,8 @@ export function UnfinishedTrip({trip}: {trip: DriverTrip}) {
       hasBackButton={navigation.canGoBack()}
       renderMap={padding => (
         <TripMap trip={trip} isBooked={isBooked} padding={padding} />
-      )}>
+      )}
+      footer={!isBooked && <StatusControls trip={trip} />}>
       <TripSummary trip={trip} isBooked={isBooked} />
       {!isBooked && (
         <LocationNotice message={t('driver.tracking.stoppedOnTrip')} />
@@ -28,7 +30,7 @@ export function UnfinishedTrip({trip}: {trip: DriverTrip}) {
       <QueueNotice tripId={trip.id} />
       <TripActions trip={trip} />
       <BookingConfirmation trip={trip} />
-      {!isBooked && <StatusControls trip={trip} />}
+      {trip.status === 'arrived' && <NoShowButton trip={trip} />}
     </MapScreen>
   );
 }
