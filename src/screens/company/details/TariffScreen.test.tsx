@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {NETWORK_FAILURE} from '../../../../dev/fakeServer/fakeRouter';
 import {buildCompany} from '../../../../dev/fakeServer/records/companies';
 import {renderAdmin} from '../../../../dev/jest/accountScenarios';
 import {
@@ -54,6 +55,16 @@ test('removes the tariff', async () => {
   const {server} = await renderTariff(TARIFF);
 
   await pressControl('Remove the tariff');
+
+  expect(server.company.detail.tariff).toBeNull();
+});
+
+test('a retry after a failed removal removes the tariff', async () => {
+  const {server} = await renderTariff(TARIFF);
+  server.failNext('patch', '/companies/{company_id}', NETWORK_FAILURE);
+  await pressControl('Remove the tariff');
+
+  await pressControl('Try again');
 
   expect(server.company.detail.tariff).toBeNull();
 });

@@ -64,6 +64,12 @@ function TariffForm({tariff}: {tariff: Tariff | null}) {
       : undefined;
   }
 
+  // Submitting blank rates lets the form's retry button repeat the removal.
+  function removeTariff(): void {
+    form.reset(mapRates(() => ''));
+    submission.submit();
+  }
+
   return (
     <FormScreen title={t('company.tariff.title')} submission={submission}>
       <Notice icon="flash-outline" message={t('company.tariff.body')} />
@@ -85,7 +91,7 @@ function TariffForm({tariff}: {tariff: Tariff | null}) {
           variant="dangerLink"
           label={t('company.tariff.remove')}
           disabled={update.isPending}
-          onPress={() => update.mutate({tariff: null})}
+          onPress={removeTariff}
         />
       )}
     </FormScreen>
