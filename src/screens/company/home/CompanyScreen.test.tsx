@@ -3,6 +3,7 @@ import {Refusal} from '../../../../dev/fakeServer/fakeRouter';
 import {
   buildCompany,
   buildCompanyDriver,
+  buildStatement,
 } from '../../../../dev/fakeServer/records/companies';
 import {buildVehicle} from '../../../../dev/fakeServer/records/trips';
 import {
@@ -67,6 +68,20 @@ test('counts a driver who joined while another tab was open', async () => {
   await pressControl('Company', 'tab');
 
   expect(screen.getByText('1 driver')).toBeOnTheScreen();
+});
+
+test('an unpaid statement is one tap away', async () => {
+  await renderAdmin({statements: [buildStatement()]});
+
+  await pressText('December 2026');
+
+  expect(screen.getByText('Reference number')).toBeOnTheScreen();
+});
+
+test('does not list a paid statement', async () => {
+  await renderAdmin({statements: [buildStatement({status: 'paid'})]});
+
+  expect(screen.queryByText('Unpaid statements')).not.toBeOnTheScreen();
 });
 
 test('loads on retry after a failure', async () => {

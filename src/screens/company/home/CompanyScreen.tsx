@@ -8,6 +8,7 @@ import {ApprovalNotice} from './ApprovalNotice';
 import {CompanyCard} from './CompanyCard';
 import {CompanyMenu} from './CompanyMenu';
 import {SetupChecklist} from './SetupChecklist';
+import {UnpaidStatements} from './UnpaidStatements';
 
 export function CompanyScreen() {
   const {t} = useTranslation();
@@ -20,6 +21,7 @@ export function CompanyScreen() {
           <>
             <CompanyCard company={company} />
             <ApprovalNotice company={company} />
+            <UnpaidStatements />
             <SetupChecklist company={company} />
             <CompanyMenu company={company} />
           </>
