@@ -21,6 +21,9 @@ POLICY_STATUS_PREFIX = "5.7."
 
 
 def is_mailbox_rejected(error: Exception) -> bool:
+    # The mailbox name is not ASCII, as in päivi@example.com, and the server lacks SMTPUTF8.
+    if isinstance(error, aiosmtplib.SMTPNotSupported):
+        return True
     return isinstance(error, aiosmtplib.SMTPRecipientsRefused) and all(
         reply.code in MAILBOX_REPLY_CODES and not reply.message.startswith(POLICY_STATUS_PREFIX)
         for reply in error.recipients

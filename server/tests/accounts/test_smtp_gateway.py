@@ -165,3 +165,8 @@ async def test_only_unknown_mailbox_is_blamed_on_recipient(
 
     with pytest.raises(error_class):
         await create_gateway().send(MAIL)
+
+
+async def test_non_ascii_mailbox_is_rejected_by_server_without_smtputf8(create_gateway):
+    with pytest.raises(MailboxRejectedError):
+        await create_gateway().send(Mail("päivi@example.com", "Subject", "Text"))
