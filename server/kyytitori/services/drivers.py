@@ -39,8 +39,14 @@ def require_approved_company(company: Company) -> None:
         raise CompanySuspendedError
 
 
-def require_recent_position(driver: Driver, now: datetime) -> None:
+def get_recent_position(driver: Driver, now: datetime) -> Point | None:
     if driver.last_seen_at is None or driver.last_seen_at < now - MAX_POSITION_AGE:
+        return None
+    return build_optional_point(driver.last_lat, driver.last_lng)
+
+
+def require_recent_position(driver: Driver, now: datetime) -> None:
+    if get_recent_position(driver, now) is None:
         raise PositionRequiredError
 
 
@@ -68,7 +74,7 @@ async def update_driver_settings(
     if position := build_optional_point(body.last_lat, body.last_lng):
         update_position(driver, position, uow.now)
     if "return_to_lat" in body.model_fields_set:
-        update_return_point(driver, body)
+        update_return_point(driver, body, uow.now)
 
     if body.available:
         start_availability(driver, company, vehicles, uow.now)
@@ -108,14 +114,14 @@ def update_position(driver: Driver, position: Point, now: datetime) -> None:
         clear_return_point(driver)
 
 
-def update_return_point(driver: Driver, body: UpdateDriverBody) -> None:
+def update_return_point(driver: Driver, body: UpdateDriverBody, now: datetime) -> None:
     return_to = build_optional_point(body.return_to_lat, body.return_to_lng)
     if return_to is None:
         clear_return_point(driver)
         return
     if not is_inside_finland(return_to):
         raise OutsideFinlandError
-    position = build_optional_point(driver.last_lat, driver.last_lng)
+    position = get_recent_position(driver, now)
     if position is not None and should_clear_return_to(position, return_to):
         raise ReturnPointTooCloseError
     driver.return_to_lat, driver.return_to_lng = return_to

@@ -164,6 +164,15 @@ async def test_return_point_at_current_position_is_refused(factory):
     assert get_error(response) == (422, "return_point_too_close")
 
 
+async def test_return_point_at_stale_position_is_accepted(factory, clock):
+    driver = await factory.create_driver(position=HELSINKI, available=False)
+    clock.advance(hours=8)
+
+    response = await patch_driver(driver, returnToLat=HELSINKI.lat, returnToLng=HELSINKI.lng)
+
+    assert get_json(response)["returnToLat"] == HELSINKI.lat
+
+
 @pytest.mark.parametrize(("distance_km", "expected_label"), [(1.9, None), (2.1, "Tampere")])
 async def test_return_point_clears_within_2_km(returning_driver, distance_km, expected_label):
     settings = await patch_position(returning_driver, move_north(TAMPERE, distance_km))
