@@ -14,6 +14,7 @@ from kyytitori.repositories.locks import lock_row
 from kyytitori.repositories.pagination import fetch_page
 from kyytitori.repositories.principals import Principal
 from kyytitori.repositories.trip_views import select_value
+from kyytitori.repositories.users import lock_current_user
 from kyytitori.schemas.common import Page, PageQuery
 from kyytitori.schemas.companies import CompanyTrip
 
@@ -34,6 +35,7 @@ async def lock_company_for_admin(
     session: AsyncSession, user: Principal, company_id: UUID
 ) -> Company:
     require_company_admin(user, company_id)
+    await lock_current_user(session, user.user_id)
     return await lock_row(session, Company, company_id)
 
 

@@ -33,6 +33,18 @@ async def lock_company_drivers(
     return result.all()
 
 
+async def lock_driver_users(session: AsyncSession, company_id: UUID) -> Sequence[User]:
+    result = await session.scalars(
+        select(User)
+        .join(Driver, Driver.user_id == User.id)
+        .where(User.company_id == company_id, drives_for(company_id))
+        .order_by(User.id)
+        .with_for_update(of=User, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    return result.all()
+
+
 async def fetch_company_drivers(session: AsyncSession, company_id: UUID) -> list[CompanyDriver]:
     rows = await session.execute(
         select(

@@ -6,10 +6,13 @@ from kyytitori.models.companies import Company, CompanyStatus, InviteCode
 from kyytitori.models.mail import QueuedMail
 from kyytitori.models.operators import AuditEntry
 from kyytitori.models.users import User
+from kyytitori.models.vehicles import Vehicle
 from kyytitori.repositories.companies import list_admins
-from kyytitori.repositories.memberships import lock_company_drivers
-from kyytitori.services.trip_closure import stop_drivers
+from kyytitori.repositories.memberships import lock_driver_users
+from kyytitori.services.driver_removal import remove_drivers
 from kyytitori.services.unit_of_work import UnitOfWork
+
+ERASED_COMPANY_NAME = "Deleted company"
 
 
 async def remove_admin(uow: UnitOfWork, company: Company, admin: User) -> None:
@@ -25,13 +28,12 @@ async def remove_admin(uow: UnitOfWork, company: Company, admin: User) -> None:
 
 async def close_company(uow: UnitOfWork, company: Company) -> None:
     """Suspend the company. Its fees and issued statements stay, as bookkeeping law requires."""
+    # Only an admin can remove a driver, so a driver who stayed could never change company or role.
+    await remove_drivers(uow, await lock_driver_users(uow.session, company.id))
     if company.status is CompanyStatus.PENDING:
-        # A suspended company reserves its business ID, which an unverified claim must not do.
-        company.business_id = ""
+        await erase_unapproved_company(uow, company)
     company.status = CompanyStatus.SUSPENDED
     company.status_reason = None
-    drivers = await lock_company_drivers(uow.session, company.id)
-    await stop_drivers(uow, driver_ids=[driver.user_id for driver in drivers])
 
     await uow.session.execute(delete(InviteCode).where(InviteCode.company_id == company.id))
     await uow.session.execute(
@@ -46,3 +48,12 @@ async def close_company(uow: UnitOfWork, company: Company) -> None:
     if company.license_file_key is not None:
         await uow.gateways.files.delete(company.license_file_key)
     company.license_file_key = company.license_content_type = None
+
+
+async def erase_unapproved_company(uow: UnitOfWork, company: Company) -> None:
+    """It has no trips to account for, and a sole trader's details identify the person."""
+    company.name = ERASED_COMPANY_NAME
+    company.address = company.license_number = ""
+    # A suspended company reserves its business ID, which an unverified claim must not do.
+    company.business_id = ""
+    await uow.session.execute(delete(Vehicle).where(Vehicle.company_id == company.id))

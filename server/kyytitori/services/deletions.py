@@ -8,6 +8,7 @@ from sqlalchemy import delete, select
 
 from kyytitori.core.errors.common import NotFoundError
 from kyytitori.core.errors.operations import DeletionBlockedError
+from kyytitori.core.metrics import JOB_FAILURES
 from kyytitori.models.companies import Company
 from kyytitori.models.deletions import DeletionRequest, DeletionStatus
 from kyytitori.models.drivers import Driver
@@ -15,7 +16,7 @@ from kyytitori.models.trips import Trip
 from kyytitori.models.users import Role, User
 from kyytitori.repositories.deletions import find_deletion_request
 from kyytitori.repositories.locks import lock_row
-from kyytitori.repositories.memberships import is_active_driver
+from kyytitori.repositories.memberships import is_active_driver, lock_driver_users
 from kyytitori.repositories.trips import has_unfinished_trip, is_party
 from kyytitori.repositories.users import lock_current_user, lock_user_by_email
 from kyytitori.schemas.auth import RequestCodeBody, VerifyCodeBody
@@ -85,6 +86,9 @@ async def process_deletion(uow: UnitOfWork, deletion_request_id: UUID) -> None:
     if request.status is DeletionStatus.DONE:
         return
 
+    if user.role is Role.COMPANY_ADMIN and user.company_id is not None:
+        # Closing the company updates these users, whose locks precede the company's.
+        await lock_driver_users(uow.session, user.company_id)
     # With these locks held and the open request cancelled, no new trip can start.
     company = await lock_row(uow.session, Company, user.company_id) if user.company_id else None
     is_driver = await is_active_driver(uow.session, user)
@@ -120,6 +124,7 @@ async def process_due_deletions(runtime: Runtime) -> None:
         except Exception:
             # One failure must not make the other requests miss their deadline.
             logger.exception("processing of deletion request %s failed", request.id)
+            JOB_FAILURES.labels(process_due_deletions.__name__).inc()
 
 
 async def cancel_abandoned_trips(runtime: Runtime, user_id: UUID) -> None:

@@ -112,6 +112,7 @@ async def delete_stored_responses(uow: UnitOfWork, user: User) -> None:
         select(Offer.driver_id).where(Offer.request_id.in_(select_own_request_ids(user.id))),
         select(TripRequest.rider_id).where(TripRequest.id.in_(select_offered_request_ids(user.id))),
         select(User.id).where(User.company_id == user.company_id, User.company_id.is_not(None)),
+        select(Driver.user_id).where(Driver.company_id == user.company_id),
         select(Operator.id),
     )
     record_ids = union(
@@ -142,7 +143,6 @@ async def delete_queued_mail(uow: UnitOfWork, user: User) -> None:
                 QueuedMail.user_id == user.id,
                 QueuedMail.recipient == user.email,
                 QueuedMail.request_id.in_(select_own_request_ids(user.id)),
-                QueuedMail.request_id.in_(select_offered_request_ids(user.id)),
             )
         )
     )

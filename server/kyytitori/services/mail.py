@@ -40,7 +40,7 @@ async def queue_mail(
     user_id: UUID | None = None,
     request_id: UUID | None = None,
 ) -> None:
-    """Deleting the data of `user_id`, or of a party to `request_id`, drops the unsent mail."""
+    """Deleting the data of `user_id`, or of the rider of `request_id`, drops the unsent mail."""
     mail = render_mail(recipient=recipient, language=language, template=template, context=context)
     queued_mail = QueuedMail(
         user_id=user_id,

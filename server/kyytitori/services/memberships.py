@@ -16,9 +16,8 @@ from kyytitori.repositories.users import lock_current_user
 from kyytitori.schemas.common import Page
 from kyytitori.schemas.companies import CompanyDriver, JoinCompanyBody
 from kyytitori.schemas.users import Me
-from kyytitori.services.drivers import clear_return_point
+from kyytitori.services.driver_removal import remove_drivers
 from kyytitori.services.invite_codes import redeem_invite_code
-from kyytitori.services.trip_closure import stop_drivers
 from kyytitori.services.unit_of_work import UnitOfWork
 from kyytitori.services.users import build_me, require_role_change_allowed
 
@@ -59,16 +58,9 @@ async def list_company_drivers(
 async def remove_driver(
     uow: UnitOfWork, admin: Principal, company_id: UUID, driver_id: UUID
 ) -> None:
-    """A driver returns to the role choice. An admin only stops driving."""
     require_company_admin(admin, company_id)
     user = await lock_row(uow.session, User, driver_id)
     if user.company_id != company_id or not await is_active_driver(uow.session, user):
         raise NotFoundError
     await lock_row(uow.session, Company, company_id)
-    await stop_drivers(uow, driver_ids=[driver_id])
-    driver = await lock_row(uow.session, Driver, driver_id)
-    driver.removed_at = uow.now
-    driver.vehicle_id = None
-    clear_return_point(driver)
-    if user.role is Role.DRIVER:
-        user.role = user.company_id = None
+    await remove_drivers(uow, [user])

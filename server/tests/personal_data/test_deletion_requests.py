@@ -1,8 +1,9 @@
 import asyncio
+from unittest.mock import AsyncMock
 from uuid import UUID
 
 import pytest
-from sqlalchemy import text
+from prometheus_client import REGISTRY
 
 from kyytitori.models.deletions import DeletionRequest
 from kyytitori.models.users import User
@@ -17,22 +18,12 @@ from tests.support.rides import (
     post_offer,
     post_request,
 )
-from tests.support.rows import get_row
+from tests.support.rows import get_row, has_blocked_query
 from tests.support.servers import wait_until
 
 
 async def request_deletion(user):
     return get_json(await user.post("/me/deletion"))
-
-
-async def has_blocked_query(runtime):
-    async with runtime.begin(read_only=True) as uow:
-        return await uow.session.scalar(
-            text(
-                "SELECT count(*) FROM pg_stat_activity "
-                "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-            )
-        )
 
 
 async def is_deleted(runtime, user):
@@ -190,3 +181,20 @@ async def test_text_sent_during_processing_is_not_kept(rider, driver, runtime, a
     await write
 
     assert await find_stored_values(runtime, ["Kotikatu"]) == set()
+
+
+async def test_failed_processing_counts_as_job_failure(rider, runtime, clock, monkeypatch):
+    def read_failure_count():
+        labels = {"job": "process_due_deletions"}
+        return REGISTRY.get_sample_value("kyytitori_job_failures_total", labels) or 0
+
+    await request_deletion(rider)
+    clock.advance(days=28)
+    monkeypatch.setattr(
+        "kyytitori.services.deletions.erase_personal_data", AsyncMock(side_effect=OSError)
+    )
+    earlier_count = read_failure_count()
+
+    await process_due_deletions(runtime)
+
+    assert read_failure_count() == earlier_count + 1

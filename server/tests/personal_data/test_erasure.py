@@ -10,9 +10,15 @@ from kyytitori.models.idempotency import IdempotencyRecord
 from kyytitori.models.requests import TripRequest
 from kyytitori.models.users import User
 from tests.support.accounts import find_stored_values, post_code, post_place
-from tests.support.office import post_report
+from tests.support.office import deliver_mail, post_report
 from tests.support.responses import get_json, list_items
-from tests.support.rides import create_offer, create_request, create_trip, post_status
+from tests.support.rides import (
+    create_offer,
+    create_request,
+    create_trip,
+    post_acceptance,
+    post_status,
+)
 from tests.support.rows import count_rows, get_row
 
 PICKUP = Point(60.184371, 24.950417)
@@ -150,3 +156,16 @@ async def test_deleted_driver_leaves_block_list(delete_user, rider, driver, trip
     await delete_user(driver)
 
     assert await list_items(rider, "/me/blocks") == []
+
+
+async def test_mail_to_winner_survives_deletion_of_losing_driver(
+    runtime, delete_user, factory, rider, driver
+):
+    losing_driver = await factory.create_driver()
+    request = await create_request(rider, pickupTime="2027-01-16T02:30:00Z")
+    await create_offer(losing_driver, request)
+    await post_acceptance(rider, await create_offer(driver, request))
+
+    get_json(await delete_user(losing_driver))
+
+    assert driver.email in [message.recipient for message in await deliver_mail(runtime)]

@@ -1,6 +1,6 @@
 """Direct database access, for what the API does not expose."""
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select, text, update
 
 
 async def count_rows(runtime, model):
@@ -21,3 +21,13 @@ async def list_rows(runtime, model):
 async def update_rows(runtime, model, **values):
     async with runtime.begin() as uow:
         await uow.session.execute(update(model).values(**values))
+
+
+async def has_blocked_query(runtime):
+    async with runtime.begin(read_only=True) as uow:
+        return await uow.session.scalar(
+            text(
+                "SELECT count(*) FROM pg_stat_activity "
+                "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+            )
+        )
