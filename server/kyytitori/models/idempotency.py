@@ -13,7 +13,7 @@ class IdempotencyRecord(Base):
     owner_id: Mapped[UUID] = mapped_column(primary_key=True)
     route: Mapped[str] = mapped_column(primary_key=True)
     key: Mapped[str] = mapped_column(primary_key=True)
-    # NULL only inside the transaction that claimed the key.
+    # NULL until the write succeeds. A refusal that commits leaves the key free for a retry.
     status_code: Mapped[int | None]
     body: Mapped[bytes | None]
     created_at: Mapped[datetime] = mapped_column(index=True)

@@ -5,10 +5,11 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kyytitori.models.auth import AuthSession
-from kyytitori.models.requests import RequestStatus, TripRequest
+from kyytitori.models.requests import TripRequest
+from kyytitori.repositories.requests import IS_OPEN
 
 SELECT_OPEN_REQUEST_ID = select(TripRequest.id).where(
-    TripRequest.rider_id == bindparam("rider_id"), TripRequest.status == RequestStatus.OPEN
+    TripRequest.rider_id == bindparam("rider_id"), IS_OPEN
 )
 
 
