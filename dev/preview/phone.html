@@ -24,6 +24,8 @@
       }
       * {
         scrollbar-width: none;
+        /* As in Yoga, a text may shrink below the width of its longest word. */
+        min-width: 0;
       }
       input,
       textarea {

@@ -3,6 +3,7 @@ import {
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
+import {useHyphenation} from '../hooks/useHyphenation';
 import {useTheme} from '../theme/ThemeContext';
 import {typography, type ColorName} from '../theme/tokens';
 
@@ -10,6 +11,7 @@ interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   align?: TextStyle['textAlign'];
+  maxFontSizeMultiplier?: number;
   /** Digits of equal width, for timers and columns of figures. */
   isTabular?: boolean;
 }
@@ -19,10 +21,17 @@ export function Text({
   color = 'text',
   align,
   isTabular,
+  maxFontSizeMultiplier = variant === 'hero' ? 1.4 : 2,
   style,
+  children,
   ...props
 }: TextProps) {
   const {colors} = useTheme();
+  const hyphenationProps = useHyphenation(
+    children,
+    typography[variant].fontSize,
+    maxFontSizeMultiplier,
+  );
   const textStyle: TextStyle = {
     ...typography[variant],
     color: colors[color],
@@ -32,8 +41,9 @@ export function Text({
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'hero' ? 1.4 : 2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[textStyle, style]}
+      {...(props.numberOfLines === 1 ? {children} : hyphenationProps)}
       {...props}
     />
   );
