@@ -19,12 +19,17 @@ function convertToLngLat({lat, lng}: Coordinates): [number, number] {
   return [lng, lat];
 }
 
+/** Screenshots wait for this attribute. */
+function setMapState(map: MapLibreMap, state: 'drawing' | 'idle'): void {
+  map.getContainer().setAttribute('data-map', state);
+}
+
 function applyCamera(
   map: MapLibreMap,
   {points, zoom = DEFAULT_ZOOM, padding}: MapCamera,
 ): void {
   const [first, ...others] = points.map(convertToLngLat);
-  map.getContainer().setAttribute('data-map', 'drawing');
+  setMapState(map, 'drawing');
   map.resize().setPadding(padding);
   if (first && others.length === 0) {
     map.jumpTo({center: first, zoom});
@@ -90,13 +95,9 @@ export function BrowserMapView({
         reportCenter({lat, lng});
       }
     });
-    // Screenshots wait for this attribute.
-    instance.on('render', () =>
-      instance.getContainer().setAttribute('data-map', 'drawing'),
-    );
-    instance.on('idle', () =>
-      instance.getContainer().setAttribute('data-map', 'idle'),
-    );
+    instance.on('dataloading', () => setMapState(instance, 'drawing'));
+    instance.on('render', () => setMapState(instance, 'drawing'));
+    instance.on('idle', () => setMapState(instance, 'idle'));
     setMap(instance);
     return () => instance.remove();
   }, [isInteractive]);
