@@ -5,6 +5,9 @@ import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable, type TouchableProps} from './Touchable';
 
+/** Keeps a pinned button from covering a small screen. */
+const MAX_FONT_SCALE = 1.5;
+
 type Variant = 'primary' | 'secondary' | 'danger' | 'link' | 'dangerLink';
 
 const VARIANTS: Record<Variant, {fill?: ColorName; color: ColorName}> = {
@@ -63,7 +66,7 @@ export function Button({
             variant={look.fill ? 'heading' : 'label'}
             color={color}
             align="center"
-            style={styles.label}>
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {label}
           </Text>
           {trailingIcon && <Icon name={trailingIcon} color={color} />}
@@ -76,6 +79,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -88,6 +92,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  fill: {flexGrow: 1},
-  label: {minWidth: 0},
+  fill: {flexGrow: 1, flexShrink: 1},
 });

@@ -58,7 +58,7 @@ export function CompanyFields<Values extends CompanyValues>({
       )}
       <FormField
         {...bindField('address', 'licenseNumber')}
-        placeholder={t('company.field.addressPlaceholder')}
+        hint={t('company.field.addressHint')}
         lengthLimit={LIMITS.addressLength}
         autoCapitalize="words"
         autoComplete="street-address"

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Schemas} from '../api/types';
 import {useFormatter} from '../hooks/useFormatter';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {formatRoute} from '../lib/stops';
 import {Column} from './Layout';
 import {ListRow} from './ListRow';
@@ -25,6 +26,22 @@ export function CompletedTripRow({
   const {t} = useTranslation();
   const {formatAmount, formatTime} = useFormatter();
   const deletedPlace = t('common.deletedPlace');
+  const isNarrowScreen = useIsNarrowScreen();
+  const fare = formatAmount(trip.finalPriceCents);
+  const fee = t('common.fee', {fee: formatAmount(trip.feeCents)});
+  const description = [formatTime(trip.completedAt), ...details]
+    .filter(Boolean)
+    .join(' · ');
+  const amounts = (
+    <Column align="flex-end">
+      <Text variant="heading" maxFontSizeMultiplier={1.2}>
+        {fare}
+      </Text>
+      <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
+        {fee}
+      </Text>
+    </Column>
+  );
   return (
     <ListRow
       icon="checkmark"
@@ -33,19 +50,10 @@ export function CompletedTripRow({
         trip.pickupArea || deletedPlace,
         trip.dropArea || deletedPlace,
       )}
-      subtitle={[formatTime(trip.completedAt), ...details]
-        .filter(Boolean)
-        .join(' · ')}
-      trailing={
-        <Column align="flex-end">
-          <Text variant="heading" maxFontSizeMultiplier={1.2}>
-            {formatAmount(trip.finalPriceCents)}
-          </Text>
-          <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.2}>
-            {t('common.fee', {fee: formatAmount(trip.feeCents)})}
-          </Text>
-        </Column>
+      subtitle={
+        isNarrowScreen ? `${description}\n${fare} · ${fee}` : description
       }
+      trailing={isNarrowScreen ? undefined : amounts}
       onPress={onPress}
     />
   );

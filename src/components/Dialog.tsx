@@ -1,6 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {createStyleHook} from '../theme/ThemeContext';
 import {radii, spacing, type Tone} from '../theme/tokens';
 import {Button, type ButtonProps} from './Button';
@@ -35,25 +36,36 @@ export function Dialog({
 }: DialogProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Overlay isVisible={isVisible} onClose={onClose} style={styles.overlay}>
-      <ScrollView
-        style={styles.dialog}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled">
-        <Column gap="sm" align="center">
-          <IconBadge name={icon} tone={tone} size={48} />
-          <Text variant="header" align="center" role="heading">
-            {title}
-          </Text>
-          {body && (
-            <Text color="secondary" align="center">
-              {body}
+      <View style={[styles.dialog, isNarrowScreen && styles.wide]}>
+        <ScrollView
+          // A new message starts at its top.
+          key={title}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled">
+          <Column gap="sm" align="center">
+            {!isNarrowScreen && <IconBadge name={icon} tone={tone} size={48} />}
+            <Text
+              variant="header"
+              align="center"
+              role="heading"
+              maxFontSizeMultiplier={1.5}>
+              {title}
             </Text>
-          )}
-        </Column>
-        {children}
-        <Column gap="sm">
+            {body && (
+              <Text
+                color="secondary"
+                align="center"
+                maxFontSizeMultiplier={1.5}>
+                {body}
+              </Text>
+            )}
+          </Column>
+          {children}
+        </ScrollView>
+        <Column gap="sm" style={styles.actions}>
           {action && (
             <Button
               variant={tone === 'error' ? 'danger' : 'primary'}
@@ -66,7 +78,7 @@ export function Dialog({
             onPress={onClose}
           />
         </Column>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
@@ -74,12 +86,14 @@ export function Dialog({
 const useStyles = createStyleHook(colors => ({
   overlay: {justifyContent: 'center', alignItems: 'center'},
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '86%',
     maxWidth: 380,
     marginVertical: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  content: {padding: 20, gap: spacing.lg},
+  wide: {width: '94%'},
+  content: {padding: 20, paddingBottom: spacing.sm, gap: spacing.lg},
+  actions: {padding: 20, paddingTop: spacing.sm},
 }));

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {createStyleHook} from '../theme/ThemeContext';
 import {
   floatingShadow,
@@ -11,7 +12,7 @@ import {
 } from '../theme/tokens';
 import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';
-import {getCircleStyle} from './IconBadge';
+import {getCircleStyle, IconBadge} from './IconBadge';
 import {Text} from './Text';
 import {Skyline} from './illustrations/Skyline';
 import {Taxi} from './illustrations/Taxi';
@@ -24,6 +25,23 @@ interface EmptyStateProps {
   action?: ButtonProps;
 }
 
+function Illustration({icon, tone}: {icon: IconName; tone: Tone}) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.illustration}>
+      <View style={styles.scene}>
+        <Svg width={200} height={131} viewBox="0 0 360 236">
+          <Skyline />
+          <Taxi transform="translate(75 136)" />
+        </Svg>
+      </View>
+      <View style={styles.badge}>
+        <Icon name={icon} size={24} color={TONES[tone].color} />
+      </View>
+    </View>
+  );
+}
+
 export function EmptyState({
   icon,
   tone = 'accent',
@@ -32,20 +50,19 @@ export function EmptyState({
   action,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Animated.View entering={FadeInDown} style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        <View style={styles.scene}>
-          <Svg width={200} height={131} viewBox="0 0 360 236">
-            <Skyline />
-            <Taxi transform="translate(75 136)" />
-          </Svg>
-        </View>
-        <View style={styles.badge}>
-          <Icon name={icon} size={24} color={TONES[tone].color} />
-        </View>
-      </View>
-      <Text variant="title" align="center" role="heading">
+      {isNarrowScreen ? (
+        <IconBadge name={icon} tone={tone} size={48} />
+      ) : (
+        <Illustration icon={icon} tone={tone} />
+      )}
+      <Text
+        variant="title"
+        align="center"
+        role="heading"
+        maxFontSizeMultiplier={1.4}>
         {title}
       </Text>
       <Text color="secondary" align="center" style={styles.body}>

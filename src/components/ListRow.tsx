@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {sizes, spacing, type Tone} from '../theme/tokens';
 import {Icon, type IconName} from './Icon';
 import {IconBadge} from './IconBadge';
@@ -31,9 +32,11 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps) {
+  const isNarrowScreen = useIsNarrowScreen();
   const content = (
     <>
-      {icon ? <IconBadge name={icon} tone={tone} /> : leading}
+      {icon && !isNarrowScreen && <IconBadge name={icon} tone={tone} />}
+      {leading}
       <Column fill>
         <Text variant="label" color={tone === 'error' ? 'error' : 'text'}>
           {title}

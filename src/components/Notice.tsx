@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {isTransient} from '../api/ApiError';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useErrorMessage} from '../hooks/useErrorMessage';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {useTheme} from '../theme/ThemeContext';
 import {radii, spacing, TONES, type Tone} from '../theme/tokens';
 import {Button, type ButtonProps} from './Button';
@@ -26,13 +27,14 @@ export function Notice({
   action,
 }: NoticeProps) {
   const {colors} = useTheme();
+  const isNarrowScreen = useIsNarrowScreen();
   const {color, tint} = TONES[tone];
   return (
     <Row
       gap="md"
       align="flex-start"
       style={[styles.notice, {backgroundColor: colors[tint]}]}>
-      <Icon name={icon} color={color} />
+      {!isNarrowScreen && <Icon name={icon} color={color} />}
       <Column fill>
         {title && (
           <Text variant="label" color={color}>

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {usePlaceResults, type Place, type PlaceResult} from '../api/places';
 import {useDebouncedValue} from '../hooks/useDebouncedValue';
 import {useFormatter} from '../hooks/useFormatter';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {splitByMatch} from '../lib/highlight';
 import type {Coordinates} from '../services/map';
 import {spacing} from '../theme/tokens';
@@ -17,6 +18,8 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const DEBOUNCE_DELAY_MS = 250;
+/** A name with a highlighted part is not hyphenated, so it has to fit. */
+const NAME_MAX_FONT_SCALE = 1.5;
 
 const CATEGORY_ICONS: Record<PlaceResult['category'], IconName> = {
   address: 'location-outline',
@@ -42,6 +45,7 @@ interface ResultRowProps {
 function ResultRow({result, query, onPress}: ResultRowProps) {
   const {t} = useTranslation();
   const {formatDecimal} = useFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
   const {distanceKm} = result;
   const details = [
     result.name !== result.municipality && result.municipality,
@@ -60,12 +64,18 @@ function ResultRow({result, query, onPress}: ResultRowProps) {
       aria-label={`${result.name}, ${details}`}
       onPress={onPress}
       style={styles.row}>
-      <IconBadge name={CATEGORY_ICONS[result.category]} tone="neutral" />
+      {!isNarrowScreen && (
+        <IconBadge name={CATEGORY_ICONS[result.category]} tone="neutral" />
+      )}
       <Column fill>
-        <Text variant="lead">
+        <Text variant="lead" maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
           {splitByMatch(result.name, query).map(({text, isMatch}, index) =>
             isMatch ? (
-              <Text key={index} variant="heading" color="accent">
+              <Text
+                key={index}
+                variant="heading"
+                color="accent"
+                maxFontSizeMultiplier={NAME_MAX_FONT_SCALE}>
                 {text}
               </Text>
             ) : (

@@ -72,5 +72,10 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-  footer: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

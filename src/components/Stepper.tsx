@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {IconButton} from './IconButton';
 import {Column, Row} from './Layout';
 import {Text} from './Text';
@@ -21,30 +22,32 @@ export function Stepper({
   onChange,
 }: StepperProps) {
   const {t} = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
+  const Container = isNarrowScreen ? Column : Row;
   return (
-    <Row gap="md">
-      <Column fill>
-        <Text variant="label">{label}</Text>
-      </Column>
-      <IconButton
-        icon="remove"
-        label={t('common.decrease', {label})}
-        disabled={value <= range.min}
-        onPress={() => onChange(Math.max(range.min, value - step))}
-      />
-      <Text
-        variant="title"
-        isTabular
-        aria-live="polite"
-        maxFontSizeMultiplier={1.2}>
-        {formatValue(value)}
-      </Text>
-      <IconButton
-        icon="add"
-        label={t('common.increase', {label})}
-        disabled={value >= range.max}
-        onPress={() => onChange(Math.min(range.max, value + step))}
-      />
-    </Row>
+    <Container gap="md" justify="space-between">
+      <Text variant="label">{label}</Text>
+      <Row gap="md">
+        <IconButton
+          icon="remove"
+          label={t('common.decrease', {label})}
+          disabled={value <= range.min}
+          onPress={() => onChange(Math.max(range.min, value - step))}
+        />
+        <Text
+          variant="title"
+          isTabular
+          aria-live="polite"
+          maxFontSizeMultiplier={1.2}>
+          {formatValue(value)}
+        </Text>
+        <IconButton
+          icon="add"
+          label={t('common.increase', {label})}
+          disabled={value >= range.max}
+          onPress={() => onChange(Math.min(range.max, value + step))}
+        />
+      </Row>
+    </Container>
   );
 }

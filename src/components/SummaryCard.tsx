@@ -1,6 +1,7 @@
 import {Fragment, useId, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {createStyleHook, useTheme} from '../theme/ThemeContext';
 import {radii, spacing} from '../theme/tokens';
 import {Column, Row} from './Layout';
@@ -39,6 +40,18 @@ export function SummaryFigures({
   figures: {label: string; value: string}[];
 }) {
   const styles = useStyles();
+  if (useIsNarrowScreen()) {
+    return figures.map(({label, value}) => (
+      <Row key={label} justify="space-between" wrap accessible>
+        <Text color="onFill" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+        <Text variant="title" color="onFill" maxFontSizeMultiplier={1.2}>
+          {value}
+        </Text>
+      </Row>
+    ));
+  }
   return (
     <Row align="stretch">
       {figures.map(({label, value}, index) => (

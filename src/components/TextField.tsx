@@ -1,6 +1,7 @@
 import {useState, type Ref} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
+import {useIsNarrowScreen} from '../hooks/useScreenSize';
 import {countCharacters} from '../lib/text';
 import {createStyleHook, useTheme} from '../theme/ThemeContext';
 import {fonts, radii, sizes, spacing} from '../theme/tokens';
@@ -36,6 +37,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(props.value ?? '');
   const message = error ?? hint;
+  const isNarrowScreen = useIsNarrowScreen();
   useAnnouncement(error);
 
   return (
@@ -52,13 +54,13 @@ export function TextField({
           isFocused && styles.focused,
           !!error && styles.invalid,
         ]}>
-        {icon && <Icon name={icon} color="secondary" />}
+        {icon && !isNarrowScreen && <Icon name={icon} color="secondary" />}
         <TextInput
           aria-label={label}
           accessibilityHint={message}
           placeholderTextColor={colors.secondary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={1.5}
           style={[styles.input, props.multiline && styles.multiline, style]}
           onFocus={event => {
             setIsFocused(true);
@@ -72,20 +74,19 @@ export function TextField({
         />
       </Row>
       {(!!message || characterLimit !== undefined) && (
-        <Row align="flex-start">
-          <Column fill>
-            <Text
-              variant="caption"
-              color={error ? 'error' : 'secondary'}
-              role={error ? 'alert' : undefined}>
-              {message}
-            </Text>
-          </Column>
+        <Row align="flex-start" justify="space-between" wrap={isNarrowScreen}>
+          <Text
+            variant="caption"
+            color={error ? 'error' : 'secondary'}
+            role={error ? 'alert' : undefined}>
+            {message}
+          </Text>
           {characterLimit !== undefined && (
             <Text
               variant="caption"
               color={characterCount > characterLimit ? 'error' : 'secondary'}
-              isTabular>
+              isTabular
+              style={styles.counter}>
               {`${characterCount} / ${characterLimit}`}
             </Text>
           )}
@@ -108,7 +109,6 @@ const useStyles = createStyleHook(colors => ({
   invalid: {borderColor: colors.error},
   input: {
     flex: 1,
-    minWidth: 0,
     alignSelf: 'stretch',
     paddingVertical: spacing.md,
     paddingHorizontal: 0,
@@ -116,5 +116,6 @@ const useStyles = createStyleHook(colors => ({
     fontSize: 16,
     color: colors.text,
   },
+  counter: {flexShrink: 0, marginLeft: 'auto'},
   multiline: {minHeight: 100, textAlignVertical: 'top'},
 }));

@@ -9,12 +9,15 @@ import {Column, Row} from '../../../components/Layout';
 import {ErrorNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
+import {
+  useIsNarrowScreen,
+  useIsShortScreen,
+} from '../../../hooks/useScreenSize';
 import {getFirstName} from '../../../lib/text';
 import type {ScreenProps} from '../../../navigation/types';
 import type {Tone} from '../../../theme/tokens';
 import {BrandHeader} from '../components/BrandHeader';
 import {WelcomeIllustration} from '../components/WelcomeIllustration';
-import {useIsShortScreen} from '../hooks/useIsShortScreen';
 import {StepIntro} from './StepIntro';
 
 const ROLE_LOOKS = {
@@ -31,11 +34,12 @@ interface RoleCardProps {
 
 function RoleCard({choice, isLoading, onPress}: RoleCardProps) {
   const {t} = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   const {icon, tone} = ROLE_LOOKS[choice];
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <IconBadge name={icon} tone={tone} size={56} />
+        {!isNarrowScreen && <IconBadge name={icon} tone={tone} size={56} />}
         <Column fill gap="xs">
           <Text variant="heading">{t(`account.role.${choice}.title`)}</Text>
           <Text color="secondary">{t(`account.role.${choice}.body`)}</Text>

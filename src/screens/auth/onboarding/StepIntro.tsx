@@ -9,7 +9,7 @@ export function StepIntro({title, body}: {title: string; body: string}) {
         <Text variant="hero" role="heading">
           {title}
         </Text>
-        <Text variant="lead" color="secondary">
+        <Text variant="lead" color="secondary" maxFontSizeMultiplier={1.4}>
           {body}
         </Text>
       </Column>

@@ -60,10 +60,14 @@ export function CodeEntryScreen({navigation, route}: ScreenProps<'CodeEntry'>) {
       <Card style={styles.card}>
         <Column align="center" gap="xs" style={styles.intro}>
           <IconBadge name="mail-unread-outline" size={BADGE_SIZE} />
-          <Text variant="title" align="center" role="heading">
+          <Text
+            variant="title"
+            align="center"
+            role="heading"
+            maxFontSizeMultiplier={1.2}>
             {t('account.code.title')}
           </Text>
-          <Text color="secondary" align="center">
+          <Text color="secondary" align="center" maxFontSizeMultiplier={1.5}>
             {t('account.code.body')}
           </Text>
           <Button
@@ -71,7 +75,6 @@ export function CodeEntryScreen({navigation, route}: ScreenProps<'CodeEntry'>) {
             label={email}
             aria-label={t('account.code.changeEmail', {email})}
             trailingIcon="create-outline"
-            style={styles.email}
             onPress={() => navigation.goBack()}
           />
         </Column>
@@ -105,6 +108,5 @@ export function CodeEntryScreen({navigation, route}: ScreenProps<'CodeEntry'>) {
 const styles = StyleSheet.create({
   card: {marginTop: BADGE_SIZE / 2, paddingTop: 0, borderRadius: radii.sheet},
   intro: {marginTop: -BADGE_SIZE / 2},
-  email: {maxWidth: '100%'},
   spinner: {height: sizes.touchTarget},
 });

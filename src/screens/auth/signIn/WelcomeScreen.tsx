@@ -13,11 +13,14 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useLanguage} from '../../../context/LanguageContext';
 import {useFormSubmit} from '../../../hooks/useFormSubmit';
+import {
+  useIsNarrowScreen,
+  useIsShortScreen,
+} from '../../../hooks/useScreenSize';
 import {LANGUAGE_NAMES} from '../../../i18n';
 import type {ScreenProps} from '../../../navigation/types';
 import {BrandHeader} from '../components/BrandHeader';
 import {WelcomeIllustration} from '../components/WelcomeIllustration';
-import {useIsShortScreen} from '../hooks/useIsShortScreen';
 import {LegalConsent} from './LegalConsent';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
 
@@ -48,9 +51,11 @@ function LanguagePicker() {
 
 function Introduction() {
   const {t} = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <>
-      <WelcomeIllustration isCropped={useIsShortScreen()} />
+      {!isNarrowScreen && <WelcomeIllustration isCropped={isShortScreen} />}
       <Column gap="xs">
         <Text variant="hero" role="heading">
           {t('account.welcome.title')}
@@ -59,7 +64,7 @@ function Introduction() {
             {t('account.welcome.titleAccent')}
           </Text>
         </Text>
-        <Text variant="lead" color="secondary">
+        <Text variant="lead" color="secondary" maxFontSizeMultiplier={1.4}>
           {t('account.welcome.body')}
         </Text>
       </Column>

@@ -9,17 +9,21 @@ import {ErrorNotice} from '../../../components/Notice';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {spacing} from '../../../theme/tokens';
 
 export function PendingDeletion({deletion}: {deletion: Schemas['Deletion']}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatter();
   const withdraw = useWithdrawDeletion();
+  const isNarrowScreen = useIsNarrowScreen();
   const date = formatDate(deletion.deadline);
   return (
     <Column gap="md" style={styles.container}>
       <Row gap="md">
-        <IconBadge name="hourglass-outline" tone="warning" />
+        {!isNarrowScreen && (
+          <IconBadge name="hourglass-outline" tone="warning" />
+        )}
         <Column fill gap="xs">
           <Row wrap>
             <Text variant="label">{t('account.deletion.pendingTitle')}</Text>
