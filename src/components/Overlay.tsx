@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyleHook} from '../theme/ThemeContext';
+import {ModalToastView} from './ToastView';
 
 interface OverlayProps extends PropsWithChildren {
   isVisible: boolean;
@@ -42,6 +43,7 @@ export function Overlay({isVisible, onClose, style, children}: OverlayProps) {
         />
         {children}
       </KeyboardAvoidingView>
+      <ModalToastView />
     </Modal>
   );
 }

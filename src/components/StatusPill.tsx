@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
 import Animated, {FadeInUp} from 'react-native-reanimated';
-import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useTheme} from '../theme/ThemeContext';
 import {floatingShadow, radii, spacing, type ColorName} from '../theme/tokens';
 import {Icon, type IconName} from './Icon';
@@ -14,7 +13,6 @@ interface StatusPillProps {
 
 export function StatusPill({message, icon, fill}: StatusPillProps) {
   const {colors} = useTheme();
-  useAnnouncement(message);
   return (
     <Animated.View
       entering={FadeInUp}

@@ -1,24 +1,37 @@
-import {useCallback, useEffect, useState, type PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {StatusPill} from '../components/StatusPill';
-import {ToastContext, type ToastTone} from './ToastContext';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import {ToastView} from '../components/ToastView';
+import {useAnnouncement} from '../hooks/useAnnouncement';
+import {
+  ToastContext,
+  ToastDisplayContext,
+  type Toast,
+  type ToastTone,
+} from './ToastContext';
 
 const TOAST_DURATION_MS = 4000;
 
-const TOAST_LOOKS = {
-  neutral: {icon: 'information-circle', fill: 'gradientStart'},
-  success: {icon: 'checkmark-circle', fill: 'successFill'},
-  error: {icon: 'alert-circle', fill: 'errorFill'},
-} as const;
-
 export function ToastProvider({children}: PropsWithChildren) {
-  const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{message: string; tone: ToastTone}>();
+  const [toast, setToast] = useState<Toast>();
+  const [modalCount, setModalCount] = useState(0);
   const showToast = useCallback(
     (message: string, tone: ToastTone = 'neutral') => setToast({message, tone}),
     [],
   );
+  const registerModal = useCallback(() => {
+    setModalCount(count => count + 1);
+    return () => setModalCount(count => count - 1);
+  }, []);
+  const display = useMemo(
+    () => ({toast, registerModal}),
+    [toast, registerModal],
+  );
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (toast) {
@@ -29,20 +42,10 @@ export function ToastProvider({children}: PropsWithChildren) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && (
-        <View style={[styles.layer, {top: insets.top}]}>
-          <StatusPill
-            key={toast.message}
-            message={toast.message}
-            {...TOAST_LOOKS[toast.tone]}
-          />
-        </View>
-      )}
+      <ToastDisplayContext value={display}>
+        {children}
+        {modalCount === 0 && <ToastView />}
+      </ToastDisplayContext>
     </ToastContext>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: {position: 'absolute', left: 0, right: 0, pointerEvents: 'none'},
-});
