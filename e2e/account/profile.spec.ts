@@ -31,5 +31,7 @@ test('signing out revokes the session on the server', async ({
   await getButton('Yes, sign out').click();
 
   await expect(getButton('Send me a code')).toBeVisible();
-  await expect(account.api.get('/me')).rejects.toMatchObject({status: 401});
+  await expect(() =>
+    expect(account.api.get('/me')).rejects.toMatchObject({status: 401}),
+  ).toPass();
 });

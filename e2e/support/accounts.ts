@@ -49,7 +49,6 @@ export function createAccounts(server: TestServer) {
     return createApiClient({
       transport: {apiUrl: server.url, httpAdapter: 'http'},
       getToken: () => token,
-      onUnauthenticated: () => {},
     });
   }
   const anonymous = createClient(null);

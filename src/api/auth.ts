@@ -59,15 +59,6 @@ export function useVerifyCode(email: string) {
   });
 }
 
-/** Ends the session on this phone even when the server cannot be reached. */
-export function useSignOut() {
-  const {api, endSession} = useSession();
-  return useMutation({
-    mutationFn: () => api.post('/auth/logout'),
-    onSettled: endSession,
-  });
-}
-
 /** Renews the token of a restored session once, in the background. */
 export function useTokenRenewal(): void {
   const {api, getToken, storeToken} = useSession();

@@ -30,7 +30,7 @@ export type ApiClient = {[M in Method]: Call<M>} & {
 interface ClientOptions {
   transport: Pick<Transport, 'apiUrl' | 'httpAdapter'>;
   getToken: () => string | null;
-  onUnauthenticated: () => void;
+  onUnauthenticated?: () => void;
 }
 
 interface UntypedOptions extends CallOptions {
@@ -86,7 +86,7 @@ export function createApiClient(
         error.status === 401 &&
         token === getToken()
       ) {
-        onUnauthenticated();
+        onUnauthenticated?.();
       }
       throw error;
     }

@@ -6,10 +6,11 @@ import {
 } from '../../dev/fakeServer/records/trips';
 import {DRIVER, renderProfile} from '../../dev/jest/accountScenarios';
 import {pressControl, setReachable} from '../../dev/jest/interactions';
-import {advanceTime, restartApp} from '../../dev/jest/renderApp';
+import {advanceTime, renderApp, restartApp} from '../../dev/jest/renderApp';
 import {QUERY_CACHE_KEY} from '../context/QueryProvider';
 
 const QUEUE_KEY = 'statusQueue:user-1';
+const RETRY_DELAY_MS = 10_000;
 
 async function signOut() {
   await pressControl('Sign out');
@@ -40,13 +41,59 @@ test('revokes the session on the server and opens Welcome', async () => {
   expect(screen.getByText('Send me a code')).toBeOnTheScreen();
 });
 
-test('removes the token although the server is unreachable', async () => {
-  const {server, device} = await renderProfile();
-  await setReachable(server, false);
+test('removes the token from the keychain', async () => {
+  const {device} = await renderProfile();
 
   await signOut();
 
   expect(await device.services.tokenStore.getToken()).toBeNull();
+});
+
+describe('while the server is unreachable', () => {
+  async function renderOfflineSignOut() {
+    const app = await renderProfile();
+    await setReachable(app.server, false);
+    await signOut();
+    return app;
+  }
+
+  test('stays signed out after a restart', async () => {
+    const {server, device, unmount} = await renderOfflineSignOut();
+    unmount();
+
+    await renderApp({server, device, signedIn: false});
+
+    expect(screen.getByText('Send me a code')).toBeOnTheScreen();
+  });
+
+  test('revokes the session when the connection returns', async () => {
+    const {server} = await renderOfflineSignOut();
+
+    await setReachable(server, true);
+    await advanceTime(3 * RETRY_DELAY_MS);
+
+    expect(server.getRequests('post', '/auth/logout')).toHaveLength(1);
+  });
+
+  test('revokes the session at the next launch', async () => {
+    const {server, device, unmount} = await renderOfflineSignOut();
+    unmount();
+    server.setReachable(true);
+
+    await renderApp({server, device, signedIn: false});
+
+    expect(server.getRequests('post', '/auth/logout')).toHaveLength(1);
+  });
+
+  test('a late revocation keeps the token of a new sign-in', async () => {
+    const {server, device} = await renderOfflineSignOut();
+    await device.services.tokenStore.setToken('new-token');
+
+    await setReachable(server, true);
+    await advanceTime(RETRY_DELAY_MS);
+
+    expect(await device.services.tokenStore.getToken()).toBe('new-token');
+  });
 });
 
 test("leaves none of the user's data in the stored cache", async () => {

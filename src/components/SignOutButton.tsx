@@ -1,6 +1,6 @@
 import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSignOut} from '../api/auth';
+import {useSession} from '../context/SessionContext';
 import {StatusQueueContext} from '../context/StatusQueueContext';
 import {Button, type ButtonProps} from './Button';
 import {Dialog} from './Dialog';
@@ -11,12 +11,12 @@ export function SignOutButton(props: Pick<ButtonProps, 'variant' | 'icon'>) {
   // Only the driver's navigator has a queue.
   const queue = useContext(StatusQueueContext);
   const pendingCount = queue?.taps.length ?? 0;
-  const signOut = useSignOut();
+  const {signOut} = useSession();
   const hasUnsentTaps = pendingCount > 0;
 
   async function confirmSignOut(): Promise<void> {
     await queue?.dropQueue();
-    signOut.mutate();
+    await signOut();
   }
 
   return (
@@ -39,7 +39,6 @@ export function SignOutButton(props: Pick<ButtonProps, 'variant' | 'icon'>) {
         }
         action={{
           label: t('account.signOut.confirm'),
-          isLoading: signOut.isPending,
           onPress: confirmSignOut,
         }}
         onClose={() => setIsConfirming(false)}

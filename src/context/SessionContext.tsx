@@ -7,10 +7,11 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {createApiClient, type ApiClient} from '../api/client';
+import {useTokenRevocation} from '../hooks/useTokenRevocation';
 import {createRequiredContext} from '../lib/createRequiredContext';
 import {useServices} from './ServicesContext';
 
-// The keychain survives a reinstall and this flag does not, so a token without it is ignored.
+// A token without this flag is revoked. It is left from an offline sign-out or a reinstall.
 export const SESSION_FLAG_KEY = 'session';
 
 interface Session {
@@ -18,7 +19,8 @@ interface Session {
   api: ApiClient;
   getToken: () => string | null;
   storeToken: (token: string) => Promise<void>;
-  endSession: () => Promise<void>;
+  /** Ends the session on this phone at once, and on the server when it is reachable. */
+  signOut: () => Promise<void>;
 }
 
 const [SessionContext, useSession] =
@@ -33,6 +35,7 @@ export function SessionProvider({children}: PropsWithChildren) {
   const {storage, tokenStore, transport} = useServices();
   const tokenRef = useRef<string | null>(null);
   const [isSignedIn, setIsSignedIn] = useState<boolean>();
+  const revokeToken = useTokenRevocation();
 
   const applyToken = useCallback((token: string | null) => {
     tokenRef.current = token;
@@ -40,11 +43,17 @@ export function SessionProvider({children}: PropsWithChildren) {
   }, []);
 
   useEffect(() => {
-    storage
-      .getItem(SESSION_FLAG_KEY)
-      .then(flag => (flag ? tokenStore.getToken() : null))
-      .then(applyToken, () => applyToken(null));
-  }, [storage, tokenStore, applyToken]);
+    Promise.all([
+      storage.getItem(SESSION_FLAG_KEY),
+      tokenStore.getToken(),
+    ]).then(
+      ([flag, token]) => {
+        applyToken(flag ? token : null);
+        revokeToken(flag ? null : token);
+      },
+      () => applyToken(null),
+    );
+  }, [storage, tokenStore, applyToken, revokeToken]);
 
   const actions = useMemo(() => {
     const getToken = () => tokenRef.current;
@@ -55,7 +64,13 @@ export function SessionProvider({children}: PropsWithChildren) {
       applyToken(token);
     }
 
-    async function endSession(): Promise<void> {
+    async function signOut(): Promise<void> {
+      revokeToken(getToken());
+      applyToken(null);
+      await storage.removeItem(SESSION_FLAG_KEY);
+    }
+
+    async function discardToken(): Promise<void> {
       applyToken(null);
       await storage.removeItem(SESSION_FLAG_KEY);
       await tokenStore.clearToken();
@@ -64,10 +79,10 @@ export function SessionProvider({children}: PropsWithChildren) {
     const api = createApiClient({
       transport,
       getToken,
-      onUnauthenticated: endSession,
+      onUnauthenticated: discardToken,
     });
-    return {api, getToken, storeToken, endSession};
-  }, [storage, tokenStore, transport, applyToken]);
+    return {api, getToken, storeToken, signOut};
+  }, [storage, tokenStore, transport, applyToken, revokeToken]);
 
   const session = useMemo(
     () => (isSignedIn === undefined ? null : {...actions, isSignedIn}),
