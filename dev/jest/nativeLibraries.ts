@@ -83,6 +83,7 @@ NativeModules.NotifeeApiModule = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
   cancelAllNotifications: jest.fn(async () => {}),
+  cancelNotification: jest.fn(async () => {}),
   cancelTriggerNotifications: jest.fn(async () => {}),
   createChannel: jest.fn(async () => {}),
   createTriggerNotification: jest.fn(async () => {}),

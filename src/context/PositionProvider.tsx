@@ -67,6 +67,10 @@ export function PositionProvider({
           title: t('driver.tracking.title'),
           body: t('driver.tracking.body'),
         },
+        suspensionAlert: {
+          title: t('notifications.trackingSuspended.title'),
+          body: t('notifications.trackingSuspended.body'),
+        },
         onPosition: point => {
           setPosition(point);
           reportPosition(point);

@@ -14,6 +14,8 @@ export interface TrackingOptions {
   intervalMs: number;
   /** The text of Android's foreground service notification. */
   notification: {title: string; body: string};
+  /** The text of the notification that iOS displays when it has suspended the tracking app. */
+  suspensionAlert: {title: string; body: string};
   /** Called at the first fix and then every `intervalMs`, also while parked or locked. */
   onPosition: (position: Coordinates) => void;
   onAccessLost: (access: LocationAccess) => void;

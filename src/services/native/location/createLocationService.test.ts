@@ -1,6 +1,6 @@
 import '../../../../dev/jest/nativeLibraries';
 import Geolocation from '@react-native-community/geolocation';
-import {AppState} from 'react-native';
+import {AppState, NativeModules} from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 import {check, PERMISSIONS} from 'react-native-permissions';
 import {
@@ -36,6 +36,7 @@ beforeEach(() => {
   options = {
     intervalMs: INTERVAL_MS,
     notification: {title: 'Sharing', body: 'While available'},
+    suspensionAlert: {title: 'Stopped', body: 'Open the app'},
     onPosition: jest.fn(),
     onAccessLost: jest.fn(),
   };
@@ -147,6 +148,28 @@ test('waits for the foreground before it starts', async () => {
 });
 
 describeOnPlatform('ios', () => {
+  const {createTriggerNotification, cancelNotification} =
+    NativeModules.NotifeeApiModule;
+
+  test('keeps the suspension alert two minutes ahead', async () => {
+    await location.startTracking(options);
+
+    await jest.advanceTimersByTimeAsync(20 * INTERVAL_MS);
+
+    expect(createTriggerNotification).toHaveBeenLastCalledWith(
+      expect.objectContaining({id: 'trackingSuspended', title: 'Stopped'}),
+      expect.objectContaining({timestamp: Date.now() + 2 * 60_000}),
+    );
+  });
+
+  test('cancels the suspension alert when it is stopped', async () => {
+    await location.startTracking(options);
+
+    await location.stopTracking();
+
+    expect(cancelNotification).toHaveBeenCalledWith('trackingSuspended');
+  });
+
   test('configures the watch for the background', async () => {
     await location.startTracking(options);
 

@@ -6,6 +6,7 @@ import {
   stopForegroundService,
 } from './foregroundService';
 import {readPosition} from './geolocation';
+import {cancelSuspensionAlert} from './suspensionAlert';
 import {startTracker, type Tracker} from './tracker';
 
 function waitForForeground(): Promise<void> {
@@ -70,6 +71,8 @@ export function createLocationService(): LocationService {
       stopTracker();
       if (Platform.OS === 'android') {
         await stopForegroundService();
+      } else {
+        await cancelSuspensionAlert();
       }
     },
   };

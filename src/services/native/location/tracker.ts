@@ -3,6 +3,7 @@ import {check, PERMISSIONS} from 'react-native-permissions';
 import type {LocationAccess, TrackingOptions} from '../../location';
 import type {Coordinates} from '../../map';
 import {readPosition, watchPosition} from './geolocation';
+import {postponeSuspensionAlert} from './suspensionAlert';
 
 const WATCH_RENEWAL_INTERVAL_MS = 5 * 60_000;
 
@@ -13,7 +14,7 @@ export interface Tracker {
 
 /** Reports the latest fix on a timer, because a parked phone may deliver no new ones. */
 export function startTracker(
-  {intervalMs, onPosition, onAccessLost}: TrackingOptions,
+  {intervalMs, suspensionAlert, onPosition, onAccessLost}: TrackingOptions,
   checkAccess: () => Promise<LocationAccess>,
 ): Tracker {
   let latestPosition: Coordinates | undefined;
@@ -54,10 +55,18 @@ export function startTracker(
     }
   }
 
+  function postponeAlert(): void {
+    // iOS refuses the alert without permission for notifications.
+    postponeSuspensionAlert(suspensionAlert).catch(() => {});
+  }
+
   let stopWatch = watchPosition(storeFix, verifyAccess);
   const timers = [setInterval(reportPosition, intervalMs)];
   if (Platform.OS === 'ios') {
-    timers.push(setInterval(renewWatch, WATCH_RENEWAL_INTERVAL_MS));
+    timers.push(
+      setInterval(renewWatch, WATCH_RENEWAL_INTERVAL_MS),
+      setInterval(postponeAlert, intervalMs),
+    );
   } else {
     // The watch listens to satellites only. If this read fails too, their first fix is awaited.
     readPosition().then(
