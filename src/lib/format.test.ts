@@ -63,6 +63,7 @@ test.each([
 
 test.each([
   [59, '59 min'],
+  [60, '1 h'],
   [125, '2 h 5 min'],
 ])('formats %d minutes as %s', (minutes, expected) => {
   expect(getFormatter().formatDuration(minutes)).toBe(expected);

@@ -61,6 +61,18 @@ export function createFormatter(language: string, t: TFunction) {
       : t('common.time.inFinland', {time});
   }
 
+  /** "45 min", "1 h" or "1 h 5 min". */
+  function formatDuration(totalMinutes: number): string {
+    const hours = Math.floor(totalMinutes / 60);
+    const minutes = totalMinutes % 60;
+    if (hours === 0) {
+      return t('common.time.minutes', {minutes});
+    }
+    return minutes === 0
+      ? t('common.time.hours', {hours})
+      : t('common.time.hoursAndMinutes', {hours, minutes});
+  }
+
   /** "€40" or "€48.50". */
   function formatPrice(cents: number): string {
     return (cents % 100 === 0 ? wholeEuros : eurosAndCents).format(cents / 100);
@@ -75,13 +87,7 @@ export function createFormatter(language: string, t: TFunction) {
       formatPattern(instant, t('common.time.datePattern')),
     formatPickupTime: (pickupTime: string | null) =>
       pickupTime ? formatDayAndTime(pickupTime) : t('common.time.now'),
-    formatDuration: (minutes: number) =>
-      minutes < 60
-        ? t('common.time.minutes', {minutes})
-        : t('common.time.hoursAndMinutes', {
-            hours: Math.floor(minutes / 60),
-            minutes: minutes % 60,
-          }),
+    formatDuration,
     formatPrice,
     /** "€30–€35" or "30–35 €". */
     formatPriceRange: (lowCents: number, highCents: number) =>
