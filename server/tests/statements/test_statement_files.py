@@ -114,6 +114,15 @@ def test_pdf_lists_every_trip_of_forty_cars(document):
     assert [line for line in lines if line.trip_id.hex[:8] not in text] == []
 
 
+def test_pdf_keeps_a_subtotal_with_its_last_trip(document):
+    # 42 trips fill a page, leaving no room for the subtotal.
+    lines = [build_line() for _ in range(42)]
+
+    last_page = read_pdf(replace(document, lines=lines)).pages[-1]
+
+    assert lines[-1].trip_id.hex[:8] in last_page.extract_text()
+
+
 def test_csv_starts_with_a_byte_order_mark(document):
     assert render_statement_csv(document).startswith(codecs.BOM_UTF8)
 

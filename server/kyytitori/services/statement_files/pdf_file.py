@@ -66,6 +66,8 @@ def build_vehicle_table(plate: str, lines: list[StatementLine], language: Langua
             ("LINEBELOW", (0, 1), (-1, -2), 0.5, BORDER),
             ("ALIGN", (-2, 0), (-1, -1), "RIGHT"),
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
+            # A page break must not separate the subtotal from the last trip.
+            ("NOSPLIT", (0, -2), (-1, -1)),
         ],
     )
 

@@ -66,7 +66,7 @@ def build_totals(document: StatementDocument, labels: dict[str, str]) -> Table:
     totals, language = document.totals, document.language
     vat_percent = format_decimal(totals.vat_percent, locale=language)
     rows = [
-        (labels["trip_count"], str(totals.trip_count)),
+        (labels["trip_count"], format_decimal(totals.trip_count, locale=language)),
         (labels["fare_total"], format_money(totals.fare_total_cents, language)),
         (labels["net"], format_money(totals.fee_total_cents, language)),
         (f"{labels['vat']} {vat_percent} %", format_money(totals.vat_cents, language)),
