@@ -6,6 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from kyytitori.core.clock import format_month
+from kyytitori.core.metrics import JOB_FAILURES
 from kyytitori.core.periods import get_helsinki_date
 from kyytitori.models.companies import Company
 from kyytitori.models.statements import Statement
@@ -47,6 +48,7 @@ async def issue_due_statements(runtime: Runtime) -> None:
         except Exception:
             # One company's failure must not hold back the others; the next run retries it.
             logger.exception("issuing a statement failed for company_id=%s", company_id)
+            JOB_FAILURES.labels(issue_due_statements.__name__).inc()
 
 
 async def issue_oldest_statement(runtime: Runtime, company_id: UUID, *, before_month: str) -> bool:

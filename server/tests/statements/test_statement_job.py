@@ -1,6 +1,7 @@
 import asyncio
 from datetime import UTC, datetime
 
+from prometheus_client import REGISTRY
 from sqlalchemy import select, update
 
 from kyytitori.models.companies import Company
@@ -16,6 +17,11 @@ MARCH_FIRST = datetime(2027, 3, 1, 4, 0, tzinfo=UTC)
 async def load_statements(runtime):
     async with runtime.begin() as uow:
         return list(await uow.session.scalars(select(Statement).order_by(Statement.number)))
+
+
+def get_failure_count():
+    labels = {"job": "issue_due_statements"}
+    return REGISTRY.get_sample_value("kyytitori_job_failures_total", labels) or 0
 
 
 async def execute_statement(runtime, statement):
@@ -140,6 +146,16 @@ async def test_failure_for_one_company_does_not_stop_the_others(factory, runtime
 
     [statement] = await load_statements(runtime)
     assert (statement.company_id, statement.number) == (driver.company_id, 1001)
+
+
+async def test_failure_for_one_company_is_counted_in_the_metrics(factory, runtime, driver):
+    await complete_trip(factory, driver)
+    await execute_statement(runtime, update(FeeEntry).values(month="2026-13"))
+    failure_count = get_failure_count()
+
+    await issue_statements(runtime)
+
+    assert get_failure_count() == failure_count + 1
 
 
 async def test_statement_is_emailed_with_both_files(factory, runtime, driver):
