@@ -57,7 +57,7 @@ CATEGORIES = {
     "airfield": CategoryTraits("airport", 8, 4),
     "transit_station": CategoryTraits("station", 6, 1),
     "ferry_stop": CategoryTraits("port", 6, 1),
-    "tram_stop": CategoryTraits("stop", 0, 1),
+    "tram_stop": CategoryTraits("stop", 5, 1),
     "bus_stop": CategoryTraits("stop", -5, 2),
     "stop": CategoryTraits("stop", -5, 2),
 }

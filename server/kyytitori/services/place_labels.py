@@ -36,16 +36,21 @@ def format_municipality(municipality_code: str, language: Language) -> str:
     return municipality.name_sv if is_swedish else municipality.name_fi
 
 
-def format_name(place: FoundPlace, language: Language) -> str:
+def select_translation(place: FoundPlace, language: Language) -> str:
+    if language is Language.EN and place.name_en:
+        return place.name_en
+    if prefers_swedish(place.municipality_code, language):
+        return place.name_sv or place.name_fi
+    return place.name_fi or place.name_sv
+
+
+def format_name(place: FoundPlace, language: Language, street: FoundPlace | None = None) -> str:
+    """`street` tells `place` apart from others of its name: "Lidl (Hämeentie)"."""
     if place.category == "municipality":
         return format_municipality(place.municipality_code, language)
-    if language is Language.EN and place.name_en:
-        name = place.name_en
-    elif prefers_swedish(place.municipality_code, language):
-        name = place.name_sv or place.name_fi
-    else:
-        name = place.name_fi or place.name_sv
-
+    name = select_translation(place, language)
+    if street is not None:
+        return f"{name} ({select_translation(street, language)})"
     if place.number is not None:
         return f"{name} {place.number}{place.letter}"
     if place.category in STATION_NAME_FORMATS and not name.lower().endswith(STATION_NAME_ENDINGS):
@@ -53,19 +58,24 @@ def format_name(place: FoundPlace, language: Language) -> str:
     return name
 
 
-def format_label(place: FoundPlace, language: Language) -> str:
-    name = format_name(place, language)
+def format_label(place: FoundPlace, language: Language, street: FoundPlace | None = None) -> str:
+    name = format_name(place, language, street)
     municipality = format_municipality(place.municipality_code, language)
     return name if name == municipality else f"{name}, {municipality}"
 
 
 def build_place_result(
-    place: FoundPlace, language: Language, *, origin: Point | None, approximate: bool
+    place: FoundPlace,
+    language: Language,
+    *,
+    origin: Point | None,
+    approximate: bool,
+    street: FoundPlace | None = None,
 ) -> PlaceResult:
     distance_km = None if origin is None else calculate_haversine_km(origin, place.point)
     return PlaceResult(
-        label=format_label(place, language),
-        name=format_name(place, language),
+        label=format_label(place, language, street),
+        name=format_name(place, language, street),
         municipality=format_municipality(place.municipality_code, language),
         category=CATEGORIES[place.category].api_category if place.number is None else "address",
         lat=place.lat,

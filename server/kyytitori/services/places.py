@@ -1,3 +1,5 @@
+from collections import Counter
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kyytitori.core.border import is_inside_finland
@@ -5,18 +7,22 @@ from kyytitori.core.errors.marketplace import OutsideFinlandError
 from kyytitori.core.geometry import Point
 from kyytitori.models.users import Language
 from kyytitori.repositories.place_datasets import list_datasets
-from kyytitori.repositories.place_search import list_candidates
+from kyytitori.repositories.places import FoundPlace
 from kyytitori.schemas.places import DataCredit, PlaceResult
 from kyytitori.services.areas import list_surroundings
 from kyytitori.services.place_labels import build_place_result
 from kyytitori.services.place_search.interpretations import (
-    Interpretation,
     list_lenient_interpretations,
     list_strict_interpretations,
     parse_query,
 )
-from kyytitori.services.place_search.probes import build_probes
-from kyytitori.services.place_search.ranking import Match, rank_matches, score_match
+from kyytitori.services.place_search.landmarks import (
+    find_landmarks,
+    find_matches_near,
+    select_substitutes,
+)
+from kyytitori.services.place_search.matching import find_matches
+from kyytitori.services.place_search.ranking import Match, rank_matches
 
 MAX_RESULT_COUNT = 10
 # A point this near an address is at it, even beside a station.
@@ -31,31 +37,55 @@ BUNDLED_CREDITS = [
 ]
 
 
-async def find_matches(
-    session: AsyncSession, interpretations: list[Interpretation], query: str, origin: Point | None
-) -> list[Match]:
-    pairs = [(item, probe) for item in interpretations for probe in build_probes(item)]
-    if not pairs:
-        return []
-    candidates = await list_candidates(session, [probe for _, probe in pairs], origin)
-    return [
-        score_match(pairs[probe_index][0], place, query=query, origin=origin)
-        for probe_index, place in candidates
-    ]
+async def find_best_matches(session: AsyncSession, query: str, origin: Point | None) -> list[Match]:
+    """Read `query` as one name, then as a place near a landmark, then with one typo."""
+    parsed_query = parse_query(query)
+    matches = await find_matches(session, list_strict_interpretations(parsed_query), query, origin)
+    if not all(match.is_weak for match in matches):
+        return matches
+    landmarks = await find_landmarks(session, parsed_query, query, origin)
+    nearby_matches = await find_matches_near(session, landmarks.localities, query, origin)
+    matches += nearby_matches or await find_matches_near(session, landmarks.others, query, origin)
+    return (
+        matches
+        or await find_matches(session, list_lenient_interpretations(parsed_query), query, origin)
+        or select_substitutes(landmarks)
+    )
+
+
+async def find_distinguishing_streets(
+    session: AsyncSession, places: list[FoundPlace]
+) -> dict[int, FoundPlace | None]:
+    """Map the ID of each place whose name repeats, as a chain's does, to its nearest address."""
+
+    def get_key(place: FoundPlace) -> tuple[str, str, str]:
+        return place.name_fi or place.name_sv, place.category, place.municipality_code
+
+    counts = Counter(map(get_key, places))
+    namesakes = [place for place in places if counts[get_key(place)] > 1]
+    if not namesakes:
+        return {}
+    all_surroundings = await list_surroundings(session, [place.point for place in namesakes])
+    return {
+        place.id: surroundings.find_address(NEAR_ADDRESS_RADIUS_KM)
+        for place, surroundings in zip(namesakes, all_surroundings, strict=True)
+    }
 
 
 async def search_places(
     session: AsyncSession, query: str, *, origin: Point | None, language: Language
 ) -> list[PlaceResult]:
-    """Search for `query` as typed and, only when nothing matches, with one typo."""
-    parsed_query = parse_query(query)
-    matches = await find_matches(session, list_strict_interpretations(parsed_query), query, origin)
-    if not matches:
-        interpretations = list_lenient_interpretations(parsed_query)
-        matches = await find_matches(session, interpretations, query, origin)
+    matches = rank_matches(await find_best_matches(session, query, origin))[:MAX_RESULT_COUNT]
+    streets = await find_distinguishing_streets(session, [match.place for match in matches])
     return [
-        build_place_result(match.place, language, origin=origin, approximate=match.approximate)
-        for match in rank_matches(matches)[:MAX_RESULT_COUNT]
+        build_place_result(
+            match.place,
+            language,
+            origin=origin,
+            approximate=match.approximate,
+            street=streets.get(match.place.id),
+        )
+        for match in matches
     ]
 
 

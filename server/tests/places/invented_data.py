@@ -43,5 +43,9 @@ PLACES = [
     "Satukuja P,,bus_stop,091,60.169,24.942,",
     "Peikkometsä P,,bus_stop,091,60.2601,24.9,",
     '"Peikkometsä, E",,bus_stop,091,60.2602,24.9,',
+    "Kuvitekauppa,,grocery_store,091,60.1802,24.9302,",
+    "Kuvitekauppa,,grocery_store,091,60.2102,24.9302,",
+    "Kuvitekauppa,,grocery_store,837,61.4911,23.7501,",
+    "Satulampi,,district,091,60.215,24.93,",
     "Kuvitelman sairaala I,,bus_stop,091,60.2,24.9,",
 ]

@@ -22,6 +22,7 @@ pytestmark = pytest.mark.usefixtures("invented_places")
         "Pilvenhattarantie 1-3 Helsinki",
         "Pilvenhattarantie 1, Kluuvi, Helsinki",
         "Pilvenhattarantie 1 Helsnki",
+        "Pilvenhattarantie 1 Hki",
     ],
 )
 async def test_address_forms_find_the_same_building_from_another_town(rider, query):
@@ -173,6 +174,13 @@ async def test_category_word_finds_the_nearest_airport(rider, query):
 )
 async def test_town_and_category_word_find_the_station(rider, query):
     assert await search_first_label(rider, query) == "Tampere (railway station), Tampere"
+
+
+@pytest.mark.parametrize(
+    "query", ["Tampereen keskusta", "Tampere city centre", "Tammerfors centrum"]
+)
+async def test_centre_of_a_town_is_the_town(rider, query):
+    assert await search_first_label(rider, query) == "Tampere"
 
 
 async def test_hospital_listed_only_as_a_stop_is_a_hospital(rider):

@@ -5,15 +5,19 @@ from dataclasses import dataclass, replace
 from itertools import islice
 
 from kyytitori.core.municipalities import POSTAL_AREAS
+from kyytitori.core.place_categories import LOCALITY_CATEGORIES
 from kyytitori.core.search_text import split_words
 from kyytitori.services.place_search import vocabulary
+from kyytitori.services.place_search.genitives import list_base_forms
 
 MAX_WORD_COUNT = 12
 MAX_PHRASE_WORD_COUNT = 3
 MAX_INTERPRETATION_COUNT = 24
 MAX_TYPO_INTERPRETATION_COUNT = 4
+MAX_LANDMARK_INTERPRETATION_COUNT = 32
 # A shorter text is within one edit of too many names.
 MIN_TYPO_KEY_LENGTH = 5
+MIN_SPLIT_KEY_LENGTH = 3
 MAX_HOUSE_NUMBER_LENGTH = 4
 POSTAL_CODE_LENGTH = 5
 
@@ -40,6 +44,8 @@ class Interpretation:
     requires_postal_code: bool = False
     allows_typo: bool = False
     bonus: int = 0
+    # When set, `words` name a landmark, and these words name the place to find near it.
+    nearby_words: Words = ()
 
     @property
     def key(self) -> str:
@@ -114,9 +120,12 @@ def extract_house_numbers(base: Interpretation) -> Iterator[Interpretation]:
         )
 
 
-def strip_genitive(word: str) -> str:
-    """Cut enough to undo consonant gradation: Turun, Helsingin and Lahden become prefixes."""
-    return word[: max(3, len(word) - 4)] if word.endswith(("n", "s")) else word
+def iterate_word_forms(words: Words) -> Iterator[Words]:
+    """Yield `words`, and then `words` with the last word read as a genitive."""
+    yield words
+    for last_word in words[-1:]:
+        for base_form in list_base_forms(last_word):
+            yield (*words[:-1], base_form)
 
 
 def extract_categories(base: Interpretation) -> Iterator[Interpretation]:
@@ -124,9 +133,16 @@ def extract_categories(base: Interpretation) -> Iterator[Interpretation]:
         if categories := vocabulary.find_categories(key):
             is_bare = not other_words and not base.municipality_codes
             bonus = base.bonus + (BARE_CATEGORY_BONUS if is_bare else CATEGORY_BONUS)
-            yield replace(base, words=other_words, categories=categories, bonus=bonus)
-            stems = tuple(map(strip_genitive, other_words))
-            yield replace(base, words=stems, categories=categories, bonus=bonus)
+            for words in iterate_word_forms(other_words):
+                yield replace(base, words=words, categories=categories, bonus=bonus)
+
+
+def extract_centre(base: Interpretation) -> Iterator[Interpretation]:
+    """Read "Tampereen keskusta" as the locality itself."""
+    for key, other_words in iterate_phrases(base.words):
+        if key in vocabulary.CENTRE_WORDS and other_words:
+            for words in iterate_word_forms(other_words):
+                yield replace(base, words=words, categories=LOCALITY_CATEGORIES)
 
 
 def expand_interpretations(bases: list[Interpretation]) -> list[Interpretation]:
@@ -156,7 +172,35 @@ def parse_query(query: str) -> Interpretation:
 
 def list_strict_interpretations(query: Interpretation) -> list[Interpretation]:
     towns = extract_towns(query, vocabulary.find_town_codes)
-    return expand_interpretations([*towns, *extract_unfinished_town(query), query])
+    return [
+        *expand_interpretations([*towns, *extract_unfinished_town(query), query]),
+        *extract_centre(query),
+    ]
+
+
+def split_landmarks(base: Interpretation) -> Iterator[Interpretation]:
+    """Read the last words ("Lidl Kallio") or the first ("Kallion Lidl") as a landmark."""
+    for index in range(1, len(base.words)):
+        head, tail = base.words[:index], base.words[index:]
+        is_too_short = min(len("".join(head)), len("".join(tail))) < MIN_SPLIT_KEY_LENGTH
+        if is_too_short or tail[0].isdigit():
+            continue
+        for landmark_words, nearby_words in ((tail, head), (head, tail)):
+            # The strict interpretations have read a municipality's name already.
+            if not vocabulary.is_municipality_name("".join(landmark_words)):
+                for words in iterate_word_forms(landmark_words):
+                    yield replace(base, words=words, nearby_words=nearby_words)
+
+
+def list_landmark_interpretations(query: Interpretation) -> list[Interpretation]:
+    bases = [*extract_towns(query, vocabulary.find_town_codes), query]
+    landmarks = dict.fromkeys(
+        item
+        for base in bases
+        for split in split_landmarks(base)
+        for item in (*extract_house_numbers(split), split)
+    )
+    return list(islice(landmarks, MAX_LANDMARK_INTERPRETATION_COUNT))
 
 
 def drop_words_after_number(base: Interpretation) -> Iterator[Interpretation]:

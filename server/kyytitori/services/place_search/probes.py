@@ -15,9 +15,12 @@ def build_probe(
 ) -> Probe:
     # The words consist of letters and digits, so they hold no LIKE wildcard.
     keywords = (*other_words, item.postal_code) if item.requires_postal_code else other_words
+    is_category_in_town = not item.words and bool(item.municipality_codes)
     return Probe(
         prefixes=prefixes,
-        is_broad=len(prefixes[0]) <= MAX_BROAD_PREFIX_LENGTH or f"#{BROAD_CATEGORY}" in prefixes,
+        is_broad=len(prefixes[0]) <= MAX_BROAD_PREFIX_LENGTH
+        or f"#{BROAD_CATEGORY}" in prefixes
+        or is_category_in_town,
         municipality_codes=sorted(item.municipality_codes) or None,
         required_patterns=[f"% {keyword}%" for keyword in keywords],
         category_patterns=[f"% #{category}%" for category in item.categories] or None,

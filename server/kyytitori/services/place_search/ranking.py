@@ -29,6 +29,13 @@ class Match(NamedTuple):
     score: float
     place: FoundPlace
     approximate: bool
+    interpretation: Interpretation
+    name_score: float
+
+    @property
+    def is_weak(self) -> bool:
+        """Only scattered words of the name match, or the town was guessed."""
+        return self.name_score <= WORDS_SCORE or self.interpretation.bonus < 0
 
 
 def score_name(item: Interpretation, name: str) -> float:
@@ -46,6 +53,10 @@ def score_name(item: Interpretation, name: str) -> float:
     return WHOLE_NAME_WITH_TYPO_SCORE if is_whole_name else PART_WITH_TYPO_SCORE
 
 
+def compute_distance_penalty(origin: Point | None, point: Point) -> float:
+    return 0 if origin is None else DISTANCE_WEIGHT * log1p(calculate_haversine_km(origin, point))
+
+
 def score_match(
     item: Interpretation, place: FoundPlace, *, query: str, origin: Point | None
 ) -> Match:
@@ -61,9 +72,8 @@ def score_match(
         score += HOUSE_NUMBER_BONUS
     if any(name.casefold() in query.casefold() for name in names):
         score += SPELLING_BONUS
-    if origin is not None:
-        score -= DISTANCE_WEIGHT * log1p(calculate_haversine_km(origin, place.point))
-    return Match(score, place, approximate)
+    score -= compute_distance_penalty(origin, place.point)
+    return Match(score, place, approximate, item, name_score)
 
 
 def rank_matches(matches: list[Match]) -> list[Match]:

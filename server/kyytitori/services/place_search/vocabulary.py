@@ -9,6 +9,15 @@ from kyytitori.core.municipalities import MUNICIPALITIES, POSTAL_AREAS
 from kyytitori.core.search_text import build_search_key
 
 COUNTRY_WORDS = frozenset({"suomi", "finland"})
+CENTRE_WORDS = frozenset({"keskusta", "centrum", "centre", "center", "citycentre", "citycenter"})
+TOWNS_BY_ABBREVIATION = {
+    "hki": "helsinki",
+    "hfors": "helsinki",
+    "tre": "tampere",
+    "tku": "turku",
+    "jkl": "jyvaskyla",
+    "lpr": "lappeenranta",
+}
 
 # The words that introduce a stair or a flat after the house number.
 UNIT_WORDS = frozenset(
@@ -47,17 +56,20 @@ CATEGORIES_BY_WORD = {
 MIN_CATEGORY_PREFIX_LENGTH = 6
 
 
+CODES_BY_MUNICIPALITY = {
+    build_search_key(name): {municipality.code}
+    for municipality in MUNICIPALITIES.values()
+    for name in (municipality.name_fi, municipality.name_sv)
+}
+
+
 def index_town_names() -> dict[str, set[str]]:
     """Map municipality and post office names to municipality codes. Municipalities win."""
     codes_by_key = defaultdict(set)
     for area in POSTAL_AREAS.values():
         for name in filter(None, (area.name_fi, area.name_sv)):
             codes_by_key[build_search_key(name)].add(area.municipality_code)
-    return codes_by_key | {
-        build_search_key(name): {municipality.code}
-        for municipality in MUNICIPALITIES.values()
-        for name in (municipality.name_fi, municipality.name_sv)
-    }
+    return codes_by_key | CODES_BY_MUNICIPALITY
 
 
 CODES_BY_TOWN = index_town_names()
@@ -71,8 +83,12 @@ def find_categories(key: str) -> tuple[str, ...]:
     return next((value for word, value in CATEGORIES_BY_WORD.items() if word.startswith(key)), ())
 
 
+def is_municipality_name(key: str) -> bool:
+    return key in CODES_BY_MUNICIPALITY
+
+
 def find_town_codes(key: str) -> set[str]:
-    return CODES_BY_TOWN.get(key, set())
+    return CODES_BY_TOWN.get(TOWNS_BY_ABBREVIATION.get(key, key), set())
 
 
 def find_town_codes_by_prefix(prefix: str) -> set[str]:
