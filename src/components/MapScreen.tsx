@@ -85,6 +85,10 @@ export function MapScreen({
           index={1}
           snapPoints={SNAP_POINTS}
           topInset={topPadding}
+          // The library ignores a move to position 0, which would leave a full sheet off the screen.
+          maxDynamicContentSize={
+            maxSheetHeight > 0 ? maxSheetHeight - 1 : undefined
+          }
           animateOnMount={false}
           accessible={false}
           accessibilityRole={null}
