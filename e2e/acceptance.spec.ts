@@ -19,7 +19,11 @@ test('1. New rider request', async ({server, accounts, openPhone}) => {
     device: {locationAccess: 'blocked'},
   });
   await choosePlace(phone, 'Pickup', 'Mannerheimintie 1');
-  await choosePlace(phone, 'Destination', 'Tampere');
+  await phone.getField('Destination').fill('Tampere');
+  await phone
+    .getButton(/^Tampere\b/)
+    .first()
+    .click();
   await server.freezeClock();
 
   await Promise.all([

@@ -28,7 +28,7 @@ test('a rider books the airport for 04:30 five days ahead', async ({
   await expect(phone.getText(new RegExp(`${day} 04:30`)).first()).toBeVisible();
 });
 
-test('a rider in Lapland with nobody near books a later time', async ({
+test('a rider in Lapland with nobody near requests a later time', async ({
   accounts,
   openPhone,
 }) => {
@@ -40,8 +40,7 @@ test('a rider in Lapland with nobody near books a later time', async ({
   await choosePlace(phone, 'Destination', 'Ivalo');
   await phone.getButton('Request offers').click();
 
-  await phone.getButton(/^Book for/).click();
-  await phone.getButton('Request offers').click();
+  await phone.getButton(/^Request for/).click();
 
   await expect
     .poll(async () => (await rider.api.get('/requests')).items)

@@ -53,16 +53,25 @@ test('from offers to rating', async ({server, accounts, openPhone, t}) => {
     path: {request_id: request.id},
   });
   await advanceTrip(drivers[0], tripId!, 'arrived');
+  await expect(
+    phone.getText(t('rider.trip.arrived', {name: 'Mikko'})),
+  ).toBeVisible();
+  await capture(page, 'rider-ride/21-arrived');
   await phone.getButton(t('rider.trip.cancel')).click();
   await capture(page, 'rider-ride/07-cancel-after-arrival');
   await phone.getButton(t('common.close')).click();
   await advanceTrip(drivers[0], tripId!, 'onboard');
   await capture(page, 'rider-ride/08-on-board');
+  await phone.getButton(t('rider.trip.report')).click();
+  await capture(page, 'rider-ride/22-report');
+  await phone.getButton(t('common.close')).click();
   await phone.getButton(t('common.back')).click();
   await capture(page, 'rider-ride/09-home-during-trip');
   await phone.getButton(new RegExp(t('rider.home.activeTrip'))).click();
 
   await advanceTrip(drivers[0], tripId!, 'completed');
+  await phone.getButton(t('rider.rate.send')).click();
+  await capture(page, 'rider-ride/23-rate-without-stars');
   await page.getByRole('radio', {name: t('rider.stars', {count: 4})}).click();
   await phone.getField(t('rider.rate.comment')).fill('Smooth ride, thank you!');
   await capture(page, 'rider-ride/10-rate');
@@ -106,8 +115,10 @@ test('scheduled ride', async ({accounts, openPhone, t}) => {
   });
   const pickupTime = new Date(Date.now() + 3 * 24 * 3_600_000).toISOString();
   const request = await createRequest(rider, {pickupTime});
-  const offer = await sendOffer(driver, request.id);
   const phone = await openPhone({account: rider});
+  await expect(phone.getText(t('rider.offers.canLeave'))).toBeVisible();
+  await capture(phone.page, 'rider-ride/24-scheduled-waiting');
+  const offer = await sendOffer(driver, request.id);
   await expect(phone.getButton(/Juha-Matti/)).toBeVisible();
   await capture(phone.page, 'rider-ride/15-scheduled-offer');
   await phone.getButton(/Juha-Matti/).click();
@@ -118,10 +129,38 @@ test('scheduled ride', async ({accounts, openPhone, t}) => {
   });
   await expect(phone.getText(t('rider.trip.booked'))).toBeVisible();
   await capture(phone.page, 'rider-ride/17-booking');
+  await phone.getButton(t('common.back')).click();
+  await expect(
+    phone.getButton(new RegExp(t('rider.home.nextBooking', {time: ''}))),
+  ).toBeInViewport();
+  await capture(phone.page, 'rider-ride/25-home-with-booking');
 
   await cancelAsDriver(driver, trip.id, 'Autossa on vika');
   await expect(phone.getButton(t('rider.trip.repeat'))).toBeVisible();
   await capture(phone.page, 'rider-ride/18-driver-cancelled');
+});
+
+test('offers that lapse', async ({server, accounts, openPhone, t}) => {
+  const rider = await accounts.createRider();
+  const driver = await accounts.createDriver();
+  const otherDriver = await accounts.createDriver({name: 'Sanna Niemi'});
+  const request = await createRequest(rider);
+  const offer = await sendOffer(driver, request.id);
+  await sendOffer(otherDriver, request.id);
+  const phone = await openPhone({account: rider});
+  await phone.getButton(/Mikko/).click();
+  await driver.api.post('/offers/{offer_id}/withdraw', {
+    path: {offer_id: offer.id},
+  });
+  await expect(phone.getText(t('rider.driver.offerGone'))).toBeVisible();
+  await capture(phone.page, 'rider-ride/26-offer-withdrawn');
+  await phone.getButton(t('rider.driver.backToOffers')).click();
+
+  await server.advanceClock(11);
+  await expect(
+    phone.getText(t('rider.offers.closed.expired.title')),
+  ).toBeVisible();
+  await capture(phone.page, 'rider-ride/27-offers-expired');
 });
 
 test('unconfirmed booking', async ({server, accounts, openPhone, t}) => {
@@ -141,5 +180,8 @@ test('stale position', async ({server, accounts, openPhone, t}) => {
   const phone = await openPhone({account: rider});
   await expect(phone.getButton(t('common.call'))).toBeVisible();
   await phone.updateDevice({isConnected: false});
+  await expect(
+    phone.page.getByRole('heading', {name: /Mikko/}),
+  ).toBeInViewport();
   await capture(phone.page, 'rider-ride/20-stale-position-offline');
 });

@@ -1,4 +1,6 @@
 import type {TFunction} from 'i18next';
+import {POSITIONS} from '../../dev/standIns/positions';
+import {convertToHelsinki} from '../../src/lib/helsinkiTime';
 import {capture} from '../support/capture';
 import {expect, test} from '../support/fixtures';
 import type {Phone} from '../support/phone';
@@ -7,9 +9,26 @@ function getStopButton(phone: Phone, title: string) {
   return phone.getButton(new RegExp(`^${title}: `));
 }
 
-async function captureSheets(phone: Phone, t: TFunction) {
+async function pickTimeTomorrow(phone: Phone, t: TFunction, time: string) {
   await getStopButton(phone, t('rider.time.title')).click();
   await phone.getButton(t('common.time.tomorrow')).click();
+  await phone.page
+    .getByLabel(t('rider.time.timeOfDay'), {exact: true})
+    .fill(time);
+}
+
+/** The minutes until noon on the Saturday before next year's clock change in `month`. */
+function getMinutesUntilClockChange(month: 'March' | 'October') {
+  const lastSunday = convertToHelsinki(Date.now())
+    .add(1, 'year')
+    .month(month)
+    .endOf('month')
+    .day(0);
+  return lastSunday.subtract(1, 'day').hour(12).diff(Date.now(), 'minutes');
+}
+
+async function captureSheets(phone: Phone, t: TFunction) {
+  await pickTimeTomorrow(phone, t, '04:30');
   await capture(phone.page, 'rider-home/07-time');
   await phone.getButton(t('rider.time.confirm')).click();
 
@@ -81,6 +100,61 @@ test('home without location or network', async ({accounts, openPhone, t}) => {
   await phone.getTab(t('common.tabs.Profile')).click();
   await phone.getButton(t('account.profile.savedPlaces')).click();
   await capture(phone.page, 'rider-home/16-no-saved-places');
+});
+
+test('pickup time that spring skips', async ({
+  server,
+  accounts,
+  openPhone,
+  t,
+}) => {
+  await server.advanceClock(getMinutesUntilClockChange('March'));
+  const phone = await openPhone({
+    account: await accounts.createRider(),
+    timezoneId: 'Europe/Stockholm',
+  });
+  await pickTimeTomorrow(phone, t, '03:30');
+  await expect(phone.getText(t('rider.time.skipped'))).toBeVisible();
+  await capture(phone.page, 'rider-home/17-skipped-hour');
+});
+
+test('pickup time that autumn repeats', async ({
+  server,
+  accounts,
+  openPhone,
+  t,
+}) => {
+  await server.advanceClock(getMinutesUntilClockChange('October'));
+  const phone = await openPhone({account: await accounts.createRider()});
+  await pickTimeTomorrow(phone, t, '03:30');
+  await phone.getButton(t('rider.time.confirm')).click();
+  await expect(phone.getText(t('rider.time.repeated'))).toBeVisible();
+  await capture(phone.page, 'rider-home/18-repeated-hour');
+
+  await phone.getButton(t('common.close')).click();
+  await phone.getButton(t('common.time.today')).click();
+  await expect(phone.getText(t('errors.pickup_too_soon'))).toBeVisible();
+  await capture(phone.page, 'rider-home/19-too-soon');
+});
+
+test('request form outside Finland', async ({accounts, openPhone, t}) => {
+  const phone = await openPhone({
+    account: await accounts.createRider(),
+    device: {position: POSITIONS.Tallinn},
+  });
+  await expect(phone.getText(t('errors.outside_finland'))).toBeVisible();
+  await capture(phone.page, 'rider-home/20-outside-finland');
+});
+
+test('request form in Vaasa', async ({accounts, openPhone, t}) => {
+  const phone = await openPhone({
+    account: await accounts.createRider(),
+    device: {position: POSITIONS.Vaasa},
+  });
+  await getStopButton(phone, t('common.destination')).click();
+  await phone.getField(t('common.destination')).fill('flygplats');
+  await expect(phone.getButton(/ km$/).first()).toBeVisible();
+  await capture(phone.page, 'rider-home/21-search-in-swedish');
 });
 
 test('saved places', async ({server, accounts, openPhone, t}) => {

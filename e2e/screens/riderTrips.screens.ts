@@ -1,5 +1,7 @@
+import {cancelAsDriver} from '../support/bookings';
 import {capture} from '../support/capture';
 import {expect, test} from '../support/fixtures';
+import {createTrip} from '../support/rides';
 
 test('trip history', async ({server, accounts, openPhone, t}) => {
   await server.loadDemoData();
@@ -29,6 +31,21 @@ test('trip history', async ({server, accounts, openPhone, t}) => {
   await phone.getButton(t('rider.blocks.unblock')).click();
   await expect(phone.getText(t('rider.blocks.emptyTitle'))).toBeVisible();
   await capture(page, 'rider-trips/06-no-blocked-drivers');
+});
+
+test('cancelled trip', async ({accounts, openPhone, t}) => {
+  const rider = await accounts.createRider();
+  const driver = await accounts.createDriver();
+  await cancelAsDriver(
+    driver,
+    (await createTrip(rider, driver)).id,
+    'Vehicle problem',
+  );
+  const phone = await openPhone({account: rider});
+  await phone.getTab(t('common.tabs.RiderTrips')).click();
+  await phone.getButton(/Mikko/).click();
+  await phone.getText(t('rider.receipt.noCharge')).scrollIntoViewIfNeeded();
+  await capture(phone.page, 'rider-trips/10-cancelled-detail');
 });
 
 test('trip history without trips', async ({accounts, openPhone, t}) => {

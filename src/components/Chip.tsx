@@ -41,7 +41,7 @@ export function Chip({
       style={styles.target}>
       <Row gap="none" style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="chip" color={color}>
+        <Text variant="chip" color={color} maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
         {opensSheet && <Icon name="chevron-down" size={14} color={color} />}

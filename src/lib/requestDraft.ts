@@ -35,7 +35,7 @@ function convertStopToPlace(stop: Schemas['Stop']): Place | null {
 export function buildDraftFromRequest(
   request: Schemas['RiderRequest'],
   now: number,
-): RequestDraft {
+): RequestDraft & {pickup: Place; drop: Place} {
   const {pickupTime, passengers, notes, requiredFeatures} = request;
   return {
     pickup: {

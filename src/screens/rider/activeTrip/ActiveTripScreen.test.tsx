@@ -163,6 +163,21 @@ describe('cancellation by the driver', () => {
     expect(screen.getByText('Waiting for offers…')).toBeOnTheScreen();
   });
 
+  test('is not repeated with one tap an hour past the pickup', async () => {
+    const {server} = await renderActiveTrip();
+
+    await emitEvent(
+      server,
+      'trip:status',
+      buildRiderTrip({
+        ...CANCELLATION,
+        promisedPickupAt: formatTimeFromNow(-61),
+      }),
+    );
+
+    expect(screen.getByRole('button', {name: 'Book again'})).toBeOnTheScreen();
+  });
+
   test('is shown on reconnection', async () => {
     const {server} = await renderActiveTrip();
     await setReachable(server, false);

@@ -1,4 +1,4 @@
-import {canRate} from '../../../lib/riderActivity';
+import {canRate, canRepeat} from '../../../lib/riderActivity';
 import {getServerTime} from '../../../lib/serverClock';
 import {isUnfinished, type RiderTrip} from '../../../lib/trips';
 import type {ScreenProps} from '../../../navigation/types';
@@ -11,10 +11,11 @@ function renderTrip(trip: RiderTrip) {
   if (isUnfinished(trip)) {
     return <UnfinishedTrip trip={trip} />;
   }
-  if (trip.status === 'cancelledByDriver') {
+  const now = getServerTime();
+  if (canRepeat(trip, now)) {
     return <DriverCancelled trip={trip} />;
   }
-  const routeName = canRate(trip, getServerTime()) ? 'Rate' : 'TripDetail';
+  const routeName = canRate(trip, now) ? 'Rate' : 'TripDetail';
   return <TripRedirect routeName={routeName} tripId={trip.id} />;
 }
 

@@ -9,6 +9,7 @@ import {Text} from '../../../components/Text';
 import {TripProgress} from '../../../components/TripStatusViews';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {useHasPassed} from '../../../hooks/useServerTime';
 import {shortenLabel} from '../../../lib/stops';
 import type {RiderTrip} from '../../../lib/trips';
@@ -57,6 +58,7 @@ function ActiveHeading({trip}: {trip: RiderTrip}) {
 export function UnfinishedTrip({trip}: {trip: RiderTrip}) {
   const {t} = useTranslation();
   const {formatPrice} = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const isActive = useHasPassed(trip.activeFrom) || trip.status !== 'assigned';
   useAnnouncement(t(`common.tripStatus.${isActive ? trip.status : 'booked'}`));
 
@@ -85,7 +87,7 @@ export function UnfinishedTrip({trip}: {trip: RiderTrip}) {
       />
       <Card variant="inset">
         <Row gap="md">
-          <Icon name="wallet-outline" color="accent" />
+          {!isNarrow && <Icon name="wallet-outline" color="accent" />}
           <Column fill>
             <Text>{t('rider.trip.payInCar')}</Text>
           </Column>

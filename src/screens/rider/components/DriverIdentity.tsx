@@ -5,6 +5,7 @@ import {Avatar} from '../../../components/Avatar';
 import {Column, Row} from '../../../components/Layout';
 import {RatingLabel} from '../../../components/RatingLabel';
 import {Text} from '../../../components/Text';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {spacing} from '../../../theme/tokens';
 
 const MIN_IDENTITY_WIDTH = 150;
@@ -22,12 +23,13 @@ export function DriverIdentity({
   trailing,
 }: DriverIdentityProps) {
   const {fontScale} = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   return (
-    <Row wrap justify="flex-end">
+    <Row wrap justify={isNarrow ? 'flex-start' : 'flex-end'}>
       <Row
         gap="md"
         style={[styles.identity, {flexBasis: MIN_IDENTITY_WIDTH * fontScale}]}>
-        <Avatar name={driver.firstName} />
+        {!isNarrow && <Avatar name={driver.firstName} />}
         <Column fill>
           <Row wrap style={styles.name}>
             <Text variant="heading">{driver.firstName}</Text>

@@ -10,6 +10,8 @@ export const STOP_TITLE_KEYS = {
   drop: 'common.destination',
 } as const;
 
+/** The same limit as in a text field. */
+const MAX_FONT_SCALE = 1.5;
 const VARIANTS = {filled: 'heading', empty: 'lead'} as const;
 const COMPACT_VARIANTS = {filled: 'label', empty: 'body'} as const;
 
@@ -35,7 +37,6 @@ export function StopButton({
   const title = t(STOP_TITLE_KEYS[stop]);
   const text = label ?? placeholder ?? t(`rider.home.enter.${stop}`);
   const variants = isCompact ? COMPACT_VARIANTS : VARIANTS;
-  const maxFontSizeMultiplier = isCompact ? 1.4 : 2;
   return (
     <Touchable
       aria-label={`${title}: ${text}`}
@@ -44,12 +45,13 @@ export function StopButton({
       <Text
         variant="caption"
         color="secondary"
-        maxFontSizeMultiplier={maxFontSizeMultiplier}>
+        maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {title}
       </Text>
       <Text
         variant={label ? variants.filled : variants.empty}
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        numberOfLines={isCompact && label ? 1 : undefined}
         color={label ? 'text' : 'secondary'}>
         {text}
       </Text>

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useAcceptOffer, type RiderOffer} from '../../../api/offers';
 import type {RiderRequest} from '../../../api/requests';
 import {Button} from '../../../components/Button';
@@ -27,8 +26,12 @@ export function AcceptOfferBar({offer, request}: AcceptOfferBarProps) {
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
-  const price = useFormatter().formatPrice(offer.priceCents);
+  const {formatPrice, formatDayAndTime} = useFormatter();
+  const price = formatPrice(offer.priceCents);
   const arrival = useArrivalText(offer.etaMin, request.pickupTime);
+  const pickupText = request.pickupTime
+    ? formatDayAndTime(request.pickupTime)
+    : arrival.long;
   const [isConfirming, setIsConfirming] = useState(false);
   const [hasAgreed, setHasAgreed] = useState(false);
 
@@ -51,8 +54,10 @@ export function AcceptOfferBar({offer, request}: AcceptOfferBarProps) {
   return (
     <Row gap="md" wrap>
       <Column>
-        <Text variant="title">{price}</Text>
-        <Text variant="caption" color="secondary">
+        <Text variant="title" maxFontSizeMultiplier={1.4}>
+          {price}
+        </Text>
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.4}>
           {arrival.long}
         </Text>
       </Column>
@@ -60,7 +65,6 @@ export function AcceptOfferBar({offer, request}: AcceptOfferBarProps) {
         label={t('rider.accept.button')}
         disabled={!isOnline}
         fill
-        style={styles.button}
         onPress={() => {
           acceptance.reset();
           setIsConfirming(true);
@@ -70,7 +74,7 @@ export function AcceptOfferBar({offer, request}: AcceptOfferBarProps) {
         isVisible={isConfirming}
         icon="car-sport-outline"
         title={t('rider.accept.title', {price})}
-        body={`${offer.driver.firstName} · ${arrival.long}\n${t('rider.accept.body')}`}
+        body={`${offer.driver.firstName} · ${pickupText}\n${t('rider.accept.body')}`}
         action={{
           label: t('rider.accept.confirm'),
           disabled: !isOnline || (offer.requiresPriceAgreement && !hasAgreed),
@@ -95,5 +99,3 @@ export function AcceptOfferBar({offer, request}: AcceptOfferBarProps) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({button: {flexShrink: 1}});

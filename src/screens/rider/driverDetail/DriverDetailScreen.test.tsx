@@ -103,6 +103,21 @@ describe('acceptance', () => {
     expect(server.getRequests('post', ACCEPT_PATH)).toEqual([]);
   });
 
+  test('of a scheduled request names the day', async () => {
+    await renderOffers({
+      request: {
+        pickupTime: '2027-01-20T02:30:00Z',
+        expiresAt: '2027-01-20T02:00:00Z',
+      },
+      offers: [{}],
+    });
+    await pressControl(/Mikko/);
+
+    await pressControl('Accept offer');
+
+    expect(screen.getByText(/Mikko · Wed 20 Jan 04:30/)).toBeOnTheScreen();
+  });
+
   test('leaves only Home behind the trip', async () => {
     await renderDriverDetail();
     await pressControl('Accept offer');

@@ -15,18 +15,22 @@ import {Screen} from '../../../components/Screen';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {FeatureTags} from '../../../components/VehicleFeatures';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {useHasPassed} from '../../../hooks/useServerTime';
 import type {ScreenProps} from '../../../navigation/types';
 import {AcceptOfferBar} from './AcceptOfferBar';
 
 function DriverHeading({profile}: {profile: DriverProfile}) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row gap="lg">
-      <Avatar name={profile.firstName} size={72} />
+      {!isNarrow && <Avatar name={profile.firstName} size={72} />}
       <Column fill align="flex-start" gap="xs">
         <Column>
-          <Text variant="title">{profile.firstName}</Text>
+          <Text variant="title" maxFontSizeMultiplier={1.4}>
+            {profile.firstName}
+          </Text>
           <Text color="secondary">{profile.companyName}</Text>
         </Column>
         <Tag

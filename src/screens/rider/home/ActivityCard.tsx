@@ -2,8 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import Animated, {FadeInDown} from 'react-native-reanimated';
+import {useOffers} from '../../../api/offers';
+import type {RiderRequest} from '../../../api/requests';
 import {ListRow} from '../../../components/ListRow';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {shortenLabel} from '../../../lib/stops';
 import {createStyleHook} from '../../../theme/ThemeContext';
 import {radii, spacing} from '../../../theme/tokens';
 import {useRiderActivity} from '../hooks/useRiderActivity';
@@ -16,6 +19,26 @@ function ActivityRow(props: ComponentProps<typeof ListRow>) {
   );
 }
 
+function OpenRequestRow({request}: {request: RiderRequest}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const offers = useOffers(request.id).data ?? [];
+  const count = offers.filter(offer => offer.status === 'sent').length;
+  const destination = shortenLabel(request.dropLabel);
+  return (
+    <ActivityRow
+      icon="pricetags-outline"
+      title={t('rider.home.openRequest')}
+      subtitle={
+        count > 0
+          ? `${t('rider.offers.count', {count})} · ${destination}`
+          : destination
+      }
+      onPress={() => navigation.navigate('Offers', {requestId: request.id})}
+    />
+  );
+}
+
 /** Leads to the open request, and to the active trip or else the next booking. */
 export function ActivityCard() {
   const {t} = useTranslation();
@@ -25,16 +48,7 @@ export function ActivityCard() {
   const trip = activeTrip ?? nextBooking;
   return (
     <>
-      {openRequest && (
-        <ActivityRow
-          icon="pricetags-outline"
-          title={t('rider.home.openRequest')}
-          subtitle={openRequest.dropLabel}
-          onPress={() =>
-            navigation.navigate('Offers', {requestId: openRequest.id})
-          }
-        />
-      )}
+      {openRequest && <OpenRequestRow request={openRequest} />}
       {trip && (
         <ActivityRow
           icon={activeTrip ? 'car-sport' : 'calendar-outline'}
@@ -45,7 +59,7 @@ export function ActivityCard() {
                   time: formatPickupTime(trip.pickupTime),
                 })
           }
-          subtitle={trip.drop.label}
+          subtitle={shortenLabel(trip.drop.label)}
           onPress={() => navigation.navigate('ActiveTrip', {tripId: trip.id})}
         />
       )}

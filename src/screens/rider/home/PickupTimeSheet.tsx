@@ -3,11 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ChipGroup} from '../../../components/Chip';
 import {Column} from '../../../components/Layout';
-import {ChoiceRow} from '../../../components/ListRow';
+import {ListRow} from '../../../components/ListRow';
 import {Notice} from '../../../components/Notice';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {useServices} from '../../../context/ServicesContext';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {useServerTime} from '../../../hooks/useServerTime';
 import {isPhoneInHelsinkiTime} from '../../../lib/helsinkiTime';
@@ -19,35 +20,36 @@ import {
   suggestPickupTime,
 } from '../../../lib/pickupTime';
 
+const SEASON_ICONS = {
+  summerTime: 'sunny-outline',
+  winterTime: 'snow-outline',
+} as const;
+
 interface RepeatedHourChoiceProps {
+  /** The summer time reading first. */
   instants: string[];
-  value: string | undefined;
-  onChange: (instant: string) => void;
+  onSelect: (instant: string) => void;
 }
 
-function RepeatedHourChoice({
-  instants,
-  value,
-  onChange,
-}: RepeatedHourChoiceProps) {
+function RepeatedHourChoice({instants, onSelect}: RepeatedHourChoiceProps) {
   const {t} = useTranslation();
   const {formatTime} = useFormatter();
+  const question = t('rider.time.repeated');
+  useAnnouncement(question);
   return (
-    <Column role="radiogroup">
-      <Notice tone="warning" message={t('rider.time.repeated')} />
-      {instants.map((instant, index) => (
-        <ChoiceRow
-          key={instant}
-          title={t(
-            index === 0 ? 'rider.time.summerTime' : 'rider.time.winterTime',
-            {
-              time: formatTime(instant),
-            },
-          )}
-          isChecked={instant === value}
-          onPress={() => onChange(instant)}
-        />
-      ))}
+    <Column gap="sm">
+      <Text color="secondary">{question}</Text>
+      {instants.map((instant, index) => {
+        const season = index === 0 ? 'summerTime' : 'winterTime';
+        return (
+          <ListRow
+            key={instant}
+            icon={SEASON_ICONS[season]}
+            title={t(`rider.time.${season}`, {time: formatTime(instant)})}
+            onPress={() => onSelect(instant)}
+          />
+        );
+      })}
     </Column>
   );
 }
@@ -71,19 +73,38 @@ export function PickupTimeSheet({
   const [wallTime, setWallTime] = useState(
     convertToWallTime(value ?? suggestPickupTime(now)),
   );
-  const [chosenInstant, setChosenInstant] = useState(value);
+  const [isChoosingHour, setIsChoosingHour] = useState(false);
 
   const instants = findInstants(wallTime);
-  const pickupTime =
-    instants.length === 1
-      ? instants[0]
-      : instants.find(instant => instant === chosenInstant);
-  const leadTimeError = pickupTime && findLeadTimeError(pickupTime, now);
+  const bookableInstants = instants.filter(
+    instant => !findLeadTimeError(instant, now),
+  );
+  const pickupTime = bookableInstants[0];
+  const leadTimeError =
+    !pickupTime && instants[0] && findLeadTimeError(instants[0], now);
   const days = listBookableDays(now).map(day => ({
     value: convertToWallTime(day).day,
     label: formatDay(day),
   }));
 
+  function confirmTime(): void {
+    if (bookableInstants.length > 1) {
+      setIsChoosingHour(true);
+    } else if (pickupTime) {
+      onConfirm(pickupTime);
+    }
+  }
+
+  if (isChoosingHour) {
+    return (
+      <Sheet
+        isVisible
+        title={t('rider.time.title')}
+        onClose={() => setIsChoosingHour(false)}>
+        <RepeatedHourChoice instants={instants} onSelect={onConfirm} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       isVisible
@@ -99,15 +120,17 @@ export function PickupTimeSheet({
           )}
           <Button
             label={t('rider.time.confirm')}
-            disabled={!pickupTime || !!leadTimeError}
-            onPress={() => pickupTime && onConfirm(pickupTime)}
+            disabled={!pickupTime}
+            onPress={confirmTime}
           />
-          <Button
-            variant="secondary"
-            icon="flash-outline"
-            label={t('rider.time.leaveNow')}
-            onPress={() => onConfirm(null)}
-          />
+          {(value !== null || leadTimeError === 'pickup_too_soon') && (
+            <Button
+              variant="secondary"
+              icon="flash-outline"
+              label={t('rider.time.leaveNow')}
+              onPress={() => onConfirm(null)}
+            />
+          )}
         </>
       }>
       <ChipGroup
@@ -124,13 +147,6 @@ export function PickupTimeSheet({
         <Text color="secondary" align="center">
           {t('rider.time.finnishTime')}
         </Text>
-      )}
-      {instants.length > 1 && (
-        <RepeatedHourChoice
-          instants={instants}
-          value={pickupTime}
-          onChange={setChosenInstant}
-        />
       )}
     </Sheet>
   );

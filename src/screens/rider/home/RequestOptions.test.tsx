@@ -86,8 +86,21 @@ describe('time sheet', () => {
     await renderRiderHome();
 
     await pickTime('Tomorrow', '03:30');
+    await pressControl('Set pickup time');
 
-    expect(getConfirmButton()).toBeDisabled();
+    expect(screen.getByText(/this time comes twice/)).toBeOnTheScreen();
+  });
+
+  test('takes the second reading of a repeated time when the first is too soon', async () => {
+    jest.setSystemTime(new Date('2027-10-31T00:15:00Z'));
+    const {server} = await renderRiderHome();
+
+    await pickTime('Today', '03:30');
+    await pressControl('Set pickup time');
+
+    expect(await sendRequest(server)).toMatchObject({
+      pickupTime: '2027-10-31T01:30:00.000Z',
+    });
   });
 
   test.each([
@@ -98,8 +111,8 @@ describe('time sheet', () => {
     const {server} = await renderRiderHome();
 
     await pickTime('Tomorrow', '03:30');
-    await pressControl(choice, 'radio');
     await pressControl('Set pickup time');
+    await pressControl(new RegExp(choice));
 
     expect(await sendRequest(server)).toMatchObject({pickupTime});
   });
@@ -110,6 +123,7 @@ describe('time sheet', () => {
     await pickTime('Today', '12:30');
 
     expect(screen.getByText(/or choose Now/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Now')).toBeOnTheScreen();
     expect(getConfirmButton()).toBeDisabled();
   });
 

@@ -112,6 +112,7 @@ test('the locate button returns a chosen pickup to the phone', async () => {
   await pressControl(/^Pickup: /);
   await typeSearch('Pickup', 'hämeen');
   await pressControl(/^Hämeenkatu 1/);
+  await pressControl('Back');
 
   await pressControl('Pick me up at my location');
 
@@ -135,6 +136,15 @@ describe('destination shortcuts', () => {
     await pressControl('Go to Fleminginkatu 5');
 
     expect(screen.getByText(HOME_PLACE.label)).toBeOnTheScreen();
+  });
+
+  test('the pickup is not among them', async () => {
+    const pickup = {...HOME_PLACE, label: 'Mannerheimintie 1, Helsinki'};
+    await renderRiderHome({records: {recentDestinations: [pickup]}});
+
+    expect(
+      screen.queryByRole('button', {name: /^Go to /}),
+    ).not.toBeOnTheScreen();
   });
 
   test('a recent destination that is also saved shows once', async () => {
@@ -228,6 +238,14 @@ describe('activity card', () => {
     await pressControl(/Your request is open/);
 
     expect(screen.getByText('Waiting for offers…')).toBeOnTheScreen();
+  });
+
+  test('counts the offers that can be accepted', async () => {
+    await renderOffers({offers: [{}, {}, {status: 'withdrawn'}]});
+
+    await pressControl('Back');
+
+    expect(screen.getByText(/^2 offers · /)).toBeOnTheScreen();
   });
 
   test('leads to the active trip', async () => {

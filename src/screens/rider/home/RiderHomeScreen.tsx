@@ -49,6 +49,7 @@ export function RiderHomeScreen() {
           padding={padding}
         />
       )}
+      footer={<RequestButton pickup={pickup} drop={drop} />}
       mapButton={
         <IconButton
           variant="floating"
@@ -94,9 +95,8 @@ export function RiderHomeScreen() {
           onLocate={selectCurrentLocation}
         />
       )}
-      {!drop && <DestinationShortcuts />}
+      {!drop && <DestinationShortcuts pickup={pickup} />}
       <RequestOptions />
-      <RequestButton pickup={pickup} drop={drop} />
       <LocationAccessDialog {...currentPlace.dialogProps} />
     </MapScreen>
   );

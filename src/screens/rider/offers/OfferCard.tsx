@@ -9,6 +9,7 @@ import {Row} from '../../../components/Layout';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {spacing} from '../../../theme/tokens';
 import {DriverIdentity} from '../components/DriverIdentity';
 import {useArrivalText} from './useArrivalText';
@@ -31,6 +32,7 @@ export const OfferCard = memo(function OfferCardContent({
   const {t} = useTranslation();
   const {formatPrice} = useFormatter();
   const arrival = useArrivalText(offer.etaMin, pickupTime);
+  const isNarrow = useIsNarrowScreen();
   const {driver} = offer;
 
   return (
@@ -40,18 +42,20 @@ export const OfferCard = memo(function OfferCardContent({
           driver={driver}
           subtitle={driver.companyName}
           trailing={
-            <Text variant="title">{formatPrice(offer.priceCents)}</Text>
+            <Text variant="title" maxFontSizeMultiplier={1.4}>
+              {formatPrice(offer.priceCents)}
+            </Text>
           }
         />
         <Divider />
         <Row wrap>
           <Row gap="xs" style={styles.details}>
-            <Icon name="time-outline" size={16} color="accent" />
+            {!isNarrow && <Icon name="time-outline" size={16} color="accent" />}
             <Text color="secondary">
               <Text variant="label">{arrival.short}</Text>
               <Text
                 variant="caption"
-                color="secondary">{` · ${offer.vehicle.model}`}</Text>
+                color="secondary">{`${isNarrow ? '\n' : ' · '}${offer.vehicle.model}`}</Text>
             </Text>
           </Row>
           {isCheapest && (
@@ -63,7 +67,9 @@ export const OfferCard = memo(function OfferCardContent({
           <Row wrap>
             {driver.onTimePercent !== null && (
               <Row gap="xs" style={styles.details}>
-                <Icon name="checkmark-done" size={16} color="success" />
+                {!isNarrow && (
+                  <Icon name="checkmark-done" size={16} color="success" />
+                )}
                 <Text variant="caption" color="secondary">
                   {t('rider.offers.punctuality', {
                     onTime: driver.onTimePercent,

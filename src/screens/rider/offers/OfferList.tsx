@@ -6,7 +6,10 @@ import Animated, {LinearTransition} from 'react-native-reanimated';
 import type {RiderOffer} from '../../../api/offers';
 import type {RiderRequest} from '../../../api/requests';
 import {ChipGroup} from '../../../components/Chip';
-import {Column} from '../../../components/Layout';
+import {Countdown} from '../../../components/Countdown';
+import {Column, Row} from '../../../components/Layout';
+import {Text} from '../../../components/Text';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {
   findBestOffer,
   OFFER_SORTS,
@@ -27,6 +30,7 @@ interface OfferListProps {
 export function OfferList({request, offers, empty}: OfferListProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowScreen();
   const [sort, setSort] = useState<OfferSort>('price');
   const cheapestOffer = findBestOffer(offers, 'price');
   // Every offer on a scheduled request promises the same pickup time.
@@ -44,9 +48,18 @@ export function OfferList({request, offers, empty}: OfferListProps) {
     [navigation],
   );
 
+  // On a narrow screen the summary would push every offer out of view, so it follows them. The
+  // countdown takes its position, because the screen's header has no room for it.
+  const summary = <RequestSummary request={request} />;
   const header = (
     <Column gap="md" style={styles.header}>
-      <RequestSummary request={request} />
+      {isNarrow ? (
+        <Row>
+          <Countdown deadline={request.expiresAt} />
+        </Row>
+      ) : (
+        summary
+      )}
       {offers.length > 0 && (
         <ChipStrip>
           <ChipGroup
@@ -59,6 +72,20 @@ export function OfferList({request, offers, empty}: OfferListProps) {
           />
         </ChipStrip>
       )}
+    </Column>
+  );
+  const footer = (
+    <Column gap="md">
+      {offers.length > 0 && (
+        <Text
+          variant="caption"
+          color="secondary"
+          align="center"
+          style={styles.hint}>
+          {t('rider.offers.moreMayArrive')}
+        </Text>
+      )}
+      {isNarrow && summary}
     </Column>
   );
 
@@ -77,6 +104,7 @@ export function OfferList({request, offers, empty}: OfferListProps) {
       )}
       itemLayoutAnimation={LinearTransition}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
     />
@@ -85,6 +113,7 @@ export function OfferList({request, offers, empty}: OfferListProps) {
 
 const styles = StyleSheet.create({
   header: {marginBottom: spacing.xs},
+  hint: {marginTop: spacing.xs},
   content: {
     flexGrow: 1,
     gap: spacing.sm,

@@ -20,6 +20,7 @@ import {
 } from '../../../../dev/jest/interactions';
 import {advanceTime, renderApp} from '../../../../dev/jest/renderApp';
 import {getLastBody, renderOffers} from '../../../../dev/jest/riderScenarios';
+import type {RiderRequest} from '../../../api/requests';
 
 describe('while waiting', () => {
   test('shows a 10:00 countdown', async () => {
@@ -56,16 +57,10 @@ describe('while waiting', () => {
     expect(screen.getByText(/No driver is nearby right now/)).toBeOnTheScreen();
   });
 
-  test('moves the request to the proposed later time', async () => {
-    const {server} = await renderOffers({request: {reachedDriverCount: 0}});
+  test('says that the app can be closed for a scheduled request', async () => {
+    await renderOffers({request: {pickupTime: formatTimeFromNow(120)}});
 
-    await pressControl('Book for 13:15 instead');
-    await pressControl('Request offers');
-
-    expect(server.rider.requests).toMatchObject([
-      {status: 'cancelled'},
-      {status: 'open', pickupTime: '2027-01-15T11:15:00.000Z'},
-    ]);
+    expect(screen.getByText(/You can close the app/)).toBeOnTheScreen();
   });
 
   test('explains notifications while they have not been asked for', async () => {
@@ -74,6 +69,65 @@ describe('while waiting', () => {
     expect(
       screen.getByRole('button', {name: /notifications/i}),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('the later time proposed when nobody is near', () => {
+  const PROPOSAL = 'Request for 13:15 instead';
+
+  function renderNobodyNear(request: Partial<RiderRequest> = {}) {
+    return renderOffers({request: {reachedDriverCount: 0, ...request}});
+  }
+
+  test('replaces the request with one tap', async () => {
+    const {server} = await renderNobodyNear();
+
+    await pressControl(PROPOSAL);
+
+    expect(server.rider.requests).toMatchObject([
+      {status: 'cancelled'},
+      {status: 'open', pickupTime: '2027-01-15T11:15:00.000Z'},
+    ]);
+    expect(screen.getByText(/Today 13:15/)).toBeOnTheScreen();
+  });
+
+  test('does not show the cancellation while the new request is pending', async () => {
+    const {server} = await renderNobodyNear();
+    server.handle('post', '/requests', () => new Promise(() => {}));
+
+    await pressControl(PROPOSAL);
+
+    expect(screen.queryByText('Request cancelled')).not.toBeOnTheScreen();
+  });
+
+  test('sends no new request when the cancellation fails', async () => {
+    const {server} = await renderNobodyNear();
+    server.failNext('post', '/requests/{request_id}/cancel', NETWORK_FAILURE);
+
+    await pressControl(PROPOSAL);
+
+    expect(screen.getByText(/Check your connection/)).toBeOnTheScreen();
+    expect(server.getRequests('post', '/requests')).toEqual([]);
+  });
+
+  test('is left in the request form when the new request fails', async () => {
+    const {server} = await renderNobodyNear();
+    server.failNext('post', '/requests', NETWORK_FAILURE);
+
+    await pressControl(PROPOSAL);
+
+    expect(
+      screen.getByRole('button', {name: /^Pickup time: Today 13:15/}),
+    ).toBeOnTheScreen();
+  });
+
+  test('is absent for a pickup five days ahead', async () => {
+    await renderNobodyNear({
+      pickupTime: '2027-01-20T02:30:00Z',
+      expiresAt: '2027-01-20T02:00:00Z',
+    });
+
+    expect(screen.queryByText(/^Request for /)).not.toBeOnTheScreen();
   });
 });
 

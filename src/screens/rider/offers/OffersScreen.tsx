@@ -8,6 +8,7 @@ import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
 import {useServices} from '../../../context/ServicesContext';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {useHasPassed} from '../../../hooks/useServerTime';
 import type {ScreenProps} from '../../../navigation/types';
 import {useSocketEvent} from '../../../socket/SocketProvider';
@@ -16,12 +17,15 @@ import {CancelRequestButton} from './CancelRequestButton';
 import {ClosedRequest} from './ClosedRequest';
 import {OfferList} from './OfferList';
 import {WaitingForOffers} from './WaitingForOffers';
+import {usePostponeRequest} from './usePostponeRequest';
 
 function RequestOffers({request}: {request: RiderRequest}) {
   const {t} = useTranslation();
   const {haptics} = useServices();
   const offersQuery = useOffers(request.id);
   const hasExpired = useHasPassed(request.expiresAt);
+  const postponement = usePostponeRequest(request);
+  const isNarrow = useIsNarrowScreen();
   const offers = offersQuery.data ?? [];
   const sentOffers = offers.filter(offer => offer.status === 'sent');
   const countText =
@@ -31,18 +35,22 @@ function RequestOffers({request}: {request: RiderRequest}) {
   useAnnouncement(countText);
   useSocketEvent('offer:new', () => haptics.trigger('success'));
 
-  if (hasExpired || request.status !== 'open') {
+  const isClosed = hasExpired || request.status !== 'open';
+  // A postponement cancels this request before it opens the next one.
+  if (isClosed && !postponement.isPending) {
     const hadOffers = offers.some(offer => offer.status !== 'withdrawn');
     return <ClosedRequest request={request} hadOffers={hadOffers} />;
   }
-  const waiting = <WaitingForOffers request={request} />;
+  const waiting = (
+    <WaitingForOffers request={request} postponement={postponement} />
+  );
   return (
     <Screen
       isScrollable={false}
       header={
         <Header
           title={countText ?? t('rider.offers.title')}
-          trailing={<Countdown deadline={request.expiresAt} />}
+          trailing={!isNarrow && <Countdown deadline={request.expiresAt} />}
         />
       }
       footer={<CancelRequestButton request={request} />}>

@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
-  clamp,
   Easing,
   useAnimatedStyle,
   useSharedValue,
@@ -25,13 +24,13 @@ const DRIVER_DOTS = [
 ];
 const ROTATION_DURATION_MS = 16_000;
 
-/** Rings around a taxi, with an orbiting dot for each of the first drivers reached. */
+/** Rings around a taxi, with an orbiting dot for each of the first drivers reached. A short screen omits it. */
 export function Radar({driverCount}: {driverCount: number}) {
   const {colors} = useTheme();
   const {height, fontScale} = useWindowDimensions();
   const reservedHeight =
     RESERVED_HEIGHTS[driverCount > 0 ? 'reached' : 'nobodyNear'];
-  const size = clamp(height - reservedHeight * fontScale, MIN_SIZE, MAX_SIZE);
+  const size = Math.min(height - reservedHeight * fontScale, MAX_SIZE);
   const degrees = useSharedValue(0);
   const orbitStyle = useAnimatedStyle(() => ({
     transform: [{rotate: `${degrees.get()}deg`}],
@@ -41,6 +40,9 @@ export function Radar({driverCount}: {driverCount: number}) {
     degrees.set(withRepeat(withTiming(360, timing), -1));
   }, [degrees]);
 
+  if (size < MIN_SIZE) {
+    return null;
+  }
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={VIEW_BOX}>

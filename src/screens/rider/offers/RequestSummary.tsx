@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {usePriceContext, type RiderRequest} from '../../../api/requests';
 import {Card, Divider} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
@@ -10,29 +10,52 @@ import {FeatureTags} from '../../../components/VehicleFeatures';
 import {useFormatter} from '../../../hooks/useFormatter';
 import {spacing} from '../../../theme/tokens';
 
+const MIN_WIDTH_FOR_TWO_COLUMNS = 360;
+
+function RouteAndDetails({request}: {request: RiderRequest}) {
+  const {t} = useTranslation();
+  const {formatPickupTime} = useFormatter();
+  const {width, fontScale} = useWindowDimensions();
+  const route = (
+    <RouteTimeline pickup={request.pickupLabel} drop={request.dropLabel} />
+  );
+  const details = [
+    formatPickupTime(request.pickupTime),
+    t('common.passengers', {count: request.passengers}),
+  ];
+
+  if (width / fontScale < MIN_WIDTH_FOR_TWO_COLUMNS) {
+    return (
+      <>
+        {route}
+        <Text variant="caption" color="secondary">
+          {details.join(' · ')}
+        </Text>
+      </>
+    );
+  }
+  return (
+    <Row>
+      <Column fill>{route}</Column>
+      <Column gap="xs" style={styles.details}>
+        {details.map(detail => (
+          <Text key={detail} variant="caption" color="secondary" align="right">
+            {detail}
+          </Text>
+        ))}
+      </Column>
+    </Row>
+  );
+}
+
 export function RequestSummary({request}: {request: RiderRequest}) {
   const {t} = useTranslation();
-  const {formatPickupTime, formatPriceRange} = useFormatter();
+  const {formatPriceRange} = useFormatter();
   const usualRange = usePriceContext(request.id).data?.usualRange;
 
   return (
     <Card variant="inset" style={styles.card}>
-      <Row wrap>
-        <Column style={styles.route}>
-          <RouteTimeline
-            pickup={request.pickupLabel}
-            drop={request.dropLabel}
-          />
-        </Column>
-        <Column gap="xs" align="flex-end" style={styles.details}>
-          <Text variant="caption" color="secondary" align="right">
-            {formatPickupTime(request.pickupTime)}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {t('common.passengers', {count: request.passengers})}
-          </Text>
-        </Column>
-      </Row>
+      <RouteAndDetails request={request} />
       {request.requiredFeatures.length > 0 && (
         <Row gap="xs" wrap>
           <FeatureTags features={request.requiredFeatures} />
@@ -61,6 +84,5 @@ export function RequestSummary({request}: {request: RiderRequest}) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.sm},
-  route: {flexGrow: 1, flexBasis: 160},
-  details: {flexShrink: 1, marginLeft: 'auto'},
+  details: {maxWidth: '40%'},
 });

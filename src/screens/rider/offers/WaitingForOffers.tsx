@@ -3,50 +3,68 @@ import {StyleSheet} from 'react-native';
 import type {RiderRequest} from '../../../api/requests';
 import {Button} from '../../../components/Button';
 import {Column} from '../../../components/Layout';
-import {ErrorNotice} from '../../../components/Notice';
+import {ErrorNotice, Notice} from '../../../components/Notice';
 import {NotificationPrompt} from '../../../components/NotificationPrompt';
 import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {findLeadTimeError, suggestPickupTime} from '../../../lib/pickupTime';
+import {suggestPickupTime} from '../../../lib/pickupTime';
 import {getServerTime} from '../../../lib/serverClock';
+import {useIsOnline} from '../../../socket/SocketProvider';
 import {spacing} from '../../../theme/tokens';
 import {Radar} from './Radar';
-import {useReviseRequest} from './useReviseRequest';
+import type {Postponement} from './usePostponeRequest';
 
-function LaterTimeProposal({request}: {request: RiderRequest}) {
+/** A request that stays open longer than this gains nothing from a pickup an hour later. */
+const MAX_TIME_LEFT_FOR_PROPOSAL_MS = 12 * 60 * 60_000;
+
+interface WaitingForOffersProps {
+  request: RiderRequest;
+  postponement: Postponement;
+}
+
+function LaterTimeProposal({request, postponement}: WaitingForOffersProps) {
   const {t} = useTranslation();
   const {formatTime} = useFormatter();
-  const {reviseRequest, isPending, error} = useReviseRequest(request);
-  const now = getServerTime();
+  const isOnline = useIsOnline();
   const pickupTime = suggestPickupTime(
-    request.pickupTime ? Date.parse(request.pickupTime) : now,
+    request.pickupTime ? Date.parse(request.pickupTime) : getServerTime(),
   );
-  if (findLeadTimeError(pickupTime, now)) {
-    return null;
-  }
   return (
-    <>
+    <Column gap="sm">
       <Button
         variant="secondary"
         icon="time-outline"
-        label={t('rider.offers.bookLater', {time: formatTime(pickupTime)})}
-        isLoading={isPending}
-        onPress={() => reviseRequest({pickupTime})}
+        label={t('rider.offers.postpone', {time: formatTime(pickupTime)})}
+        disabled={!isOnline}
+        isLoading={postponement.isPending}
+        onPress={() => postponement.mutate(pickupTime)}
       />
-      <ErrorNotice error={error} />
-    </>
+      <ErrorNotice error={postponement.error} />
+      <Text variant="caption" color="secondary" align="center">
+        {t('rider.offers.postponeHint')}
+      </Text>
+    </Column>
   );
 }
 
-export function WaitingForOffers({request}: {request: RiderRequest}) {
+export function WaitingForOffers({
+  request,
+  postponement,
+}: WaitingForOffersProps) {
   const {t} = useTranslation();
   const count = request.reachedDriverCount;
+  const timeLeftMs = Date.parse(request.expiresAt) - getServerTime();
+  const hasProposal = count === 0 && timeLeftMs < MAX_TIME_LEFT_FOR_PROPOSAL_MS;
   return (
     <Column gap="lg" justify="center" style={styles.container}>
       <Column gap="md" align="center">
         <Radar driverCount={count} />
         <Column gap="xs">
-          <Text variant="title" align="center" role="heading">
+          <Text
+            variant="title"
+            align="center"
+            role="heading"
+            maxFontSizeMultiplier={1.4}>
             {t('rider.offers.waiting')}
           </Text>
           <Text color="secondary" align="center">
@@ -56,7 +74,16 @@ export function WaitingForOffers({request}: {request: RiderRequest}) {
           </Text>
         </Column>
       </Column>
-      {count === 0 && <LaterTimeProposal request={request} />}
+      {hasProposal && (
+        <LaterTimeProposal request={request} postponement={postponement} />
+      )}
+      {request.pickupTime && (
+        <Notice
+          tone="neutral"
+          icon="mail-outline"
+          message={t('rider.offers.canLeave')}
+        />
+      )}
       <NotificationPrompt />
     </Column>
   );

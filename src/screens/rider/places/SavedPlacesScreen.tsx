@@ -41,12 +41,12 @@ export function SavedPlacesScreen({navigation}: ScreenProps<'SavedPlaces'>) {
               <Text color="secondary">{t('places.saved.intro')}</Text>
             )}
             <ListSection>
-              {saved.map(({key, title, icon, place}) => (
+              {saved.map(({key, title, subtitle, icon}) => (
                 <ListRow
                   key={key}
                   icon={icon}
                   title={title}
-                  subtitle={place.label}
+                  subtitle={subtitle}
                   trailing={
                     <IconButton
                       variant="plain"

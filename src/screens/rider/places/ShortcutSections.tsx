@@ -19,14 +19,14 @@ export function ShortcutSections({
     section => (
       <Fragment key={section}>
         <SectionTitle title={t(`places.${section}.title`)} />
-        {shortcuts[section].map(({key, title, icon, place}) => (
+        {shortcuts[section].map(({key, title, subtitle, icon, place}) => (
           <Row key={key} gap="none">
             <Column fill>
               <ListRow
                 icon={icon}
                 tone="neutral"
                 title={title}
-                subtitle={place.label}
+                subtitle={subtitle}
                 trailing={false}
                 onPress={() => onSelect(place)}
               />

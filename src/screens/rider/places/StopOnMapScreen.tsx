@@ -10,6 +10,7 @@ import {ErrorNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
 import {useServices} from '../../../context/ServicesContext';
 import {useMapCamera} from '../../../hooks/useMapCamera';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import type {ScreenProps} from '../../../navigation/types';
 import type {Coordinates} from '../../../services/map';
 import {STOP_TITLE_KEYS} from '../components/StopButton';
@@ -28,11 +29,12 @@ export function StopOnMapScreen({route}: ScreenProps<'StopOnMap'>) {
   const stops = useStops(useCurrentPlace());
   const selectStop = useSelectStop(stop);
   const [start] = useState<Coordinates>(
-    stops[stop] ?? stops.pickupPoint ?? HELSINKI_CENTRE,
+    stops[stop] ?? stops.pickupPoint ?? stops.drop ?? HELSINKI_CENTRE,
   );
   const [center, setCenter] = useState(start);
   const camera = useMapCamera(start, undefined, NO_PADDING);
   const {data: place, error, isFetching, refetch} = useNamedPoint(center);
+  const isNarrow = useIsNarrowScreen();
   const Pin = PINS[stop];
 
   return (
@@ -47,7 +49,7 @@ export function StopOnMapScreen({route}: ScreenProps<'StopOnMap'>) {
             <ListRow
               icon="location-outline"
               title={place?.label ?? t('places.findingAddress')}
-              subtitle={t('places.moveMap')}
+              subtitle={isNarrow ? undefined : t('places.moveMap')}
             />
           )}
           <Button

@@ -100,6 +100,17 @@ describe('results', () => {
     expect(screen.getByText('No places found')).toBeOnTheScreen();
   });
 
+  test('lead to the map when nothing matches', async () => {
+    await renderSearch();
+    await typeSearch('Destination', 'Atlantis');
+
+    await pressControl('Choose on map');
+
+    expect(
+      screen.getByRole('button', {name: 'Confirm destination'}),
+    ).toBeOnTheScreen();
+  });
+
   test('can be retried after a failure', async () => {
     const {searchPlaces} = await renderSearch();
     const error = new ApiError('network');
@@ -128,6 +139,28 @@ describe('results', () => {
   });
 });
 
+describe('after a stop is chosen', () => {
+  test('an empty field asks for the missing destination', async () => {
+    await renderRiderHome();
+    await pressControl(/^Pickup: /);
+    await typeSearch('Pickup', 'hämeen');
+
+    await pressControl(/^Hämeenkatu 1/);
+
+    expect(screen.getByLabelText('Destination')).toHaveDisplayValue('');
+  });
+
+  test('a field asks for the pickup when location is refused', async () => {
+    await renderRiderHome({deviceState: {locationAccess: 'blocked'}});
+    await pressControl(/^Destination: /);
+    await typeSearch('Destination', 'hämeen');
+
+    await pressControl(/^Hämeenkatu 1/);
+
+    expect(screen.getByLabelText('Pickup')).toBeOnTheScreen();
+  });
+});
+
 test('swaps the two ends', async () => {
   await renderRiderHome();
   await chooseDestination();
@@ -143,6 +176,7 @@ test('swaps the two ends', async () => {
 
 test('returns a typed pickup to the current location', async () => {
   await renderRiderHome();
+  await chooseDestination('Helsinki Airport');
   await pressControl(/^Pickup: /);
   await typeSearch('Pickup', 'hämeen');
   await pressControl(/^Hämeenkatu 1/);

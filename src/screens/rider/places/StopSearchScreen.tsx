@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -20,30 +21,27 @@ import {SavePlaceButton} from './SavePlaceButton';
 import {ShortcutSections} from './ShortcutSections';
 import {useSelectStop} from './useSelectStop';
 
-export function StopSearchScreen({
-  route,
-  navigation,
-}: ScreenProps<'StopSearch'>) {
+interface StopSearchProps {
+  stop: StopName;
+  onEditStop: (stop: StopName) => void;
+}
+
+function StopSearch({stop, onEditStop}: StopSearchProps) {
   const {t} = useTranslation();
-  const {stop} = route.params;
+  const navigation = useNavigation();
   const form = useDraftForm();
   const currentPlace = useCurrentPlace();
   const stops = useStops(currentPlace);
   const selectStop = useSelectStop(stop);
   const [query, setQuery] = useState('');
 
-  function editStop(name: StopName): void {
-    setQuery('');
-    navigation.setParams({stop: name});
-  }
-
   function swapStops(): void {
     form.setValue('pickup', stops.drop);
     form.setValue('drop', stops.pickup);
-    if (stops.drop) {
+    if (stops.pickup && stops.drop) {
       navigation.goBack();
     } else {
-      editStop('pickup');
+      onEditStop(stops.drop ? 'drop' : 'pickup');
     }
   }
 
@@ -64,11 +62,19 @@ export function StopSearchScreen({
           isCompact
           stop={name}
           label={label}
-          onPress={() => editStop(name)}
+          onPress={() => onEditStop(name)}
         />
       </Column>
     );
   }
+
+  const mapRow = (
+    <ListRow
+      icon="map-outline"
+      title={t('places.chooseOnMap')}
+      onPress={() => navigation.navigate('StopOnMap', {stop})}
+    />
+  );
 
   return (
     <Screen
@@ -105,16 +111,28 @@ export function StopSearchScreen({
               onPress={() => currentPlace.ensureAccess(() => selectStop(null))}
             />
           )}
-          <ListRow
-            icon="map-outline"
-            title={t('places.chooseOnMap')}
-            onPress={() => navigation.navigate('StopOnMap', {stop})}
-          />
+          {mapRow}
           <ShortcutSections onSelect={selectStop} />
         </Column>
       </PlaceResults>
+      {query.trim() !== '' && mapRow}
       <LocationAccessDialog {...currentPlace.dialogProps} />
     </Screen>
+  );
+}
+
+export function StopSearchScreen({
+  route,
+  navigation,
+}: ScreenProps<'StopSearch'>) {
+  const {stop} = route.params;
+  // The key gives each stop an empty query.
+  return (
+    <StopSearch
+      key={stop}
+      stop={stop}
+      onEditStop={name => navigation.setParams({stop: name})}
+    />
   );
 }
 

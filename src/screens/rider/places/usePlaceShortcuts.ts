@@ -5,11 +5,18 @@ import type {IconName} from '../../../components/Icon';
 import {shortenLabel} from '../../../lib/stops';
 import {KIND_ICONS} from './savedPlaceKinds';
 
-export interface PlaceShortcut {
+interface PlaceShortcut {
   key: string;
   title: string;
+  subtitle: string;
   icon: IconName;
   place: Place;
+}
+
+/** "Kluuvi" and "Helsinki" for "Kluuvi, Helsinki". */
+function splitLabel(label: string): Pick<PlaceShortcut, 'title' | 'subtitle'> {
+  const title = shortenLabel(label);
+  return {title, subtitle: label.slice(title.length + 1).trim()};
 }
 
 /** The saved places, and the recent destinations that are not among them. */
@@ -23,8 +30,9 @@ export function usePlaceShortcuts(): Record<
   return {
     saved: savedPlaces.map(({id, kind, ...place}) => ({
       key: id,
-      title:
-        kind === 'other' ? shortenLabel(place.label) : t(`places.kind.${kind}`),
+      ...(kind === 'other'
+        ? splitLabel(place.label)
+        : {title: t(`places.kind.${kind}`), subtitle: place.label}),
       icon: KIND_ICONS[kind],
       place,
     })),
@@ -32,7 +40,7 @@ export function usePlaceShortcuts(): Record<
       .filter(place => !savedPlaces.some(saved => saved.label === place.label))
       .map(place => ({
         key: `${place.label} ${place.lat} ${place.lng}`,
-        title: shortenLabel(place.label),
+        ...splitLabel(place.label),
         icon: 'time-outline',
         place,
       })),

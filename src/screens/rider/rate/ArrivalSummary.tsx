@@ -6,6 +6,7 @@ import {getCircleStyle} from '../../../components/IconBadge';
 import {Column} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {getServerTime} from '../../../lib/serverClock';
 import type {RiderTrip} from '../../../lib/trips';
 import {createStyleHook} from '../../../theme/ThemeContext';
@@ -16,6 +17,7 @@ export function ArrivalSummary({trip}: {trip: RiderTrip}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatPrice, formatDayAndTime} = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const finalPriceCents = trip.finalPriceCents ?? trip.priceCents;
   const savingCents = trip.priceCents - finalPriceCents;
   const isEarlierTrip =
@@ -24,11 +26,13 @@ export function ArrivalSummary({trip}: {trip: RiderTrip}) {
 
   return (
     <Column gap="xs" align="center">
-      <Animated.View entering={ZoomIn} style={styles.halo}>
-        <View style={styles.badge}>
-          <Icon name="checkmark" size={32} color="onFill" />
-        </View>
-      </Animated.View>
+      {!isNarrow && (
+        <Animated.View entering={ZoomIn} style={styles.halo}>
+          <View style={styles.badge}>
+            <Icon name="checkmark" size={32} color="onFill" />
+          </View>
+        </Animated.View>
+      )}
       <Text variant="hero" align="center" role="heading">
         {t(isEarlierTrip ? 'rider.rate.earlierTitle' : 'rider.rate.title')}
       </Text>

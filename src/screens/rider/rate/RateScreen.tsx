@@ -14,6 +14,7 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useServices} from '../../../context/ServicesContext';
 import {useToast} from '../../../context/ToastContext';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {LIMITS} from '../../../lib/limits';
 import {canRate} from '../../../lib/riderActivity';
 import {getServerTime} from '../../../lib/serverClock';
@@ -38,6 +39,7 @@ function RatingForm({trip}: {trip: RiderTrip}) {
   const navigation = useNavigation();
   const {haptics, system} = useServices();
   const showToast = useToast();
+  const isNarrow = useIsNarrowScreen();
   const {storePromptDate} = useRatingPromptDate();
   const rating = useRateTrip(trip.id);
   const {control, handleSubmit} = useForm<RatingValues>({
@@ -99,8 +101,8 @@ function RatingForm({trip}: {trip: RiderTrip}) {
       }>
       <ArrivalSummary trip={trip} />
       <Card style={styles.card}>
-        <Avatar name={trip.driver.firstName} size={56} />
-        <Text variant="header" align="center">
+        {!isNarrow && <Avatar name={trip.driver.firstName} size={56} />}
+        <Text variant="header" align="center" maxFontSizeMultiplier={1.4}>
           {t('rider.rate.question', {name: trip.driver.firstName})}
         </Text>
         <StarPicker

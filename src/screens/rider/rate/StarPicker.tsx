@@ -53,6 +53,7 @@ export function StarPicker({value, error, onChange}: StarPickerProps) {
         variant="label"
         color={error ? 'error' : 'secondary'}
         align="center"
+        maxFontSizeMultiplier={1.4}
         role={error ? 'alert' : undefined}>
         {error ?? caption}
       </Text>

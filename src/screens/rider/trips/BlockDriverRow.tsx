@@ -31,7 +31,10 @@ export function BlockDriverRow({driver}: Pick<RiderTrip, 'driver'>) {
           icon="ban-outline"
           tone="error"
           title={t('rider.blocks.blockDriver')}
-          onPress={() => setIsConfirming(true)}
+          onPress={() => {
+            blocking.reset();
+            setIsConfirming(true);
+          }}
         />
       )}
       {isBlocked && <ErrorNotice error={blocking.error} />}

@@ -1,39 +1,47 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useBlockedDrivers, useSetDriverBlocked} from '../../../api/blocks';
 import type {Schemas} from '../../../api/types';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {Header} from '../../../components/Header';
-import {Column} from '../../../components/Layout';
+import {Column, Row} from '../../../components/Layout';
 import {ListRow} from '../../../components/ListRow';
 import {ErrorNotice} from '../../../components/Notice';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
+import {spacing} from '../../../theme/tokens';
 
-function BlockedDriverRow({driver}: {driver: Schemas['BlockedDriver']}) {
+const MIN_NAME_WIDTH = 150;
+
+function BlockedDriverCard({driver}: {driver: Schemas['BlockedDriver']}) {
   const {t} = useTranslation();
   const blocking = useSetDriverBlocked(driver.driverId);
+  const {fontScale} = useWindowDimensions();
   return (
-    <>
-      <ListRow
-        leading={<Avatar name={driver.firstName} />}
-        title={driver.firstName}
-        subtitle={driver.companyName}
-        trailing={
-          <Button
-            variant="link"
-            label={t('rider.blocks.unblock')}
-            accessibilityHint={driver.firstName}
-            isLoading={blocking.isPending}
-            onPress={() => blocking.mutate(false)}
+    <Card style={styles.card}>
+      <Row wrap gap="none" justify="flex-end">
+        <Column style={[styles.name, {flexBasis: MIN_NAME_WIDTH * fontScale}]}>
+          <ListRow
+            leading={<Avatar name={driver.firstName} />}
+            title={driver.firstName}
+            subtitle={driver.companyName}
           />
-        }
-      />
+        </Column>
+        <Button
+          variant="link"
+          label={t('rider.blocks.unblock')}
+          accessibilityHint={driver.firstName}
+          isLoading={blocking.isPending}
+          onPress={() => blocking.mutate(false)}
+        />
+      </Row>
       <ErrorNotice error={blocking.error} />
-    </>
+    </Card>
   );
 }
 
@@ -53,10 +61,10 @@ export function BlockedDriversScreen() {
               body={t('rider.blocks.emptyBody')}
             />
           ) : (
-            <Column gap="sm">
+            <Column gap="md">
               <Text color="secondary">{t('rider.blocks.intro')}</Text>
               {drivers.map(driver => (
-                <BlockedDriverRow key={driver.driverId} driver={driver} />
+                <BlockedDriverCard key={driver.driverId} driver={driver} />
               ))}
             </Column>
           )
@@ -65,3 +73,8 @@ export function BlockedDriversScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: spacing.xs, paddingRight: spacing.sm},
+  name: {flexGrow: 1, flexShrink: 1},
+});

@@ -52,7 +52,9 @@ function PastTrip({trip}: {trip: RiderTrip}) {
         <TripRouteMap trip={trip} padding={MAP_PADDING} isInteractive={false} />
       </View>
       <Row justify="space-between" wrap>
-        <Text variant="title">{formatDayAndTime(trip.promisedPickupAt)}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1.4}>
+          {formatDayAndTime(trip.promisedPickupAt)}
+        </Text>
         <TripStatusTag trip={trip} />
       </Row>
       <Card>
