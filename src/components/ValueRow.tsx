@@ -1,4 +1,5 @@
-import type {ColorName} from '../theme/tokens';
+import {StyleSheet} from 'react-native';
+import {spacing, type ColorName} from '../theme/tokens';
 import {Row} from './Layout';
 import {Text} from './Text';
 
@@ -13,13 +14,22 @@ interface ValueRowProps {
 export function ValueRow({label, value, isTotal, valueColor}: ValueRowProps) {
   const variant = isTotal ? 'label' : 'body';
   return (
-    <Row justify="space-between" gap="none" wrap>
+    <Row gap="none" wrap style={styles.row}>
       <Text variant={variant} color={isTotal ? 'text' : 'secondary'}>
         {label}
       </Text>
-      <Text variant={variant} color={valueColor}>
+      <Text
+        variant={variant}
+        color={valueColor}
+        align="right"
+        style={styles.value}>
         {value}
       </Text>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {columnGap: spacing.md},
+  value: {flexGrow: 1},
+});

@@ -9,17 +9,19 @@ import {Column, Row} from '../../../components/Layout';
 import {RatingLabel} from '../../../components/RatingLabel';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {spacing} from '../../../theme/tokens';
 
 export function DriverRow({driver}: {driver: CompanyDriver}) {
   const {t} = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const remove = useRemoveDriver(driver.id);
+  const isNarrowScreen = useIsNarrowScreen();
   const {name, ratingAvg, ratingCount} = driver;
 
   return (
     <Row gap="md" style={styles.row}>
-      <Avatar name={name} />
+      {!isNarrowScreen && <Avatar name={name} />}
       <Column fill gap="xs">
         <Text variant="label">{name}</Text>
         <Row wrap>

@@ -16,7 +16,12 @@ const PAYMENT_FIELDS = [
   'virtualBarcode',
 ] as const;
 
-function CopyRow({label, value}: {label: string; value: string}) {
+interface CopyRowProps {
+  field: (typeof PAYMENT_FIELDS)[number];
+  value: string;
+}
+
+function CopyRow({field, value}: CopyRowProps) {
   const {t} = useTranslation();
   const copyText = useCopyText();
   return (
@@ -26,9 +31,13 @@ function CopyRow({label, value}: {label: string; value: string}) {
       <Row gap="md" style={styles.row}>
         <Column fill>
           <Text variant="caption" color="secondary">
-            {label}
+            {t(`company.statement.payment.${field}`)}
           </Text>
-          <Text variant="label" isTabular>
+          {/* The barcode's 54 digits are for pasting, not for reading. */}
+          <Text
+            variant="label"
+            isTabular
+            numberOfLines={field === 'virtualBarcode' ? 1 : undefined}>
             {value}
           </Text>
         </Column>
@@ -49,11 +58,7 @@ export function PaymentSection({
       {PAYMENT_FIELDS.map(field => {
         const value = payment[field];
         return value ? (
-          <CopyRow
-            key={field}
-            label={t(`company.statement.payment.${field}`)}
-            value={value}
-          />
+          <CopyRow key={field} field={field} value={value} />
         ) : null;
       })}
     </ListSection>

@@ -7,6 +7,7 @@ import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {spacing} from '../../../theme/tokens';
 import {StatementTag} from './StatementTag';
 import {useMonthName} from './useMonthName';
@@ -16,11 +17,12 @@ export function StatementRow({statement}: {statement: Statement}) {
   const navigation = useNavigation();
   const {formatAmount} = useFormatter();
   const getMonthName = useMonthName();
+  const isNarrowScreen = useIsNarrowScreen();
   const {month, totalCents, tripCount} = statement;
   return (
     <Touchable onPress={() => navigation.navigate('Statement', {month})}>
       <Row gap="md" style={styles.row}>
-        <IconBadge name="document-text-outline" />
+        {!isNarrowScreen && <IconBadge name="document-text-outline" />}
         <Column fill gap="xs">
           <Row justify="space-between" gap="xs" wrap>
             <Text variant="label">{getMonthName(month)}</Text>

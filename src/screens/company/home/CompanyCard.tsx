@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import type {Company} from '../../../api/companies';
 import {useCompanyDrivers} from '../../../api/memberships';
 import {useCurrentStatement} from '../../../api/statements';
@@ -8,7 +7,6 @@ import {SummaryCard, SummaryFigures} from '../../../components/SummaryCard';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {spacing} from '../../../theme/tokens';
 
 const STATUS_LOOKS = {
   pending: {tone: 'warning', icon: 'time'},
@@ -16,58 +14,69 @@ const STATUS_LOOKS = {
   suspended: {tone: 'error', icon: 'pause-circle'},
 } as const;
 
-/** From €100 up, the cents do not fit in a third of the card. */
+/** From €10 up, the cents do not fit in a third of the card. */
 function roundLargeAmount(cents: number): number {
-  return cents < 10_000 ? cents : Math.round(cents / 100) * 100;
+  return cents < 1000 ? cents : Math.round(cents / 100) * 100;
 }
 
-export function CompanyCard({company}: {company: Company}) {
+function MonthFigures() {
   const {t} = useTranslation();
   const {formatPrice} = useFormatter();
   const {data: drivers} = useCompanyDrivers();
   const {data: month} = useCurrentStatement();
   const availableCount = drivers?.filter(driver => driver.available).length;
-
   return (
-    <SummaryCard>
-      <Column gap="xs" style={styles.heading}>
-        <Text
-          variant="title"
-          color="onFill"
-          role="heading"
-          maxFontSizeMultiplier={1.4}>
-          {company.name}
-        </Text>
-        <Row wrap>
-          <Text color="onFill">
-            {`${t('company.field.businessIdShort')} ${company.businessId}`}
-          </Text>
-          <Tag
-            label={t(`company.status.${company.status}`)}
-            {...STATUS_LOOKS[company.status]}
-          />
-        </Row>
-      </Column>
-      <SummaryFigures
-        figures={[
-          {
-            label: t('company.figures.available'),
-            value: drivers ? `${availableCount} / ${drivers.length}` : '–',
-          },
-          {
-            label: t('company.figures.trips'),
-            value: month ? String(month.tripCount) : '–',
-          },
-          {
-            label: t('company.figures.fees'),
-            value: month
-              ? formatPrice(roundLargeAmount(month.feeTotalCents))
-              : '–',
-          },
-        ]}
-      />
-    </SummaryCard>
+    <SummaryFigures
+      figures={[
+        {
+          label: t('company.figures.available'),
+          value: drivers ? `${availableCount} / ${drivers.length}` : '–',
+        },
+        {
+          label: t('company.figures.trips'),
+          value: month ? String(month.tripCount) : '–',
+        },
+        {
+          label: t('company.figures.fees'),
+          value: month
+            ? formatPrice(roundLargeAmount(month.feeTotalCents))
+            : '–',
+        },
+      ]}
+    />
   );
 }
 
-const styles = StyleSheet.create({heading: {marginBottom: spacing.md}});
+export function CompanyCard({company}: {company: Company}) {
+  const {t} = useTranslation();
+  return (
+    <SummaryCard>
+      <Column gap="lg">
+        <Column gap="xs">
+          <Text
+            variant="title"
+            color="onFill"
+            role="heading"
+            maxFontSizeMultiplier={1.4}>
+            {company.name}
+          </Text>
+          <Row wrap>
+            <Text color="onFill">
+              {`${t('company.field.businessIdShort')} ${company.businessId}`}
+            </Text>
+            <Tag
+              label={t(`company.status.${company.status}`)}
+              {...STATUS_LOOKS[company.status]}
+            />
+          </Row>
+        </Column>
+
+        {company.status !== 'pending' && (
+          <Column gap="xs">
+            <MonthFigures />
+          </Column>
+        )}
+      </Column>
+    </SummaryCard>
+  );
+}

@@ -4,6 +4,7 @@ import type {Vehicle} from '../../../api/vehicles';
 import {IconBadge} from '../../../components/IconBadge';
 import {Column, Row} from '../../../components/Layout';
 import {Text} from '../../../components/Text';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 
 interface VehicleSummaryProps {
   vehicle: Vehicle;
@@ -12,9 +13,10 @@ interface VehicleSummaryProps {
 
 export function VehicleSummary({vehicle, trailing}: VehicleSummaryProps) {
   const {t} = useTranslation();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Row gap="md">
-      <IconBadge name="car-sport" size={44} />
+      {!isNarrowScreen && <IconBadge name="car-sport" size={44} />}
       <Column fill>
         <Text variant="heading">{vehicle.plate}</Text>
         <Text variant="caption" color="secondary">

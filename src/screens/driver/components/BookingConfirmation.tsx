@@ -4,8 +4,8 @@ import {Button} from '../../../components/Button';
 import {ErrorNotice, Notice} from '../../../components/Notice';
 import {useServices} from '../../../context/ServicesContext';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {useHasPassed} from '../../../hooks/useServerTime';
 import type {DriverTrip} from '../../../lib/trips';
+import {useNeedsConfirmation} from '../hooks/useNeedsConfirmation';
 
 /** Renders nothing for an immediate trip, which needs no confirmation. */
 export function BookingConfirmation({trip}: {trip: DriverTrip}) {
@@ -13,7 +13,7 @@ export function BookingConfirmation({trip}: {trip: DriverTrip}) {
   const {haptics} = useServices();
   const {formatDayAndTime} = useFormatter();
   const confirmation = useConfirmBooking(trip.id);
-  const canConfirm = useHasPassed(trip.canConfirmFrom);
+  const needsConfirmation = useNeedsConfirmation(trip);
   const confirmBooking = () =>
     confirmation.mutate(undefined, {
       onSuccess: () => haptics.trigger('success'),
@@ -31,7 +31,7 @@ export function BookingConfirmation({trip}: {trip: DriverTrip}) {
       />
     );
   }
-  if (!canConfirm) {
+  if (!needsConfirmation) {
     return (
       <Notice
         icon="alarm-outline"

@@ -5,6 +5,7 @@ import {Row} from '../../../components/Layout';
 import {RouteTimeline} from '../../../components/RouteTimeline';
 import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 
 interface RideCardProps extends PropsWithChildren {
   title: string;
@@ -27,18 +28,20 @@ export function RideCard({
   children,
 }: RideCardProps) {
   const {formatPrice} = useFormatter();
+  const isNarrowScreen = useIsNarrowScreen();
+  const price = priceCents !== undefined && (
+    <Text variant="header">{formatPrice(priceCents)}</Text>
+  );
+  const chevron = <Icon name="chevron-forward" size={18} color="secondary" />;
   return (
     <Card onPress={onPress}>
       <Row>
         <Row fill wrap>
           <Text variant="heading">{title}</Text>
           {tag}
+          {isNarrowScreen && price}
         </Row>
-        {priceCents === undefined ? (
-          <Icon name="chevron-forward" size={18} color="secondary" />
-        ) : (
-          <Text variant="header">{formatPrice(priceCents)}</Text>
-        )}
+        {!isNarrowScreen && (price || chevron)}
       </Row>
       <RouteTimeline pickup={pickup} drop={drop} />
       {children}

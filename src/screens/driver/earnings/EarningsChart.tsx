@@ -9,6 +9,7 @@ import {useTheme} from '../../../theme/ThemeContext';
 import {spacing} from '../../../theme/tokens';
 
 const CHART_HEIGHT = 76;
+const LABEL_WIDTH = 32;
 const EMPTY_BAR_FRACTION = 0.04;
 const TRANSLUCENT_ALPHA = '66';
 
@@ -108,5 +109,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   labels: {height: 16},
-  label: {position: 'absolute', width: 48, marginLeft: -24},
+  label: {
+    position: 'absolute',
+    width: LABEL_WIDTH,
+    marginLeft: -LABEL_WIDTH / 2,
+  },
 });

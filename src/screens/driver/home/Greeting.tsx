@@ -58,7 +58,7 @@ export function Greeting({settings}: {settings: DriverSettings}) {
         {t(`driver.home.greeting.${dayPart}`, {name: getFirstName(name)})}
       </Text>
       <Row gap="xs">
-        <Text variant="caption" color="secondary">
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.4}>
           {vehicle ? formatVehicle(vehicle) : settings.companyName}
         </Text>
         {hasChoice && <Icon name="chevron-down" size={13} color="secondary" />}

@@ -8,6 +8,7 @@ import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {useDriverSchedule} from '../../../hooks/useDriverSchedule';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {findRefusal} from '../availability/refusals';
 import {LocationNotice} from '../components/LocationNotice';
 import {QueueNotice} from '../components/QueueNotice';
 import {Greeting} from './Greeting';
@@ -55,13 +56,17 @@ export function HomeHeader({
   return (
     <Column gap="md">
       <Greeting settings={settings} />
-      <TodayFigures ratingAvg={settings.ratingAvg} />
+      {settings.available && (
+        <LocationNotice message={t('driver.tracking.stoppedOnHome')} />
+      )}
       <QueueNotice />
       {nextTrip && <NextTripCard trip={nextTrip} />}
+      {!findRefusal(settings) && (
+        <TodayFigures ratingAvg={settings.ratingAvg} />
+      )}
       <ServiceAreaChips settings={settings} />
       {settings.available && (
         <>
-          <LocationNotice message={t('driver.tracking.stoppedOnHome')} />
           <NotificationPrompt />
           <Row>
             <Text variant="heading" role="heading">

@@ -5,9 +5,9 @@ import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
 import {useIsBooking} from '../../../hooks/useDriverSchedule';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {useHasPassed} from '../../../hooks/useServerTime';
 import {formatRoute} from '../../../lib/stops';
 import type {DriverTrip} from '../../../lib/trips';
+import {useNeedsConfirmation} from '../hooks/useNeedsConfirmation';
 
 /** Keeps the active trip, or the next booking, one tap away. */
 export function NextTripCard({trip}: {trip: DriverTrip}) {
@@ -15,8 +15,7 @@ export function NextTripCard({trip}: {trip: DriverTrip}) {
   const navigation = useNavigation();
   const {formatDayAndTime} = useFormatter();
   const isBooked = useIsBooking(trip);
-  const needsConfirmation =
-    useHasPassed(trip.canConfirmFrom) && !trip.confirmedAt;
+  const needsConfirmation = useNeedsConfirmation(trip);
   const bookingTitle = t(
     needsConfirmation
       ? 'driver.home.confirmBooking'

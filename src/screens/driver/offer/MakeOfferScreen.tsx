@@ -13,6 +13,7 @@ import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
 import {useDriverSchedule} from '../../../hooks/useDriverSchedule';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {useHasPassed} from '../../../hooks/useServerTime';
 import type {ScreenProps} from '../../../navigation/types';
 import {OfferEditor, type OfferValues} from './OfferEditor';
@@ -35,10 +36,12 @@ function OpenRequest({form}: {form: OfferForm}) {
     },
   });
   const isSent = sentOffer?.status === 'sent';
+  // On a narrow screen, RequestSummary shows the countdown.
+  const isNarrowScreen = useIsNarrowScreen();
   const header = (
     <Header
       title={t(isSent ? 'driver.offer.yourOffer' : 'driver.offer.title')}
-      trailing={<Countdown deadline={request.expiresAt} />}
+      trailing={!isNarrowScreen && <Countdown deadline={request.expiresAt} />}
     />
   );
 

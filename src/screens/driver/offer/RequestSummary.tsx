@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import type {DriverRequest} from '../../../api/driverRequests';
 import {Card} from '../../../components/Card';
+import {Countdown} from '../../../components/Countdown';
 import {getCircleStyle} from '../../../components/IconBadge';
 import {Column, Row} from '../../../components/Layout';
 import {RouteTimeline} from '../../../components/RouteTimeline';
@@ -11,6 +12,7 @@ import {Text} from '../../../components/Text';
 import {FeatureTags} from '../../../components/VehicleFeatures';
 import {useServices} from '../../../context/ServicesContext';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {getStopPoint} from '../../../lib/stops';
 import type {Coordinates} from '../../../services/map';
 import {createStyleHook} from '../../../theme/ThemeContext';
@@ -55,6 +57,7 @@ export function RequestSummary({request}: {request: DriverRequest}) {
   const styles = useStyles();
   const {formatPickupTime} = useFormatter();
   const hasRoomForMap = useWindowDimensions().height >= MIN_HEIGHT_FOR_MAP;
+  const isNarrowScreen = useIsNarrowScreen();
   const pickupPoint = getStopPoint(request.pickup);
 
   return (
@@ -66,13 +69,15 @@ export function RequestSummary({request}: {request: DriverRequest}) {
             <Text variant="label">
               {request.pickup.label}
               <Text variant="caption" color="secondary">
-                {` · ${t('driver.offer.fromYou', {km: request.distanceToPickupKm})}`}
+                {isNarrowScreen ? '\n' : ' · '}
+                {t('driver.offer.fromYou', {km: request.distanceToPickupKm})}
               </Text>
             </Text>
           }
           drop={request.drop.label}
         />
         <Row wrap>
+          {isNarrowScreen && <Countdown deadline={request.expiresAt} />}
           <Tag label={formatPickupTime(request.pickupTime)} />
           <Tag label={t('common.passengers', {count: request.passengers})} />
           <Tag label={t('common.aboutKm', {km: request.distanceKm})} />

@@ -82,8 +82,8 @@ export function EndedTrip({
     <Screen
       header={<Header title={t('driver.ended.header')} onBack={onDone} />}
       footer={<Button label={t('common.done')} onPress={onDone} />}>
-      <Outcome trip={trip} />
       <QueueNotice tripId={trip.id} />
+      <Outcome trip={trip} />
       {isDriver && isRecent && trip.returnSuggestion && (
         <ReturnSuggestion place={trip.returnSuggestion} />
       )}

@@ -23,6 +23,7 @@ export function TripActions({trip}: {trip: DriverTrip}) {
   const {enqueueTap} = useStatusQueue();
   const call = useRelayCall(trip.id);
   // The options expand in place, because iOS cannot open a modal while another one closes.
+  // They precede their button, because below it they would be out of view on a small screen.
   const [isExpanded, setIsExpanded] = useState(false);
   const [sheet, setSheet] = useState<'cancellation' | 'report'>();
   const closeSheet = () => setSheet(undefined);
@@ -31,37 +32,6 @@ export function TripActions({trip}: {trip: DriverTrip}) {
 
   return (
     <>
-      <Row wrap>
-        {nextStop && (
-          <Button
-            fill
-            variant="secondary"
-            icon="navigate"
-            label={t('driver.trip.navigate')}
-            onPress={() =>
-              system
-                .openUrl(buildDirectionsUrl(nextStop))
-                .catch(() => showToast(t('driver.trip.noMapsApp'), 'error'))
-            }
-          />
-        )}
-        <Button
-          fill
-          variant="secondary"
-          icon="call"
-          label={t('common.call')}
-          isLoading={call.isPending}
-          onPress={call.startCall}
-        />
-        <IconButton
-          icon={isExpanded ? 'chevron-up' : 'ellipsis-horizontal'}
-          label={t('driver.trip.options')}
-          size={sizes.control}
-          style={styles.optionsButton}
-          aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      </Row>
       {isExpanded && (
         <Column>
           <ListRow
@@ -79,6 +49,39 @@ export function TripActions({trip}: {trip: DriverTrip}) {
           )}
         </Column>
       )}
+      <Row wrap>
+        {nextStop && (
+          <Button
+            fill
+            variant="secondary"
+            icon="navigate"
+            label={t('driver.trip.navigate')}
+            onPress={() =>
+              system
+                .openUrl(buildDirectionsUrl(nextStop))
+                .catch(() => showToast(t('driver.trip.noMapsApp'), 'error'))
+            }
+          />
+        )}
+        <Row style={styles.callAndOptions}>
+          <Button
+            fill
+            variant="secondary"
+            icon="call"
+            label={t('common.call')}
+            isLoading={call.isPending}
+            onPress={call.startCall}
+          />
+          <IconButton
+            icon={isExpanded ? 'chevron-down' : 'ellipsis-horizontal'}
+            label={t('driver.trip.options')}
+            size={sizes.control}
+            style={styles.optionsButton}
+            aria-expanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </Row>
+      </Row>
       <CancellationSheet
         isVisible={sheet === 'cancellation'}
         trip={trip}
@@ -95,5 +98,6 @@ export function TripActions({trip}: {trip: DriverTrip}) {
 }
 
 const styles = StyleSheet.create({
+  callAndOptions: {flexGrow: 1},
   optionsButton: {borderRadius: radii.control},
 });

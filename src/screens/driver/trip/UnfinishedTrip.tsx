@@ -6,6 +6,7 @@ import type {DriverTrip} from '../../../lib/trips';
 import {BookingConfirmation} from '../components/BookingConfirmation';
 import {LocationNotice} from '../components/LocationNotice';
 import {QueueNotice} from '../components/QueueNotice';
+import {useNeedsConfirmation} from '../hooks/useNeedsConfirmation';
 import {NoShowButton} from './NoShowButton';
 import {StatusControls} from './StatusControls';
 import {TripActions} from './TripActions';
@@ -16,20 +17,27 @@ export function UnfinishedTrip({trip}: {trip: DriverTrip}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isBooked = useIsBooking(trip);
+  const isConfirmationMainAction = useNeedsConfirmation(trip) && isBooked;
   return (
     <MapScreen
       hasBackButton={navigation.canGoBack()}
       renderMap={padding => (
         <TripMap trip={trip} isBooked={isBooked} padding={padding} />
       )}
-      footer={!isBooked && <StatusControls trip={trip} />}>
+      footer={
+        isBooked ? (
+          isConfirmationMainAction && <BookingConfirmation trip={trip} />
+        ) : (
+          <StatusControls trip={trip} />
+        )
+      }>
       <TripSummary trip={trip} isBooked={isBooked} />
       {!isBooked && (
         <LocationNotice message={t('driver.tracking.stoppedOnTrip')} />
       )}
       <QueueNotice tripId={trip.id} />
       <TripActions trip={trip} />
-      <BookingConfirmation trip={trip} />
+      {!isConfirmationMainAction && <BookingConfirmation trip={trip} />}
       {trip.status === 'arrived' && <NoShowButton trip={trip} />}
     </MapScreen>
   );

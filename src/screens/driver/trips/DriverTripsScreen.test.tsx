@@ -50,6 +50,15 @@ describe('bookings', () => {
     expect(screen.getByText(/^Confirmed/)).toBeOnTheScreen();
   });
 
+  test('a booking is confirmed from its own screen', async () => {
+    await renderDriverApp({trips: [buildBooking()]});
+    await pressControl(/Confirm your booking/);
+
+    await pressControl('Confirm booking');
+
+    expect(screen.getByText(/^Confirmed/)).toBeOnTheScreen();
+  });
+
   test('a distant booking cannot be confirmed yet', async () => {
     const booking = buildBooking({canConfirmFrom: formatTimeFromNow(20)});
 
