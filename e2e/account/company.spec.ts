@@ -1,12 +1,10 @@
 import {readFile} from 'node:fs/promises';
-import {registerCompany, sendFirstOffer} from '../support/companySteps';
+import {
+  LICENSE_FILE,
+  registerCompany,
+  sendFirstOffer,
+} from '../support/companySteps';
 import {expect, test} from '../support/fixtures';
-
-const LICENSE_FILE = {
-  name: 'licence.pdf',
-  mimeType: 'application/pdf',
-  buffer: Buffer.from('%PDF-1.4\n%%EOF\n'),
-};
 
 test("an admin's invite code lets a new driver join", async ({
   accounts,

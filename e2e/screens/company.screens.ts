@@ -1,4 +1,5 @@
 import {capture} from '../support/capture';
+import {LICENSE_FILE} from '../support/companySteps';
 import {expect, test} from '../support/fixtures';
 
 test('a new company', async ({accounts, openPhone, t}) => {
@@ -13,7 +14,12 @@ test('a new company', async ({accounts, openPhone, t}) => {
 
   await getText(t('company.setup.license.title')).click();
   await capture(page, 'company-setup/02-license');
-  await getButton(t('common.back')).click();
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(t('company.license.missing.action')).click();
+  await (await chooser).setFiles(LICENSE_FILE);
+  await expect(getButton(t('company.license.open'))).toBeVisible();
+  await capture(page, 'company-setup/02-license-uploaded');
+  await page.reload();
 
   await getText(t('company.setup.driver.title')).click();
   await expect(getText(t('company.drivers.emptyTitle'))).toBeVisible();
@@ -61,12 +67,16 @@ test('an established company', async ({server, accounts, openPhone, t}) => {
     .first()
     .click();
   await capture(page, 'company/03-vehicle');
+  await getButton(t('company.vehicles.remove')).click();
+  await capture(page, 'company/03-vehicle-removal');
   await page.reload();
 
   await getText(t('company.drivers.title')).click();
   await getButton(t('company.invites.create')).click();
   await expect(getButton(t('company.copy')).first()).toBeVisible();
   await capture(page, 'company/04-drivers');
+  await getButton(t('company.drivers.remove', {name: 'Mikko Laine'})).click();
+  await capture(page, 'company/04-drivers-removal');
   await page.reload();
 
   await getText(t('company.tariff.title')).click();
@@ -89,4 +99,30 @@ test('an established company', async ({server, accounts, openPhone, t}) => {
 
   await getTab(t('common.tabs.Profile')).click();
   await capture(page, 'company/09-profile');
+});
+
+test("an operator's decisions", async ({accounts, openPhone, t}) => {
+  const admin = await accounts.createAdmin({isApproved: false});
+  await admin.api.post('/me/driver', {body: {}});
+  const {api} = await accounts.getOperator();
+  const path = {company_id: admin.companyId};
+  const body = {reason: 'Taksiliikenneluvan voimassaolo on päättynyt.'};
+  await api.post('/operator/companies/{company_id}/request-changes', {
+    path,
+    body,
+  });
+  const {page, getButton, getText} = await openPhone({account: admin});
+
+  await getButton(t('common.tabs.CompanyHome')).click();
+  await expect(
+    getText(t('company.approval.changesRequested.title')),
+  ).toBeVisible();
+  await capture(page, 'company/10-changes-requested');
+
+  await api.post('/operator/companies/{company_id}/approve', {path});
+  await api.post('/operator/companies/{company_id}/suspend', {path, body});
+  await page.reload();
+  await getButton(t('common.tabs.CompanyHome')).click();
+  await expect(getText(t('company.status.suspended'))).toBeVisible();
+  await capture(page, 'company/11-suspended');
 });

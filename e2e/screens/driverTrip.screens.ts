@@ -19,7 +19,10 @@ test('driver trip', async ({server, accounts, openPhone, t}) => {
   await capture(page, 'driverTrip/01-assigned');
   await pressButton(t('driver.trip.options'));
   await capture(page, 'driverTrip/02-options');
-  await pressButton(new RegExp(t('driver.trip.cancel')));
+  await phone.getText(t('driver.trip.report')).click();
+  await capture(page, 'driverTrip/02-report');
+  await pressButton(t('common.close'));
+  await phone.getText(t('driver.trip.cancel')).click();
   await page
     .getByRole('radio', {name: t('trips.cancel.reasons.other')})
     .click();
@@ -86,4 +89,35 @@ test('driver booking', async ({accounts, openPhone, t}) => {
     phone.getText(t('driver.ended.title.cancelledByRider')),
   ).toBeVisible();
   await capture(page, 'driverTrip/14-rider-cancelled');
+});
+
+test('driver cancels offline', async ({accounts, openPhone, t}) => {
+  const driver = await accounts.createDriver();
+  const rider = await accounts.createRider();
+  const {id} = await createTrip(rider, driver);
+  const phone = await openPhone({account: driver});
+  const {page} = phone;
+  const pressButton = (name: string) => phone.getButton(name).click();
+
+  await expect(phone.getButton(t('driver.trip.confirm.arrived'))).toBeVisible();
+  await phone.updateDevice({isConnected: false});
+  await pressButton(t('driver.trip.confirm.arrived'));
+  await capture(page, 'driverTrip/15-arrived-offline');
+  await pressButton(t('driver.trip.options'));
+  await phone.getText(t('driver.trip.cancel')).click();
+  await phone.getText(t('trips.cancel.reasons.vehicleProblem')).click();
+  await pressButton(t('trips.cancel.confirm'));
+  await capture(page, 'driverTrip/16-cancellation-pending');
+
+  await rider.api.post('/trips/{trip_id}/status', {
+    path: {trip_id: id},
+    body: {
+      status: 'cancelledByRider',
+      expectedStatus: 'assigned',
+      reason: 'The driver is late',
+    },
+  });
+  await phone.updateDevice({isConnected: true});
+  await expect(phone.getText(t('driver.queue.rejected'))).toBeVisible();
+  await capture(page, 'driverTrip/17-update-refused');
 });

@@ -4,6 +4,12 @@ import type {Account} from './accounts';
 import type {Phone} from './phone';
 import {createRequest} from './rides';
 
+export const LICENSE_FILE = {
+  name: 'licence.pdf',
+  mimeType: 'application/pdf',
+  buffer: Buffer.from('%PDF-1.4\n%%EOF\n'),
+};
+
 /** Starts at the role choice. */
 export async function registerCompany({getButton, getField, getText}: Phone) {
   await getText('Register a taxi company').click();
