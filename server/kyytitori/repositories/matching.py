@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Row, Select, bindparam, func, select
+from sqlalchemy import Row, Select, and_, bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kyytitori.models.drivers import Driver
@@ -23,6 +23,7 @@ MAX_POSITION_AGE = timedelta(minutes=10)
 MAX_LISTED_REQUESTS = 500
 
 STORED_REQUEST = TripRequest.__table__
+IS_OWN_OFFER = and_(Offer.request_id == TripRequest.id, Offer.driver_id == Driver.user_id)
 MATCHED_COLUMN_NAMES = (
     "rider_id",
     "pickup_lat",
@@ -49,7 +50,7 @@ class RequestForDriver:
     request: TripRequest
     match: Match
     is_visible: bool
-    offer_count: int
+    has_offered: bool
 
 
 def build_match(row: Row[Any]) -> Match:
@@ -97,9 +98,7 @@ SELECT_REQUEST_FOR_DRIVER = (
         TripRequest,
         *build_match_columns(STORED_REQUEST),
         build_match_condition(STORED_REQUEST).is_(True).label("is_visible"),
-        select(func.count())
-        .where(Offer.request_id == TripRequest.id, Offer.driver_id == Driver.user_id)
-        .label("offer_count"),
+        exists().where(IS_OWN_OFFER).label("has_offered"),
     )
     .join(Driver, Driver.user_id == bindparam("driver_id"))
     .where(TripRequest.id == bindparam("request_id"))
@@ -146,7 +145,7 @@ async def find_request_for_driver(
     row = result.first()
     if row is None:
         return None
-    return RequestForDriver(row.TripRequest, build_match(row), row.is_visible, row.offer_count)
+    return RequestForDriver(row.TripRequest, build_match(row), row.is_visible, row.has_offered)
 
 
 async def list_suitable_vehicle_ids(

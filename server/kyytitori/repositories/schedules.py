@@ -13,34 +13,39 @@ from kyytitori.models.trips import Trip, TripStatus
 
 ONE_MINUTE = literal(timedelta(minutes=1))
 
-# Every offer and acceptance runs this statement, so it is built once.
-SELECT_HAS_CONFLICT = select(
-    exists().where(
-        or_(Trip.driver_id == bindparam("driver_id"), Trip.vehicle_id == bindparam("vehicle_id")),
-        Trip.ended_at.is_(None),
-        or_(
-            and_(
-                Trip.departure_at < bindparam("estimated_drop_at"),
-                Trip.estimated_drop_at > bindparam("departure_at"),
-            ),
-            # A trip in progress occupies the present, whatever its estimate says.
-            and_(bindparam("is_immediate", type_=Boolean), Trip.status != TripStatus.ASSIGNED),
+# Its parameters come from build_conflict_parameters.
+HAS_SCHEDULE_CONFLICT = exists().where(
+    or_(Trip.driver_id == bindparam("driver_id"), Trip.vehicle_id == bindparam("vehicle_id")),
+    Trip.ended_at.is_(None),
+    or_(
+        and_(
+            Trip.departure_at < bindparam("estimated_drop_at"),
+            Trip.estimated_drop_at > bindparam("departure_at"),
         ),
-    )
+        # A trip in progress occupies the present, whatever its estimate says.
+        and_(bindparam("is_immediate", type_=Boolean), Trip.status != TripStatus.ASSIGNED),
+    ),
 )
+SELECT_HAS_SCHEDULE_CONFLICT = select(HAS_SCHEDULE_CONFLICT)
 
 
-async def has_schedule_conflict(
-    session: AsyncSession, schedule: TripSchedule, *, driver_id: UUID, vehicle_id: UUID
-) -> bool:
-    parameters = {
+def build_conflict_parameters(
+    schedule: TripSchedule, *, driver_id: UUID, vehicle_id: UUID
+) -> dict[str, object]:
+    return {
         "driver_id": driver_id,
         "vehicle_id": vehicle_id,
         "departure_at": schedule.departure_at,
         "estimated_drop_at": schedule.estimated_drop_at,
         "is_immediate": schedule.is_immediate,
     }
-    return bool(await session.scalar(SELECT_HAS_CONFLICT, parameters))
+
+
+async def has_schedule_conflict(
+    session: AsyncSession, schedule: TripSchedule, *, driver_id: UUID, vehicle_id: UUID
+) -> bool:
+    parameters = build_conflict_parameters(schedule, driver_id=driver_id, vehicle_id=vehicle_id)
+    return bool(await session.scalar(SELECT_HAS_SCHEDULE_CONFLICT, parameters))
 
 
 def build_overlapping_offer_condition(

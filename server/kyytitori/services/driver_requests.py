@@ -37,7 +37,7 @@ async def list_driver_requests(uow: UnitOfWork, user: Principal) -> Page[DriverR
 async def get_offer_form(uow: UnitOfWork, user: Principal, request_id: UUID) -> OfferForm:
     driver = await get_own_driver(uow.session, user)
     found = await find_request_for_driver(uow.session, request_id, driver.user_id, now=uow.now)
-    if found is None or not (found.is_visible or found.offer_count):
+    if found is None or not (found.is_visible or found.has_offered):
         raise NotFoundError
     request = found.request
     require_open_request(uow, request)

@@ -10,6 +10,7 @@ from kyytitori.core.errors.marketplace import (
     VehicleUnsuitableError,
 )
 from kyytitori.core.money import calculate_fee_cents
+from kyytitori.core.schedule import TripSchedule
 from kyytitori.models.companies import Company
 from kyytitori.models.drivers import Driver
 from kyytitori.models.notifications import NotificationType
@@ -18,15 +19,10 @@ from kyytitori.models.requests import RequestStatus, TripRequest
 from kyytitori.repositories.deletions import require_no_pending_deletion
 from kyytitori.repositories.drivers import get_own_driver, lock_company_vehicle, lock_own_driver
 from kyytitori.repositories.locks import lock_row
-from kyytitori.repositories.matching import (
-    RequestForDriver,
-    find_request_for_driver,
-    list_suitable_vehicle_ids,
-)
+from kyytitori.repositories.offer_checks import OfferChecks, read_offer_checks
 from kyytitori.repositories.offers import (
     SELECT_DRIVER_OFFERS,
     OfferDetails,
-    find_sent_offer,
     get_offer,
     has_offers,
     list_request_offer_details,
@@ -34,7 +30,6 @@ from kyytitori.repositories.offers import (
 from kyytitori.repositories.pagination import fetch_page
 from kyytitori.repositories.principals import Principal
 from kyytitori.repositories.requests import get_request_for_rider
-from kyytitori.repositories.schedules import has_schedule_conflict
 from kyytitori.schemas.common import Page, PageQuery
 from kyytitori.schemas.offers import CreateOfferBody, DriverOffer, FeeEstimate, RiderOffer
 from kyytitori.services.drivers import require_approved_company, require_recent_position
@@ -54,13 +49,16 @@ async def send_offer(
     company, driver = await lock_eligible_driver(uow, user)
     vehicle = await lock_company_vehicle(uow.session, body.vehicle_id, driver.company_id)
     request = await lock_row(uow.session, TripRequest, request_id)
-    found = await find_request_for_driver(uow.session, request_id, driver.user_id, now=uow.now)
-    if found is None or not found.is_visible:
-        raise NotFoundError
-    require_open_request(uow, request)
-    await require_offer_allowed(uow, driver, found)
-    await require_suitable_vehicle(uow, driver, request, body.vehicle_id)
-    await require_feasible_schedule(uow, driver, request, body)
+    schedule = request.calculate_trip_schedule(body.eta_min, uow.now)
+    checks = await read_offer_checks(
+        uow.session,
+        schedule,
+        request_id=request_id,
+        driver_id=driver.user_id,
+        vehicle_id=vehicle.id,
+        now=uow.now,
+    )
+    require_offer_allowed(uow, request, schedule, checks)
 
     if request.pickup_time is not None and not await has_offers(uow.session, request_id):
         context = {
@@ -78,7 +76,7 @@ async def send_offer(
         vehicle_id=body.vehicle_id,
         price_cents=body.price_cents,
         eta_min=body.eta_min,
-        empty_km_saved=found.match.empty_km_saved,
+        empty_km_saved=checks.empty_km_saved,
         created_at=uow.now,
     )
     uow.session.add(offer)
@@ -98,34 +96,21 @@ async def lock_eligible_driver(uow: UnitOfWork, user: Principal) -> tuple[Compan
     return company, driver
 
 
-async def require_offer_allowed(uow: UnitOfWork, driver: Driver, found: RequestForDriver) -> None:
-    request = found.request
-    if found.offer_count and await find_sent_offer(
-        uow.session, request_id=request.id, driver_id=driver.user_id
-    ):
+def require_offer_allowed(
+    uow: UnitOfWork, request: TripRequest, schedule: TripSchedule, checks: OfferChecks
+) -> None:
+    if not checks.is_request_visible:
+        raise NotFoundError
+    require_open_request(uow, request)
+    if checks.has_sent_offer:
         raise OfferExistsError
-    if found.offer_count >= MAX_OFFERS_PER_DRIVER_AND_REQUEST:
+    if checks.offer_count >= MAX_OFFERS_PER_DRIVER_AND_REQUEST:
         raise RateLimitedError(request.expires_at - uow.now)
-
-
-async def require_suitable_vehicle(
-    uow: UnitOfWork, driver: Driver, request: TripRequest, vehicle_id: UUID
-) -> None:
-    if vehicle_id not in await list_suitable_vehicle_ids(
-        uow.session, request_id=request.id, company_id=driver.company_id
-    ):
+    if not checks.is_vehicle_suitable:
         raise VehicleUnsuitableError
-
-
-async def require_feasible_schedule(
-    uow: UnitOfWork, driver: Driver, request: TripRequest, body: CreateOfferBody
-) -> None:
-    schedule = request.calculate_trip_schedule(body.eta_min, uow.now)
     if schedule.departure_at < uow.now:
         raise EtaTooLongError
-    if await has_schedule_conflict(
-        uow.session, schedule, driver_id=driver.user_id, vehicle_id=body.vehicle_id
-    ):
+    if checks.has_schedule_conflict:
         raise ScheduleConflictError
 
 

@@ -123,7 +123,7 @@ async def build_request(uow: UnitOfWork, rider_id: UUID, body: CreateRequestBody
         pickup_time=body.pickup_time,
         passengers=body.passengers,
         notes=body.notes or "",
-        required_features=list(dict.fromkeys(body.required_features)),
+        required_features=body.required_features,
         distance_km=max(1, round(road_km)),
         duration_min=estimate_duration_min(road_km),
         status=RequestStatus.OPEN,
