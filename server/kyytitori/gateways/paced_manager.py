@@ -1,47 +1,72 @@
 import asyncio
-from itertools import count
-from typing import Any, NamedTuple
+import logging
+from typing import Any
 
 import socketio
+from socketio.packet import EVENT
 
-# These can have a thousand recipients. The lowest number is sent first, so a request never
-# arrives after its own closure.
-BULK_EVENT_PRIORITIES = {"request:new": 0, "request:closed": 1, "request:expired": 1}
-SOCKETS_PER_BATCH = 24
+logger = logging.getLogger(__name__)
 
+CLOSURE_EVENTS = {"request:closed", "request:expired"}
+# These can have a thousand recipients.
+BULK_EVENTS = {"request:new", *CLOSURE_EVENTS}
+SOCKETS_PER_BATCH = 8
+MAX_CLOSURE_DELAY_SECONDS = 1
 
-class BulkEvent(NamedTuple):
-    priority: int
-    sequence_number: int
-    name: str
-    payload: object
-    namespace: str
-    rooms: list[str]
+# The encoded packets that wait for each socket, oldest first, by Engine.IO session ID.
+Outboxes = dict[str, list[str]]
 
 
 class PacedManager(socketio.AsyncManager):  # type: ignore[misc]
-    """Sends bulk events in the background, a few sockets at a time.
+    """Sends bulk events in the background, a few sockets at a time, and other events at once.
 
-    AsyncManager.emit starts a task for every recipient at once, which stalls all offers and
-    other calls of the worker until the last of those tasks ends.
+    AsyncManager.emit starts a task for every recipient and waits for all of them. That stalls
+    the worker's offers behind a large request, and the Redis subscription behind every event.
     """
 
     def __init__(self) -> None:
         super().__init__()
-        self._bulk_events: asyncio.PriorityQueue[BulkEvent] = asyncio.PriorityQueue()
-        self._sequence_numbers = count()
+        self._outboxes: Outboxes = {}
+        self._due_outboxes: asyncio.Queue[Outboxes] = asyncio.Queue()
 
     async def emit(self, event: str, data: object, namespace: str, **options: Any) -> None:
-        if event in BULK_EVENT_PRIORITIES:
-            order = (BULK_EVENT_PRIORITIES[event], next(self._sequence_numbers))
-            self._bulk_events.put_nowait(BulkEvent(*order, event, data, namespace, options["room"]))
+        """`data` is one JSON value. The `callback` and `skip_sid` options are not supported."""
+        eio_sids = [eio_sid for _, eio_sid in self.get_participants(namespace, options["room"])]
+        if not eio_sids:
+            return
+        packet = self.server.packet_class(EVENT, [event, data], namespace, binary=False).encode()
+        if event not in BULK_EVENTS:
+            for eio_sid in eio_sids:
+                await self._send_packets(eio_sid, [packet])
+            return
+
+        outboxes = {eio_sid: self._outboxes.setdefault(eio_sid, []) for eio_sid in eio_sids}
+        for outbox in outboxes.values():
+            outbox.append(packet)
+        if event in CLOSURE_EVENTS and len(outboxes) > SOCKETS_PER_BATCH:
+            # Waking a socket's writer costs more than a packet does, and in a busy area the next
+            # request wakes it within the delay anyway.
+            asyncio.get_running_loop().call_later(
+                MAX_CLOSURE_DELAY_SECONDS, self._due_outboxes.put_nowait, outboxes
+            )
         else:
-            await super().emit(event, data, namespace, **options)
+            self._due_outboxes.put_nowait(outboxes)
 
     async def send_bulk_events(self) -> None:
+        socket_count = 0
         while True:
-            event = await self._bulk_events.get()
-            sids = [sid for sid, _ in self.get_participants(event.namespace, event.rooms)]
-            for start in range(0, len(sids), SOCKETS_PER_BATCH):
-                batch = sids[start : start + SOCKETS_PER_BATCH]
-                await super().emit(event.name, event.payload, event.namespace, room=batch)
+            for eio_sid, outbox in (await self._due_outboxes.get()).items():
+                # An outbox that was sent for another event is no longer in self._outboxes.
+                if self._outboxes.get(eio_sid) is outbox:
+                    await self._send_packets(eio_sid, self._outboxes.pop(eio_sid))
+                    socket_count += 1
+                    if socket_count % SOCKETS_PER_BATCH == 0:
+                        await asyncio.sleep(0)
+
+    async def _send_packets(self, eio_sid: str, packets: list[str]) -> None:
+        try:
+            for packet in packets:
+                await self.server.eio.send(eio_sid, packet)
+        except Exception:
+            # One faulty socket must not stop the delivery to the others.
+            logger.exception("sending events to a socket failed")
