@@ -81,7 +81,7 @@ def create_app(settings: Settings, gateways: ServerGateways) -> FastAPI:
         positions.flush: timedelta(seconds=0.5),
         sockets.disconnect_expired_sockets: timedelta(seconds=1),
         sockets.disconnect_revoked_sockets: timedelta(seconds=30),
-        collect_young_objects: timedelta(seconds=0.5),
+        collect_young_objects: timedelta(seconds=0.1),
         collect_all_objects: timedelta(minutes=10),
     }
 

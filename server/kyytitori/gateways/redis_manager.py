@@ -1,9 +1,9 @@
 import asyncio
-import json
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from typing import Any
 
+from pydantic_core import from_json, to_json
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 from socketio.async_pubsub_manager import AsyncPubSubManager
@@ -70,7 +70,7 @@ class QueuedRedisManager(AsyncPubSubManager, PacedManager):  # type: ignore[misc
                         await self._on_messages_lost()
                     while True:
                         if envelope := await pubsub.get_message(timeout=HEALTH_CHECK_SECONDS):
-                            await self._dispatch(json.loads(envelope["data"]))
+                            await self._dispatch(from_json(envelope["data"]))
             except RedisError as error:
                 logger.warning("Redis subscription failed with %s", type(error).__name__)
                 has_failed = True
@@ -78,7 +78,7 @@ class QueuedRedisManager(AsyncPubSubManager, PacedManager):  # type: ignore[misc
 
     async def _try_to_publish(self, messages: list[WorkerMessage]) -> bool:
         try:
-            await self._redis.publish(CHANNEL, json.dumps(messages))
+            await self._redis.publish(CHANNEL, to_json(messages))
         except RedisError as error:
             logger.warning("Redis publish failed with %s", type(error).__name__)
             return False
