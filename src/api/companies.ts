@@ -13,7 +13,6 @@ import {useWrite} from './useWrite';
 export type Company = Schemas['CompanyDetail'];
 
 export const COMPANY_KEY = ['company', 'detail'];
-const APPROVAL_POLL_INTERVAL_MS = 30_000;
 
 /** The path parameter of the signed-in admin's company. */
 export function useCompanyPath(): {company_id: string} {
@@ -26,9 +25,6 @@ export function useCompany(): UseQueryResult<Company> {
   return useQuery({
     queryKey: COMPANY_KEY,
     queryFn: () => api.get('/companies/{company_id}', {path}),
-    // No socket event announces an approval.
-    refetchInterval: query =>
-      query.state.data?.status !== 'approved' && APPROVAL_POLL_INTERVAL_MS,
   });
 }
 

@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {Refusal} from '../../dev/fakeServer/fakeRouter';
 import {buildRiderOffer} from '../../dev/fakeServer/records/requests';
-import {renderAccount} from '../../dev/jest/accountScenarios';
+import {DRIVER, renderAccount} from '../../dev/jest/accountScenarios';
 import {setReachable} from '../../dev/jest/interactions';
 import {advanceTime} from '../../dev/jest/renderApp';
 import {renderOffers} from '../../dev/jest/riderScenarios';
@@ -64,6 +64,16 @@ test('shows on resume an offer that arrived while the socket was silently dead',
   await returnToForeground();
 
   expect(screen.getByText('€45')).toBeOnTheScreen();
+});
+
+test('returns a driver to the role choice as soon as the company removes them', async () => {
+  const {server} = await renderAccount({me: DRIVER});
+  Object.assign(server.account.me, {role: null, isDriver: false});
+
+  act(() => server.emit('company:changed', {companyId: DRIVER.companyId}));
+  await advanceTime();
+
+  expect(screen.getByText('How will you use Kyytitori?')).toBeOnTheScreen();
 });
 
 test('ends the session when the server closes the socket of a revoked token', async () => {

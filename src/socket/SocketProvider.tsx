@@ -90,11 +90,14 @@ export function SocketProvider({children}: PropsWithChildren) {
     }
 
     const handleTrip = (trip: Trip) => storeTrip(queryClient, trip);
+    // It can change the user's role, and with it every screen.
+    const handleCompanyChange = () => void queryClient.invalidateQueries();
 
     socket.on('connect', handleConnect);
     socket.on('connect_error', handleDrop);
     socket.on('disconnect', handleDisconnect);
     socket.on('trip:status', handleTrip);
+    socket.on('company:changed', handleCompanyChange);
     socket.connect();
     return () => {
       clearTimeout(retryTimer);
@@ -102,6 +105,7 @@ export function SocketProvider({children}: PropsWithChildren) {
       socket.off('connect_error', handleDrop);
       socket.off('disconnect', handleDisconnect);
       socket.off('trip:status', handleTrip);
+      socket.off('company:changed', handleCompanyChange);
       socket.disconnect();
     };
   }, [shouldConnect, socket, api, queryClient]);

@@ -24,6 +24,7 @@ EventName = Literal[
     "trip:status",
     "driver:position",
     "notification:new",
+    "company:changed",
 ]
 
 

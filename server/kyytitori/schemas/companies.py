@@ -77,3 +77,9 @@ class CompanyTrip(ApiModel):
     drop_area: str
     final_price_cents: int
     fee_cents: int
+
+
+class CompanyChanged(ApiModel):
+    """Someone else changed the user's company, membership or vehicle. The app refetches."""
+
+    company_id: UUID

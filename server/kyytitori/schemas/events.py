@@ -2,6 +2,7 @@
 
 from pydantic import BaseModel, Field
 
+from kyytitori.schemas.companies import CompanyChanged
 from kyytitori.schemas.notifications import PushNotification
 from kyytitori.schemas.offers import DriverOffer, RiderOffer
 from kyytitori.schemas.positions import PositionReport, TaxiPosition
@@ -18,6 +19,7 @@ class ServerEvents(BaseModel):
     trip_status: AnyTrip = Field(alias="trip:status")
     driver_position: TaxiPosition = Field(alias="driver:position")
     notification_new: PushNotification = Field(alias="notification:new")
+    company_changed: CompanyChanged = Field(alias="company:changed")
 
 
 class ClientEvents(BaseModel):

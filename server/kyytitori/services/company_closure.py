@@ -29,7 +29,7 @@ async def remove_admin(uow: UnitOfWork, company: Company, admin: User) -> None:
 async def close_company(uow: UnitOfWork, company: Company) -> None:
     """Suspend the company. Its fees and issued statements stay, as bookkeeping law requires."""
     # Only an admin can remove a driver, so a driver who stayed could never change company or role.
-    await remove_drivers(uow, await lock_driver_users(uow.session, company.id))
+    await remove_drivers(uow, company.id, await lock_driver_users(uow.session, company.id))
     if company.status is CompanyStatus.PENDING:
         await erase_unapproved_company(uow, company)
     company.status = CompanyStatus.SUSPENDED

@@ -7,7 +7,7 @@ from kyytitori.core.errors.companies import InviteCodeInvalidError
 from kyytitori.models.companies import Company
 from kyytitori.models.drivers import Driver
 from kyytitori.models.users import Role, User
-from kyytitori.repositories.companies import require_company_admin
+from kyytitori.repositories.companies import list_admins, require_company_admin
 from kyytitori.repositories.drivers import list_active_vehicles
 from kyytitori.repositories.locks import lock_row
 from kyytitori.repositories.memberships import fetch_company_drivers, is_active_driver
@@ -16,6 +16,7 @@ from kyytitori.repositories.users import lock_current_user
 from kyytitori.schemas.common import Page
 from kyytitori.schemas.companies import CompanyDriver, JoinCompanyBody
 from kyytitori.schemas.users import Me
+from kyytitori.services.company_events import publish_company_change
 from kyytitori.services.driver_removal import remove_drivers
 from kyytitori.services.invite_codes import redeem_invite_code
 from kyytitori.services.unit_of_work import UnitOfWork
@@ -29,6 +30,8 @@ async def join_company(uow: UnitOfWork, user_id: UUID, body: JoinCompanyBody) ->
         await require_role_change_allowed(uow, user)
         user.company_id = await redeem_invite_code(uow, user_id, body.invite_code)
         user.role = Role.DRIVER
+        admins = await list_admins(uow.session, user.company_id)
+        publish_company_change(uow, user.company_id, user_ids=[admin.id for admin in admins])
     elif user.role is Role.COMPANY_ADMIN and user.company_id is not None:
         await lock_row(uow.session, Company, user.company_id, shared=True)
     else:
@@ -63,4 +66,4 @@ async def remove_driver(
     if user.company_id != company_id or not await is_active_driver(uow.session, user):
         raise NotFoundError
     await lock_row(uow.session, Company, company_id)
-    await remove_drivers(uow, [user])
+    await remove_drivers(uow, company_id, [user])

@@ -18,6 +18,7 @@ from kyytitori.repositories.principals import Principal
 from kyytitori.repositories.trips import has_unfinished_trip
 from kyytitori.schemas.common import Page
 from kyytitori.schemas.vehicles import CompanyVehicle, CreateVehicleBody, UpdateVehicleBody
+from kyytitori.services.company_events import publish_company_change
 from kyytitori.services.offer_withdrawal import withdraw_sent_offers
 from kyytitori.services.unit_of_work import UnitOfWork
 
@@ -78,7 +79,9 @@ async def remove_vehicle(
     for driver in drivers:
         driver.vehicle_id = None
         driver.available = False
-    is_from_stopped_driver = Offer.driver_id.in_([driver.user_id for driver in drivers])
+    driver_ids = [driver.user_id for driver in drivers]
+    publish_company_change(uow, company_id, user_ids=driver_ids)
+    is_from_stopped_driver = Offer.driver_id.in_(driver_ids)
     await withdraw_sent_offers(
         uow,
         or_(Offer.vehicle_id == vehicle_id, and_(is_from_stopped_driver, IS_ON_IMMEDIATE_REQUEST)),

@@ -17,6 +17,7 @@ from kyytitori.repositories.principals import OperatorPrincipal
 from kyytitori.schemas.companies import CompanyDetail
 from kyytitori.schemas.operator.companies import Contact, OperatorCompanyDetail
 from kyytitori.services.companies import build_company_detail
+from kyytitori.services.company_events import publish_change_to_members
 from kyytitori.services.mail import queue_mail
 from kyytitori.services.operator.audit import record_audit_entry
 from kyytitori.services.trip_closure import stop_drivers
@@ -51,8 +52,9 @@ async def announce_decision(
     action: AuditAction,
     reason: str | None,
 ) -> CompanyDetail:
-    """Audit the decision and email it to the company's admins."""
+    """Audit the decision, tell the members' apps and email the admins."""
     record_audit_entry(uow, operator, action, company.id, reason=reason)
+    await publish_change_to_members(uow, company.id)
     for admin in await list_admins(uow.session, company.id):
         if admin.email:
             await queue_mail(

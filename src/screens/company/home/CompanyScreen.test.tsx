@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Refusal} from '../../../../dev/fakeServer/fakeRouter';
 import {
   buildCompany,
@@ -24,7 +24,8 @@ test('shows an approval without a manual refresh', async () => {
   });
   server.company.detail.status = 'approved';
 
-  await advanceTime(31_000);
+  act(() => server.emit('company:changed', {companyId: ADMIN.companyId}));
+  await advanceTime();
 
   expect(screen.getByText('Approved')).toBeOnTheScreen();
 });
