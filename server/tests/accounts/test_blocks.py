@@ -38,6 +38,14 @@ async def test_unblocked_driver_sees_riders_request(rider, blocked_driver):
     assert len(await list_items(blocked_driver, "/me/driver/requests")) == 1
 
 
+async def test_another_rider_cannot_lift_block(rider, blocked_driver, factory):
+    other_rider = await factory.create_rider()
+
+    await other_rider.delete(f"/me/blocks/{blocked_driver.id}")
+
+    assert len(await list_items(rider, "/me/blocks")) == 1
+
+
 async def test_blocking_twice_keeps_one_block(rider, blocked_driver):
     await rider.put(f"/me/blocks/{blocked_driver.id}")
 

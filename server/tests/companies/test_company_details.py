@@ -62,6 +62,14 @@ async def test_upload_clears_requested_changes_of_pending_company(factory):
     assert get_json(await post_license(admin))["statusReason"] is None
 
 
+async def test_tariff_change_keeps_requested_changes(factory):
+    admin = await create_admin_with_reason(factory, CompanyStatus.PENDING)
+
+    company = get_json(await patch_company(admin, tariff=TARIFF))
+
+    assert company["statusReason"] == "Licence is missing"
+
+
 async def test_edit_keeps_suspension_reason(factory):
     admin = await create_admin_with_reason(factory, CompanyStatus.SUSPENDED)
 

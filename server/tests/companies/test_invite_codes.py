@@ -64,6 +64,12 @@ async def test_revoked_code_is_refused(admin, new_user, company_path, code):
     assert get_error(await post_join(new_user, code)) == INVALID
 
 
+async def test_used_code_cannot_be_revoked(admin, new_user, company_path, code):
+    await post_join(new_user, code)
+
+    assert (await admin.delete(f"{company_path}/invite-codes/{code}")).status_code == 404
+
+
 async def test_code_of_another_company_cannot_be_revoked(factory, code):
     outsider = await factory.create_admin()
 

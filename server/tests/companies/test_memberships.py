@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.accounts import create_invite_code, post_join, post_vehicle, remove_driver
+from tests.support.factory import TAMPERE
 from tests.support.responses import get_error, get_json, list_items
 from tests.support.rides import (
     create_offer,
@@ -159,6 +160,15 @@ async def test_removed_driver_joins_another_company_with_rating(factory):
 
     (item,) = await list_items(new_admin, f"/companies/{new_admin.company_id}/drivers")
     assert (item["id"], item["ratingCount"], item["available"]) == (str(driver.id), 2, False)
+
+
+async def test_removal_clears_return_point(factory):
+    driver = await factory.create_driver(return_to_lat=TAMPERE.lat, return_to_lng=TAMPERE.lng)
+
+    await remove_driver(await factory.create_admin(driver.company_id), driver)
+
+    (settings,) = get_json(await driver.get("/me/export"))["driverSettings"]
+    assert settings["returnToLat"] is None
 
 
 async def test_driver_of_another_company_cannot_be_removed(admin, factory):

@@ -139,6 +139,18 @@ async def test_larger_company_vehicle_can_provide_seats(factory, driver, is_reac
     assert await is_reached(driver, passengers=5)
 
 
+async def test_seats_of_deselected_and_removed_vehicle_do_not_count(
+    factory, admin, driver, is_reached
+):
+    van = await factory.create_vehicle(driver.company_id, seats=8)
+    await patch_driver(driver, vehicleId=str(van.id), available=True)
+    await patch_driver(driver, vehicleId=str(driver.vehicle_id))
+
+    await admin.delete(f"/companies/{admin.company_id}/vehicles/{van.id}")
+
+    assert not await is_reached(driver, passengers=5)
+
+
 async def test_any_company_vehicle_can_provide_features(factory, driver, is_reached):
     await factory.create_vehicle(driver.company_id, features=["wheelchair", "pet"])
 

@@ -2,6 +2,7 @@ from itertools import cycle
 
 import pytest
 
+from tests.market.helpers import move_north
 from tests.support.factory import HELSINKI, HYVINKAA, TAMPERE
 from tests.support.responses import get_error, get_json
 from tests.support.rides import create_request, create_trip
@@ -54,6 +55,8 @@ async def test_range_needs_3_companies(rider, complete_trips):
     [
         pytest.param(TAMPERE, HELSINKI, id="other_region"),
         pytest.param(HELSINKI, HYVINKAA, id="other_distance"),
+        # 233 km against 201 km: within 15%, but not within 25 km.
+        pytest.param(HELSINKI, move_north(TAMPERE, 28), id="over_25_km_longer"),
     ],
 )
 async def test_range_needs_comparable_trips(rider, complete_trips, pickup, drop):

@@ -169,3 +169,14 @@ async def test_admin_and_driver_are_deleted_in_parallel(delete_user, admin, driv
     responses = await asyncio.gather(delete_user(admin), delete_user(driver))
 
     assert [response.status_code for response in responses] == [200, 200]
+
+
+async def test_operators_reason_about_deleted_admin_is_cleared(
+    runtime, delete_user, operator, admin
+):
+    path = f"/operator/companies/{admin.company_id}/suspend"
+    get_json(await operator.post(path, json={"reason": "Leena has not paid"}))
+
+    await delete_user(admin)
+
+    assert await find_stored_values(runtime, ["Leena"]) == set()

@@ -198,3 +198,15 @@ async def test_failed_processing_counts_as_job_failure(rider, runtime, clock, mo
     await process_due_deletions(runtime)
 
     assert read_failure_count() == earlier_count + 1
+
+
+async def test_failed_processing_does_not_stop_job(factory, runtime, clock, monkeypatch):
+    for _ in range(2):
+        await request_deletion(await factory.create_rider())
+    clock.advance(days=28)
+    erase = AsyncMock(side_effect=OSError)
+    monkeypatch.setattr("kyytitori.services.deletions.erase_personal_data", erase)
+
+    await process_due_deletions(runtime)
+
+    assert erase.await_count == 2

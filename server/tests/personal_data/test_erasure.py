@@ -6,11 +6,13 @@ from uuid import UUID, uuid4
 import pytest
 
 from kyytitori.core.geometry import Point
+from kyytitori.models.blocks import DriverBlock
 from kyytitori.models.idempotency import IdempotencyRecord
+from kyytitori.models.notifications import Notification
 from kyytitori.models.requests import TripRequest
 from kyytitori.models.users import User
 from tests.support.accounts import find_stored_values, post_code, post_place
-from tests.support.office import deliver_mail, post_report
+from tests.support.office import create_review, deliver_mail, post_report
 from tests.support.responses import get_json, list_items
 from tests.support.rides import (
     create_offer,
@@ -169,3 +171,29 @@ async def test_mail_to_winner_survives_deletion_of_losing_driver(
     get_json(await delete_user(losing_driver))
 
     assert driver.email in [message.recipient for message in await deliver_mail(runtime)]
+
+
+async def test_report_on_another_riders_review_is_cleared(
+    runtime, delete_user, factory, rider, driver
+):
+    review = await create_review(await factory.create_rider(), driver)
+    await post_report(rider, f"/reviews/{review['id']}", "rider report")
+
+    await assert_deletion_erases(runtime, delete_user, rider, ["rider report"])
+
+
+async def test_deleted_riders_notifications_are_deleted(runtime, delete_user, rider, driver):
+    await create_offer(driver, await create_request(rider))
+    assert await count_rows(runtime, Notification) == 1
+
+    await delete_user(rider)
+
+    assert await count_rows(runtime, Notification) == 0
+
+
+async def test_deleted_riders_blocks_are_deleted(runtime, delete_user, factory, rider, driver):
+    await factory.insert(DriverBlock, rider_id=rider.id, driver_id=driver.id)
+
+    await delete_user(rider)
+
+    assert await count_rows(runtime, DriverBlock) == 0

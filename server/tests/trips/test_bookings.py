@@ -84,6 +84,13 @@ async def test_immediate_trip_cannot_be_confirmed(driver, trip):
     assert get_error(await post_confirmation(driver, trip)) == (409, "transition_not_allowed")
 
 
+async def test_cancelled_booking_cannot_be_confirmed(rider, driver, booking, clock):
+    await post_trip_cancellation(rider, booking, "cancelledByRider")
+    clock.advance(hours=3)
+
+    assert get_error(await post_confirmation(driver, booking)) == (409, "transition_not_allowed")
+
+
 async def test_arrival_confirms_the_booking(driver, booking, clock):
     clock.advance(hours=4, minutes=30)
 

@@ -82,6 +82,14 @@ async def test_rider_cancellation_of_a_late_taxi_counts_as_late(rider, driver, t
     assert await read_shares(driver) == (90, 0)
 
 
+async def test_rider_cancellation_after_a_punctual_arrival_counts(rider, driver, tenth_trip):
+    arrived_trip = get_json(await post_status(driver, tenth_trip, "arrived"))
+
+    await post_trip_cancellation(rider, arrived_trip, "cancelledByRider")
+
+    assert await read_shares(driver) == (100, 0)
+
+
 async def test_only_the_latest_trips_count(rider, driver, tenth_trip, clock, monkeypatch):
     monkeypatch.setattr(punctuality, "MAX_TRIP_COUNT", 10)
     await post_trip_cancellation(driver, tenth_trip, "cancelledByDriver")

@@ -187,3 +187,16 @@ async def test_no_show_after_an_early_arrival_counts_from_the_pickup_time(driver
 
     assert arrived_trip["noShowAllowedAt"] == "2027-01-15T15:05:00Z"
     assert get_error(response) == (409, "no_show_too_early")
+
+
+async def test_no_show_is_not_emailed_as_a_cancelled_booking(
+    rider, driver, booking, clock, runtime, mail
+):
+    clock.advance(hours=5)
+    arrived_trip = get_json(await post_status(driver, booking, "arrived"))
+    clock.advance(minutes=5)
+
+    get_json(await post_status(driver, arrived_trip, "noShow"))
+
+    subjects = await list_cancellation_subjects(runtime, mail, rider)
+    assert "Booking cancelled: 15.1.2027 17:00" not in subjects
