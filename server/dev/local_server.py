@@ -11,6 +11,10 @@ from kyytitori.core.logging import configure_logging
 from kyytitori.core.settings import Settings
 from kyytitori.main import build_uvicorn_options
 
+# uvicorn's default equals Node's idle timeout of 5 s, so it could close a connection that a test
+# was just reusing.
+KEEP_ALIVE_SECONDS = 600
+
 
 def build_local_settings(
     *, database_url: str, port: int, mail_sink: MailSink, jwt_secret: str, storage_directory: Path
@@ -48,5 +52,5 @@ def create_local_server(
         expose_headers=["*"],
     )
     configure_logging("WARNING")
-    options = build_uvicorn_options(settings)
+    options = build_uvicorn_options(settings) | {"timeout_keep_alive": KEEP_ALIVE_SECONDS}
     return uvicorn.Server(uvicorn.Config(app, host=host, port=port, **options))
