@@ -52,5 +52,6 @@ def create_local_server(
         expose_headers=["*"],
     )
     configure_logging("WARNING")
-    options = build_uvicorn_options(settings) | {"timeout_keep_alive": KEEP_ALIVE_SECONDS}
+    options = build_uvicorn_options(settings)
+    options["timeout_keep_alive"] = KEEP_ALIVE_SECONDS
     return uvicorn.Server(uvicorn.Config(app, host=host, port=port, **options))
