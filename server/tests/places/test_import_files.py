@@ -4,7 +4,7 @@ import pytest
 
 from kyytitori.core.errors.places import PlaceImportError
 from kyytitori.services.place_import import import_places
-from kyytitori.services.place_import.parsing import InvalidRowError, parse_integer
+from kyytitori.services.place_import.parsing import InvalidRowError, parse_coordinate, parse_integer
 from tests.places.support import (
     PLACE_HEADER,
     Address,
@@ -42,6 +42,7 @@ def import_bytes(database, tmp_path):
             id="tabs, another column order and spaces",
         ),
         pytest.param(f'{PLACE_HEADER}\nHotelli Yöunet,,hotel,091,"60,18","24,93",', id="quotes"),
+        pytest.param(f"sep=,\nHotels 2027\nName,Hotel register\n\n{CLEAN_LIST}", id="title rows"),
     ],
 )
 async def test_spreadsheet_form_imports_like_a_clean_list(import_bytes, rider, content):
@@ -61,6 +62,11 @@ def test_formatted_integer_is_parsed(value):
     assert parse_integer(value, column="population", maximum=99_999) == 12500
 
 
+@pytest.mark.parametrize("value", ["6673000,5", "6 673 000,5", "6,673,000.5", "6.673.000,500"])
+def test_formatted_coordinate_is_parsed(value):
+    assert parse_coordinate(value) == 6673000.5
+
+
 @pytest.mark.parametrize("value", ["12,5", "-1", "many", "100000"])
 def test_invalid_integer_names_its_column(value):
     with pytest.raises(InvalidRowError, match="population is not an integer"):
@@ -77,6 +83,7 @@ async def test_gzipped_file_is_the_same_dataset_as_the_plain_file(import_bytes):
     ("content", "expected_message"),
     [
         (b"", "the file is empty"),
+        (HOTEL.encode(), "no header in the first 50 lines"),
         (PLACE_HEADER.encode(), "no rows below the header"),
         (b"name,category,municipality_code,longitude\n", "line 1: .* lacks the columns latitude$"),
         (b"X,Y,address_name_fin\n1,2,a\n", "lacks the columns address_name_swe, "),

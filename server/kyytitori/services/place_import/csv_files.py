@@ -4,30 +4,38 @@ import csv
 import gzip
 import io
 import zlib
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from contextlib import contextmanager
 from operator import itemgetter
 from pathlib import Path
+from typing import NamedTuple
 
 from kyytitori.core.errors.places import PlaceImportError
 
 DELIMITERS = ",;\t"
 MAX_HEADER_LENGTH = 10_000
+MAX_HEADER_LINE_NUMBER = 50
+# A note above the header can contain one column name, as in "Name,Hotel register".
+MIN_KNOWN_COLUMN_COUNT = 2
+
+
+class Header(NamedTuple):
+    line_number: int
+    delimiter: str
+    columns: list[str]
 
 
 class CsvFile:
-    def __init__(self, path: Path, binary_file: io.BufferedReader) -> None:
+    def __init__(
+        self, path: Path, binary_file: io.BufferedReader, known_columns: Collection[str]
+    ) -> None:
         self.path = path
         self.byte_count = path.stat().st_size
         self._binary_file = binary_file
         stream = gzip.GzipFile(fileobj=binary_file) if path.suffix.lower() == ".gz" else binary_file
         self._text_file = io.TextIOWrapper(stream, encoding="utf-8-sig", newline="")
-        self._header_line_number = 0
-        header = self._read_header()
-        self._delimiter = max(DELIMITERS, key=header.count)
+        self._header_line_number, self._delimiter, self.columns = self._read_header(known_columns)
         self._reader = csv.reader(self._text_file, delimiter=self._delimiter, strict=True)
-        names = next(csv.reader([header], delimiter=self._delimiter))
-        self.columns = ["_".join(name.lower().split()) for name in names]
 
     @property
     def line_number(self) -> int:
@@ -37,21 +45,28 @@ class CsvFile:
     def read_byte_count(self) -> int:
         return self._binary_file.tell()
 
-    def _read_header(self) -> str:
-        while line := self._text_file.readline(MAX_HEADER_LENGTH):
-            self._header_line_number += 1
-            if line.strip(f'{DELIMITERS}" \r\n'):
-                return line
-        raise PlaceImportError(f"{self.path.name}: the file is empty")
+    def _read_header(self, known_columns: Collection[str]) -> Header:
+        """Skip the title, the notes or Excel's `sep=;` above the header."""
+        is_empty = True
+        for line_number in range(1, MAX_HEADER_LINE_NUMBER + 1):
+            line = self._text_file.readline(MAX_HEADER_LENGTH)
+            is_empty = is_empty and not line.strip()
+            delimiter = max(DELIMITERS, key=line.count)
+            names = next(csv.reader([line], delimiter=delimiter))
+            columns = ["_".join(name.lower().split()) for name in names]
+            if sum(name in known_columns for name in columns) >= MIN_KNOWN_COLUMN_COUNT:
+                return Header(line_number, delimiter, columns)
+        cause = (
+            f"no header in the first {MAX_HEADER_LINE_NUMBER} lines; docs/data.md lists the columns"
+        )
+        raise PlaceImportError(f"{self.path.name}: {'the file is empty' if is_empty else cause}")
 
     def _refuse_line(self, cause: str) -> PlaceImportError:
         return PlaceImportError(f"{self.path.name}, line {self.line_number}: {cause}")
 
     def _find_column_indexes(self, required: Sequence[str], optional: Sequence[str]) -> list[int]:
         if missing := [name for name in required if name not in self.columns]:
-            raise self._refuse_line(
-                f"the header, which must be the first row, lacks the columns {', '.join(missing)}"
-            )
+            raise self._refuse_line(f"the header lacks the columns {', '.join(missing)}")
         names = [*required, *optional]
         if repeated := [name for name in names if self.columns.count(name) > 1]:
             raise self._refuse_line(f"the header repeats the columns {', '.join(repeated)}")
@@ -80,11 +95,11 @@ class CsvFile:
 
 
 @contextmanager
-def open_csv_file(path: Path) -> Iterator[CsvFile]:
+def open_csv_file(path: Path, known_columns: Collection[str]) -> Iterator[CsvFile]:
     """Open `path`; a decoding or decompression failure while it is open is a PlaceImportError."""
     try:
         with path.open("rb") as binary_file:
-            yield CsvFile(path, binary_file)
+            yield CsvFile(path, binary_file, known_columns)
     except UnicodeDecodeError as error:
         raise PlaceImportError(
             f'{path.name}: not UTF-8 text. Save it as "CSV UTF-8"; name a gzipped file *.gz'

@@ -97,7 +97,7 @@ async def load_file(
     on_progress: ProgressCallback = ignore_progress,
 ) -> FileReport:
     """Stage an address file as ADDRESS_DATASET, or a place list as `place_dataset`."""
-    with open_csv_file(path) as file:
+    with open_csv_file(path, parsing.REQUIRED_COLUMNS) as file:
         has_addresses = is_address_file(file)
         report = FileReport(path, ADDRESS_DATASET if has_addresses else place_dataset)
         numbered_rows = parse_rows(file, report)

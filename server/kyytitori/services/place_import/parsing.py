@@ -25,6 +25,7 @@ ADDRESS_COLUMNS = (
 OPTIONAL_ADDRESS_COLUMNS = ("location_srid",)
 PLACE_COLUMNS = ("name", "category", "municipality_code", "latitude", "longitude")
 OPTIONAL_PLACE_COLUMNS = ("name_sv", "name_en", "population")
+REQUIRED_COLUMNS = frozenset({*ADDRESS_COLUMNS, *PLACE_COLUMNS})
 
 ADDRESS_SRID = 3067
 MAX_SRID = 999_999
@@ -37,6 +38,7 @@ STREET_CACHE_SIZE = 300_000
 VALUE_CACHE_SIZE = 10_000
 
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
+DIGIT_GROUPING_PATTERN = re.compile(r"[\s.,](?=\d{3}[\s.,]\d)|\s(?=\d{3}$)")
 # What a spreadsheet adds to an integer: spaces, thousands separators and zero decimals.
 INTEGER_FORMATTING_PATTERN = re.compile(r"\s|[.,](?=\d{3}\b)|[.,]0{1,2}\s*$")
 
@@ -59,9 +61,16 @@ def parse_name(value: str) -> str:
     return name
 
 
+def parse_decimal(value: str) -> float:
+    try:
+        return float(value)
+    except ValueError:
+        return float(DIGIT_GROUPING_PATTERN.sub("", value).replace(",", "."))
+
+
 def parse_coordinate(value: str) -> float:
     try:
-        coordinate = float(value.replace(",", "."))
+        coordinate = parse_decimal(value)
     except ValueError as error:
         raise InvalidRowError("missing or non-numeric coordinate") from error
     if not isfinite(coordinate):
