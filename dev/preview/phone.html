@@ -24,7 +24,8 @@
       }
       * {
         scrollbar-width: none;
-        /* As in Yoga, a text may shrink below the width of its longest word. */
+        /* Yoga's defaults. */
+        flex-shrink: 0;
         min-width: 0;
       }
       input,
