@@ -8,11 +8,13 @@ const AVERAGE_LETTER_WIDTH_EM = 0.55;
 const MIN_HEADING_FONT_SIZE = 18;
 /** The share of the window's width that a text can count on. A wider word is hyphenated. */
 const COLUMN_WIDTH_RATIOS = {heading: 0.75, body: 0.5};
+/** Android ignores soft hyphens unless the outermost text has this prop. */
+const ANDROID_HYPHENATION = {android_hyphenationFrequency: 'normal'} as const;
 
 /**
  * Returns the props of a text whose long words have soft hyphens at an enlarged text size.
  * Without them, a phone breaks a word that does not fit at any letter, with no hyphen.
- * `children` that contain elements are returned unchanged.
+ * `children` that contain elements are returned unchanged: a nested text hyphenates itself.
  */
 export function useHyphenation(
   children: ReactNode,
@@ -22,8 +24,11 @@ export function useHyphenation(
   const {i18n} = useContext(I18nContext);
   const {width, fontScale} = useWindowDimensions();
   const parts = Children.toArray(children);
-  if (fontScale <= 1 || parts.some(part => typeof part === 'object')) {
+  if (fontScale <= 1) {
     return {children};
+  }
+  if (parts.some(part => typeof part === 'object')) {
+    return {children, ...ANDROID_HYPHENATION};
   }
 
   const letterWidth =
@@ -41,8 +46,7 @@ export function useHyphenation(
     ? {children}
     : {
         children: hyphenatedText,
-        // Android ignores soft hyphens by default.
-        android_hyphenationFrequency: 'normal',
+        ...ANDROID_HYPHENATION,
         // A screen reader may pause at each soft hyphen.
         'aria-label': text,
       };
