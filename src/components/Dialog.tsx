@@ -91,9 +91,11 @@ const useStyles = createStyleHook(colors => ({
     maxWidth: 380,
     marginVertical: spacing.xl,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
   },
   wide: {width: '94%'},
-  content: {padding: 20, paddingBottom: spacing.sm, gap: spacing.lg},
+  content: {padding: 20, paddingBottom: spacing.sm, gap: spacing.md},
   actions: {padding: 20, paddingTop: spacing.sm},
 }));

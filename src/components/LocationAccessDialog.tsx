@@ -19,7 +19,6 @@ export function LocationAccessDialog({
       icon="location-outline"
       tone={state === 'requestable' ? 'accent' : 'warning'}
       title={t(`permissions.location.title.${state}`)}
-      body={t(`permissions.location.purpose.${purpose}`)}
       action={{
         label: t(canPrompt ? 'permissions.continue' : 'permissions.settings'),
         onPress: onConfirm,
@@ -27,10 +26,13 @@ export function LocationAccessDialog({
       closeLabel={t('permissions.notNow')}
       onClose={onClose}>
       {state !== 'requestable' && (
-        <Text variant="label" align="center">
+        <Text variant="label" align="center" maxFontSizeMultiplier={1.5}>
           {t(`permissions.location.remedy.${state}`)}
         </Text>
       )}
+      <Text color="secondary" align="center" maxFontSizeMultiplier={1.5}>
+        {t(`permissions.location.purpose.${purpose}`)}
+      </Text>
     </Dialog>
   );
 }
