@@ -62,6 +62,17 @@ test.each([
 });
 
 test.each([
+  ['fi', 'ma 18.1. klo\u00a006:58'],
+  ['sv', 'mån 18.1 kl.\u00a006:58'],
+])('separates the date from the time in %s', (language, expected) => {
+  moment.tz.setDefault('Europe/Helsinki');
+
+  expect(getFormatter(language).formatDayAndTime('2027-01-18T04:58:00Z')).toBe(
+    expected,
+  );
+});
+
+test.each([
   [59, '59 min'],
   [60, '1 h'],
   [125, '2 h 5 min'],

@@ -55,7 +55,10 @@ export function createFormatter(language: string, t: TFunction) {
 
   /** "Tomorrow 04:30", labelled when the phone is in another time zone. */
   function formatDayAndTime(instant: MomentInput): string {
-    const time = `${formatDay(instant)} ${formatTime(instant)}`;
+    const time = t('common.time.dayAndTime', {
+      day: formatDay(instant),
+      time: formatTime(instant),
+    });
     return isPhoneInHelsinkiTime(instant)
       ? time
       : t('common.time.inFinland', {time});
