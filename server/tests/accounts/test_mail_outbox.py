@@ -13,7 +13,7 @@ from tests.support.accounts import EMAIL
 CONTENT = {"template": "sign_in_code", "context": {"code": "123456"}}
 
 
-async def queue(runtime, **options):
+async def queue_code_mail(runtime, **options):
     async with runtime.begin() as uow:
         await queue_mail(uow, recipient=EMAIL, language=Language.EN, **CONTENT, **options)
 
@@ -24,14 +24,14 @@ async def fail_one_delivery(runtime, mail):
     mail.is_available = True
 
 
-async def notify(runtime, user):
+async def notify_by_mail(runtime, user):
     async with runtime.begin() as uow:
         await email_if_disconnected(uow, user.id, **CONTENT)
     await deliver_queued_mail(runtime)
 
 
 async def test_first_template_line_is_subject(runtime, mail):
-    await queue(runtime)
+    await queue_code_mail(runtime)
 
     await deliver_queued_mail(runtime)
 
@@ -43,7 +43,7 @@ async def test_attachments_keep_content_and_order(runtime, mail):
         Attachment("b.pdf", "application/pdf", b"\0"),
         Attachment("a.csv", "text/csv", b"1"),
     )
-    await queue(runtime, attachments=attachments)
+    await queue_code_mail(runtime, attachments=attachments)
 
     await deliver_queued_mail(runtime)
 
@@ -51,7 +51,7 @@ async def test_attachments_keep_content_and_order(runtime, mail):
 
 
 async def test_delivered_mail_is_not_sent_again(runtime, mail, clock):
-    await queue(runtime)
+    await queue_code_mail(runtime)
     await deliver_queued_mail(runtime)
     clock.advance(hours=2)
 
@@ -75,7 +75,7 @@ async def test_mail_of_rolled_back_transaction_is_not_sent(runtime, mail):
 async def test_failed_mail_is_retried_after_a_minute(
     runtime, mail, clock, delay_seconds, expected_count
 ):
-    await queue(runtime)
+    await queue_code_mail(runtime)
     await fail_one_delivery(runtime, mail)
     clock.advance(seconds=delay_seconds)
 
@@ -85,7 +85,7 @@ async def test_failed_mail_is_retried_after_a_minute(
 
 
 async def test_mail_survives_long_outage(runtime, mail, clock):
-    await queue(runtime)
+    await queue_code_mail(runtime)
     for _ in range(10):
         await fail_one_delivery(runtime, mail)
         clock.advance(hours=1)
@@ -97,7 +97,7 @@ async def test_mail_survives_long_outage(runtime, mail, clock):
 
 async def test_parallel_workers_send_each_mail_once(runtime, mail):
     for _ in range(6):
-        await queue(runtime)
+        await queue_code_mail(runtime)
 
     await asyncio.gather(*(deliver_queued_mail(runtime) for _ in range(3)))
 
@@ -105,7 +105,7 @@ async def test_parallel_workers_send_each_mail_once(runtime, mail):
 
 
 async def test_disconnected_user_gets_mail_in_own_language(runtime, mail, factory):
-    await notify(runtime, await factory.create_rider(language=Language.SV))
+    await notify_by_mail(runtime, await factory.create_rider(language=Language.SV))
 
     assert "inloggningskod" in mail.sent[0].subject
 
@@ -113,7 +113,7 @@ async def test_disconnected_user_gets_mail_in_own_language(runtime, mail, factor
 async def test_connected_user_gets_no_mail(runtime, mail, events, rider):
     events.connected_user_ids.add(rider.id)
 
-    await notify(runtime, rider)
+    await notify_by_mail(runtime, rider)
 
     assert mail.sent == []
 

@@ -16,7 +16,7 @@ async def send_push(runtime, user, notification_type=NotificationType.NEW_OFFER)
         await uow.send_push(user.id, notification_type)
 
 
-async def acknowledge(user, notification):
+async def acknowledge_notification(user, notification):
     await user.post("/me/notifications/acknowledge", json={"ids": [notification["id"]]})
 
 
@@ -36,13 +36,13 @@ async def test_notification_holds_type_and_ids_only(notification):
 
 
 async def test_acknowledged_notification_is_not_listed(rider, notification):
-    await acknowledge(rider, notification)
+    await acknowledge_notification(rider, notification)
 
     assert await list_items(rider, "/me/notifications") == []
 
 
 async def test_foreign_notification_cannot_be_acknowledged(rider, driver, notification):
-    await acknowledge(driver, notification)
+    await acknowledge_notification(driver, notification)
 
     assert await list_items(rider, "/me/notifications") == [notification]
 

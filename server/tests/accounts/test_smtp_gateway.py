@@ -158,7 +158,7 @@ async def test_untrusted_certificate_is_refused(tls_gateway, inbox):
         ("450 4.2.0 Try again later", ServiceUnavailableError),
     ],
 )
-async def test_only_unknown_mailbox_is_blamed_on_recipient(
+async def test_only_unknown_mailbox_raises_mailbox_rejected(
     create_gateway, inbox, reply, error_class
 ):
     inbox.recipient_reply = reply

@@ -7,7 +7,7 @@ from tests.support.accounts import EMAIL, build_wrong_code, post_verify, read_co
 from tests.support.responses import get_json
 
 
-async def submit(client, step, *, language="en", **fields):
+async def submit_form(client, step, *, language="en", **fields):
     return await client.post(f"/deletion/{step}", params={"language": language}, data=fields)
 
 
@@ -17,7 +17,7 @@ async def get_deletion(user):
 
 @pytest.fixture
 async def code(anonymous, mail, rider):
-    await submit(anonymous, "code", email=rider.email)
+    await submit_form(anonymous, "code", email=rider.email)
     return read_code(mail)
 
 
@@ -44,20 +44,24 @@ async def test_asset_is_served(anonymous, path):
 
 
 async def test_code_creates_pending_request(anonymous, rider, code):
-    await submit(anonymous, "confirm", email=rider.email, code=f"{code[:3]} {code[3:]}")
+    await submit_form(anonymous, "confirm", email=rider.email, code=f"{code[:3]} {code[3:]}")
 
     assert (await get_deletion(rider))["status"] == "pending"
 
 
 @pytest.mark.parametrize("language", ["fi", "sv", "en"])
 async def test_confirmation_shows_deadline(anonymous, rider, code, language):
-    response = await submit(anonymous, "confirm", language=language, email=rider.email, code=code)
+    response = await submit_form(
+        anonymous, "confirm", language=language, email=rider.email, code=code
+    )
 
     assert "12.2.2027" in response.text
 
 
 async def test_wrong_code_shows_error_and_creates_nothing(anonymous, rider, code):
-    response = await submit(anonymous, "confirm", email=rider.email, code=build_wrong_code(code))
+    response = await submit_form(
+        anonymous, "confirm", email=rider.email, code=build_wrong_code(code)
+    )
 
     assert "That code is wrong" in response.text
     assert await get_deletion(rider) is None
@@ -70,35 +74,35 @@ async def test_deletion_code_does_not_sign_in(anonymous, rider, code):
 async def test_sign_in_code_does_not_request_deletion(anonymous, mail, rider):
     code = await request_code(anonymous, mail, rider.email)
 
-    await submit(anonymous, "confirm", email=rider.email, code=code)
+    await submit_form(anonymous, "confirm", email=rider.email, code=code)
 
     assert await get_deletion(rider) is None
 
 
 async def test_known_and_unknown_emails_get_same_page(anonymous, rider):
-    known = await submit(anonymous, "code", email=rider.email)
-    unknown = await submit(anonymous, "code", email=EMAIL)
+    known = await submit_form(anonymous, "code", email=rider.email)
+    unknown = await submit_form(anonymous, "code", email=EMAIL)
 
     assert known.text.replace(rider.email, EMAIL) == unknown.text
 
 
 async def test_verified_email_without_account_is_told_so(anonymous, mail):
-    await submit(anonymous, "code", email=EMAIL)
+    await submit_form(anonymous, "code", email=EMAIL)
 
-    response = await submit(anonymous, "confirm", email=EMAIL, code=read_code(mail))
+    response = await submit_form(anonymous, "confirm", email=EMAIL, code=read_code(mail))
 
     assert "Nothing to delete" in response.text
 
 
 async def test_invalid_email_is_kept_as_text(anonymous):
-    response = await submit(anonymous, "code", email='"><b>x</b>')
+    response = await submit_form(anonymous, "code", email='"><b>x</b>')
 
     assert "Check the email address" in response.text
     assert 'value="&#34;&gt;&lt;b&gt;x&lt;/b&gt;"' in response.text
 
 
 async def test_early_resend_keeps_code_form(anonymous, rider, code):
-    response = await submit(anonymous, "code", email=rider.email)
+    response = await submit_form(anonymous, "code", email=rider.email)
 
     assert (response.status_code, response.headers["Retry-After"]) == (429, "30")
     assert 'name="code"' in response.text
@@ -107,7 +111,7 @@ async def test_early_resend_keeps_code_form(anonymous, rider, code):
 async def test_smtp_failure_is_explained(anonymous, mail):
     mail.is_available = False
 
-    response = await submit(anonymous, "code", email=EMAIL)
+    response = await submit_form(anonymous, "code", email=EMAIL)
 
     assert (response.status_code, "could not send" in response.text) == (503, True)
 
@@ -115,6 +119,6 @@ async def test_smtp_failure_is_explained(anonymous, mail):
 async def test_rejected_mailbox_is_explained(anonymous, mail):
     mail.send = AsyncMock(side_effect=MailboxRejectedError)
 
-    response = await submit(anonymous, "code", email="aino@example.com")
+    response = await submit_form(anonymous, "code", email="aino@example.com")
 
     assert "This address cannot receive email" in response.text

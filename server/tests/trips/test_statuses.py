@@ -124,7 +124,7 @@ async def test_rider_cancellation_is_pushed_only_to_the_driver(rider, driver, tr
     assert list_pushes(events, rider, "tripCancelled") == []
 
 
-async def list_cancellation_subjects(runtime, mail, actor):
+async def list_mail_subjects(runtime, mail, actor):
     await deliver_queued_mail(runtime)
     return [sent.subject for sent in mail.sent if sent.recipient == actor.email]
 
@@ -145,7 +145,7 @@ async def test_disconnected_rider_is_emailed_about_a_cancelled_booking(
 
     await post_trip_cancellation(driver, booking, "cancelledByDriver")
 
-    assert expected_subject in await list_cancellation_subjects(runtime, mail, rider)
+    assert expected_subject in await list_mail_subjects(runtime, mail, rider)
 
 
 async def test_connected_rider_is_not_emailed(rider, driver, clock, events, runtime, mail):
@@ -154,13 +154,13 @@ async def test_connected_rider_is_not_emailed(rider, driver, clock, events, runt
 
     get_json(await post_trip_cancellation(driver, booking, "cancelledByDriver"))
 
-    assert await list_cancellation_subjects(runtime, mail, rider) == []
+    assert await list_mail_subjects(runtime, mail, rider) == []
 
 
 async def test_cancelled_immediate_trip_is_not_emailed(rider, driver, trip, runtime, mail):
     get_json(await post_trip_cancellation(driver, trip, "cancelledByDriver"))
 
-    assert await list_cancellation_subjects(runtime, mail, rider) == []
+    assert await list_mail_subjects(runtime, mail, rider) == []
 
 
 async def test_no_show_is_refused_within_five_minutes_of_arrival(driver, arrived_trip, clock):
@@ -198,5 +198,5 @@ async def test_no_show_is_not_emailed_as_a_cancelled_booking(
 
     get_json(await post_status(driver, arrived_trip, "noShow"))
 
-    subjects = await list_cancellation_subjects(runtime, mail, rider)
+    subjects = await list_mail_subjects(runtime, mail, rider)
     assert "Booking cancelled: 15.1.2027 17:00" not in subjects
