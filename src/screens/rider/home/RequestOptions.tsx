@@ -1,11 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {Row} from '../../../components/Layout';
 import {FeatureTags} from '../../../components/VehicleFeatures';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {spacing} from '../../../theme/tokens';
 import {useDraftForm, useDraftValue} from '../RequestDraftContext';
-import {ChipStrip} from '../components/ChipStrip';
 import {NoteSheet} from './NoteSheet';
 import {PassengerSheet} from './PassengerSheet';
 import {PickupTimeSheet} from './PickupTimeSheet';
@@ -24,7 +25,7 @@ export function RequestOptions() {
 
   return (
     <>
-      <ChipStrip>
+      <Row wrap style={styles.chips}>
         <Chip
           icon="time-outline"
           label={timeText}
@@ -44,7 +45,7 @@ export function RequestOptions() {
           label={t(hasNote ? 'rider.note.edit' : 'rider.note.add')}
           onPress={() => setOpenSheet('note')}
         />
-      </ChipStrip>
+      </Row>
       {requiredFeatures.length > 0 && (
         <Row gap="xs" wrap>
           <FeatureTags features={requiredFeatures} />
@@ -65,3 +66,8 @@ export function RequestOptions() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A chip's touch target is taller than its outline.
+  chips: {rowGap: 0, marginVertical: -spacing.xs},
+});

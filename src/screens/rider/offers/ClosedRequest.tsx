@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {RiderOffer} from '../../../api/offers';
 import type {RiderRequest} from '../../../api/requests';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
@@ -12,12 +13,13 @@ import {RequestSummary} from './RequestSummary';
 
 interface ClosedRequestProps {
   request: RiderRequest;
-  hadOffers: boolean;
+  offers: RiderOffer[];
 }
 
-export function ClosedRequest({request, hadOffers}: ClosedRequestProps) {
+export function ClosedRequest({request, offers}: ClosedRequestProps) {
   const {t} = useTranslation();
   const openDraft = useOpenDraft();
+  const hadOffers = offers.some(offer => offer.status !== 'withdrawn');
   const expiryOutcome = hadOffers ? 'expired' : 'noOffers';
   const outcome = request.status === 'cancelled' ? 'cancelled' : expiryOutcome;
   const title = t(`rider.offers.closed.${outcome}.title`);

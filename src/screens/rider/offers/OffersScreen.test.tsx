@@ -237,6 +237,21 @@ describe('at expiry', () => {
     expect(screen.getByText('The offers have expired')).toBeOnTheScreen();
   });
 
+  test('does not say "No offers" before the offers are known', async () => {
+    const server = createFakeServer();
+    server.rider.requests = [buildRiderRequest()];
+    server.handle(
+      'get',
+      '/requests/{request_id}/offers',
+      () => new Promise(() => {}),
+    );
+    await renderApp({server});
+
+    await emitEvent(server, 'request:expired', EXPIRY);
+
+    expect(screen.queryByText('No offers, try again')).not.toBeOnTheScreen();
+  });
+
   test('refills the form for another try', async () => {
     const details = {
       dropLabel: 'Pasila, Helsinki',

@@ -4,6 +4,7 @@ import {useOffers} from '../../../api/offers';
 import {useRequest, type RiderRequest} from '../../../api/requests';
 import {Countdown} from '../../../components/Countdown';
 import {Header} from '../../../components/Header';
+import {QueryScreen} from '../../../components/QueryScreen';
 import {QueryView} from '../../../components/QueryView';
 import {Screen} from '../../../components/Screen';
 import {useServices} from '../../../context/ServicesContext';
@@ -26,8 +27,9 @@ function RequestOffers({request}: {request: RiderRequest}) {
   const hasExpired = useHasPassed(request.expiresAt);
   const postponement = usePostponeRequest(request);
   const isNarrow = useIsNarrowScreen();
-  const offers = offersQuery.data ?? [];
-  const sentOffers = offers.filter(offer => offer.status === 'sent');
+  const sentOffers = (offersQuery.data ?? []).filter(
+    offer => offer.status === 'sent',
+  );
   const countText =
     sentOffers.length > 0
       ? t('rider.offers.count', {count: sentOffers.length})
@@ -38,8 +40,11 @@ function RequestOffers({request}: {request: RiderRequest}) {
   const isClosed = hasExpired || request.status !== 'open';
   // A postponement cancels this request before it opens the next one.
   if (isClosed && !postponement.isPending) {
-    const hadOffers = offers.some(offer => offer.status !== 'withdrawn');
-    return <ClosedRequest request={request} hadOffers={hadOffers} />;
+    return (
+      <QueryScreen title={t('rider.offers.title')} query={offersQuery}>
+        {offers => <ClosedRequest request={request} offers={offers} />}
+      </QueryScreen>
+    );
   }
   const waiting = (
     <WaitingForOffers request={request} postponement={postponement} />
