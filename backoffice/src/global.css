@@ -48,6 +48,13 @@ h1 {
   overflow-wrap: anywhere;
 }
 
+/* In a short window, decoration would push a dialog's buttons out of view. */
+@media (height < 40em) {
+  .tall-window-only {
+    display: none;
+  }
+}
+
 .link-card {
   color: inherit;
 }

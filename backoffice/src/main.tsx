@@ -8,8 +8,11 @@ import {RouterProvider} from 'react-router/dom';
 import {createQueryClient} from '../../src/api/queryClient';
 import {SessionProvider} from './context/SessionContext';
 import {ToastProvider} from './context/ToastContext';
+import {language} from './i18n';
 import {router} from './router';
 import {resolveCssVariables, theme} from './theme';
+
+document.documentElement.lang = language;
 
 const queryClient = createQueryClient();
 

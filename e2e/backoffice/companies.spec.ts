@@ -1,4 +1,4 @@
-import {expect, submitAction, test} from '../support/backOffice';
+import {expect, openDialog, submitAction, test} from '../support/backOffice';
 import {registerCompany, sendFirstOffer} from '../support/companySteps';
 
 test('a company gets from registration through approval to its first offer', async ({
@@ -54,6 +54,21 @@ test('a failed write keeps the typed reason', async ({office, accounts}) => {
   await expect(office.getByRole('alert')).toContainText(
     'Check your connection',
   );
+  await expect(office.getByLabel('Reason')).toHaveValue('Licence expired');
+});
+
+test('a dialog that was closed keeps the typed reason', async ({
+  office,
+  accounts,
+}) => {
+  await office.goto(`/companies/${(await accounts.createAdmin()).companyId}`);
+  await openDialog(office, 'Suspend');
+  await office.getByLabel('Reason').fill('Licence expired');
+  await office.keyboard.press('Escape');
+  await expect(office.getByRole('dialog')).toBeHidden();
+
+  await openDialog(office, 'Suspend');
+
   await expect(office.getByLabel('Reason')).toHaveValue('Licence expired');
 });
 

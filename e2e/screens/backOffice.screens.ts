@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {
   expect,
   populatePages,
@@ -7,44 +8,68 @@ import {
 } from '../support/backOffice';
 import {capture} from '../support/capture';
 
-test('signing in', async ({signedOutOffice: page, server}) => {
+const MAX_CAPTURE_HEIGHT = 1400;
+
+/** A small window would show little more than the page's title and filters. */
+async function captureWholePage(page: Page, name: string) {
+  const viewport = page.viewportSize()!;
+  const pageHeight = await page.evaluate(() => document.body.scrollHeight);
+  await page.setViewportSize({
+    ...viewport,
+    height: Math.min(pageHeight, MAX_CAPTURE_HEIGHT),
+  });
+  await capture(page, name);
+  await page.setViewportSize(viewport);
+}
+
+test('signing in', async ({
+  signedOutOffice: page,
+  server,
+  officeTexts: texts,
+}) => {
   await server.addOperator('staff@example.com');
   await page.goto('/');
-  await page.getByLabel('Email').fill('staff@example.com');
+  await page.getByLabel(texts.signIn.email).fill('staff@example.com');
   await capture(page, 'back-office-states/01-sign-in');
 
-  await page.getByRole('button', {name: 'Get a code'}).click();
-  await page.getByLabel('Code').fill('000000');
-  await expect(page.getByLabel('Code')).toHaveAttribute('aria-invalid', 'true');
+  await page.getByRole('button', {name: texts.signIn.getCode}).click();
+  await page.getByLabel(texts.signIn.code).fill('000000');
+  await expect(page.getByLabel(texts.signIn.code)).toHaveAttribute(
+    'aria-invalid',
+    'true',
+  );
   await capture(page, 'back-office-states/02-wrong-code');
 });
 
-test('every page', async ({office, server, accounts}) => {
+test('every page', async ({office, server, accounts, officeTexts: texts}) => {
   const paths = await populatePages(server, accounts);
   for (const [index, [name, path]] of Object.entries(paths).entries()) {
     await office.goto(path);
     await waitForContent(office);
-    await capture(
+    await captureWholePage(
       office,
       `back-office/${String(index + 1).padStart(2, '0')}-${name}`,
     );
   }
 
   await office.goto(paths.overview);
-  await office.getByRole('region', {name: 'Fees'}).hover();
+  await office.getByRole('region', {name: texts.overview.fees}).hover();
   await capture(office, 'back-office-states/03-charts');
 
   await office.goto(paths['approved-company']);
-  await submitAction(office, 'Suspend');
+  await submitAction(office, texts.companies.suspend);
   await capture(office, 'back-office-states/04-dialog');
 
   await office.goto(paths['stuck-trip']);
-  await submitAction(office, 'Complete trip', '35');
+  await submitAction(office, texts.trip.complete, '35');
   await expect(office.getByRole('dialog')).toBeHidden();
   await capture(office, 'back-office-states/05-success');
 });
 
-test('empty, loading and failed pages', async ({office}) => {
+test('empty, loading and failed pages', async ({
+  office,
+  officeTexts: texts,
+}) => {
   await office.goto('/');
   await waitForContent(office);
   await capture(office, 'back-office-states/06-empty');
@@ -55,7 +80,7 @@ test('empty, loading and failed pages', async ({office}) => {
 
   await office.route('**/api/operator/statements*', route => route.abort());
   await office.goto('/statements');
-  await expect(office.getByText('This did not load')).toBeVisible();
+  await expect(office.getByText(texts.errors.loadFailed)).toBeVisible();
   await office.context().setOffline(true);
   await capture(office, 'back-office-states/08-offline');
 });

@@ -3,6 +3,9 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {Page} from '@playwright/test';
+import en from '../../backoffice/src/i18n/en.json';
+import fi from '../../backoffice/src/i18n/fi.json';
+import sv from '../../backoffice/src/i18n/sv.json';
 import type {createAccounts} from './accounts';
 import {test as base, expect} from './fixtures';
 import type {Variant} from './phone';
@@ -21,7 +24,7 @@ function chooseViewport({viewport, fontScale}: Variant) {
 }
 
 export const test = base.extend<
-  {signedOutOffice: Page; office: Page},
+  {signedOutOffice: Page; office: Page; officeTexts: typeof en},
   {backOfficeUrl: string}
 >({
   backOfficeUrl: [
@@ -43,9 +46,11 @@ export const test = base.extend<
     },
     {scope: 'worker', timeout: 120_000},
   ],
+  officeTexts: ({variant}, provide) => provide({en, fi, sv}[variant.language]),
   signedOutOffice: async ({browser, backOfficeUrl, variant}, provide) => {
     const context = await browser.newContext({
       baseURL: backOfficeUrl,
+      locale: variant.language,
       colorScheme: variant.colorScheme,
       viewport: chooseViewport(variant),
       reducedMotion: 'reduce',

@@ -5,14 +5,16 @@ import {
   Stack,
   Text,
   Textarea,
+  TextInput,
   type ButtonProps,
 } from '@mantine/core';
 import {useDisclosure} from '@mantine/hooks';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
-import {useState, type SubmitEvent} from 'react';
+import {useState, type ChangeEvent, type SubmitEvent} from 'react';
 import type {ApiClient} from '../../../src/api/client';
 import {useSession} from '../context/SessionContext';
 import {useToast} from '../context/ToastContext';
+import {t} from '../i18n';
 import type {ActionField} from '../lib/actionFields';
 import {IconBadge, type IconName} from './Icon';
 import {ErrorNotice} from './Notice';
@@ -37,6 +39,8 @@ export function ActionButton({
   ...action
 }: ActionButtonProps) {
   const [isOpen, {open, close}] = useDisclosure();
+  // Kept outside the dialog, so that closing it loses nothing.
+  const [text, setText] = useState('');
   return (
     <>
       <Button variant={variant} disabled={disabled} onClick={open}>
@@ -52,7 +56,12 @@ export function ActionButton({
         <Modal.Overlay />
         <Modal.Content>
           <Modal.Body>
-            <ActionForm action={action} onClose={close} />
+            <ActionForm
+              action={action}
+              text={text}
+              onChangeText={setText}
+              onClose={close}
+            />
           </Modal.Body>
         </Modal.Content>
       </Modal.Root>
@@ -60,13 +69,19 @@ export function ActionButton({
   );
 }
 
-function ActionForm({action, onClose}: {action: Action; onClose: () => void}) {
+interface ActionFormProps {
+  action: Action;
+  text: string;
+  onChangeText: (text: string) => void;
+  onClose: () => void;
+}
+
+function ActionForm({action, text, onChangeText, onClose}: ActionFormProps) {
   const {field, isDestructive} = action;
   const {api} = useSession();
   const queryClient = useQueryClient();
   const showToast = useToast();
   const [idempotencyKey] = useState(() => crypto.randomUUID());
-  const [text, setText] = useState('');
   const [fieldError, setFieldError] = useState<string>();
   const write = useMutation({
     mutationFn: () =>
@@ -74,9 +89,18 @@ function ActionForm({action, onClose}: {action: Action; onClose: () => void}) {
     onSuccess: async () => {
       await queryClient.invalidateQueries();
       showToast({message: action.successMessage});
+      onChangeText('');
       onClose();
     },
   });
+
+  const inputProps = {
+    label: field?.label,
+    value: text,
+    error: fieldError,
+    onChange: (event: ChangeEvent<HTMLInputElement | HTMLTextAreaElement>) =>
+      onChangeText(event.target.value),
+  };
 
   function submitForm(event: SubmitEvent) {
     event.preventDefault();
@@ -89,24 +113,24 @@ function ActionForm({action, onClose}: {action: Action; onClose: () => void}) {
 
   return (
     <Stack renderRoot={props => <form {...props} onSubmit={submitForm} />}>
-      <IconBadge name={action.icon} tone={isDestructive ? 'error' : 'accent'} />
+      <div className="tall-window-only">
+        <IconBadge
+          name={action.icon}
+          tone={isDestructive ? 'error' : 'accent'}
+        />
+      </div>
       <Modal.Title fz={20} fw={800} lh={1.3} className="typed-text">
         {action.title}
       </Modal.Title>
       <Text c="dimmed">{action.description}</Text>
-      {field && (
-        <Textarea
-          label={field.label}
-          rows={field.rowCount}
-          value={text}
-          error={fieldError}
-          onChange={event => setText(event.target.value)}
-        />
+      {field?.kind === 'note' && <Textarea {...inputProps} rows={4} />}
+      {field?.kind === 'price' && (
+        <TextInput {...inputProps} inputMode="decimal" />
       )}
       <ErrorNotice error={write.error} />
       <Group grow preventGrowOverflow={false} gap="xs" mt="xs">
         <Button variant="default" onClick={onClose}>
-          Back
+          {t('common.back')}
         </Button>
         <Button
           type="submit"

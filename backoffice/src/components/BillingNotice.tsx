@@ -1,4 +1,5 @@
 import {useApiQuery} from '../hooks/useApiQuery';
+import {t} from '../i18n';
 import {Notice} from './Notice';
 
 export function BillingNotice() {
@@ -9,8 +10,8 @@ export function BillingNotice() {
   }
   return (
     <Notice tone="warning">
-      <strong>Statements go out without payment details.</strong> Set{' '}
-      {missingSettings.join(', ')} on the server and restart it.
+      <strong>{t('statements.noBilling')}</strong>{' '}
+      {t('statements.noBillingHint', {settings: missingSettings.join(', ')})}
     </Notice>
   );
 }

@@ -29,11 +29,11 @@
   }
 
   .table td:first-child,
-  .table td[data-label='Actions'] {
+  .table td[data-kind] {
     grid-column: 1 / -1;
   }
 
-  .table td:not(:first-child, [data-label='Actions'])::before {
+  .table td:not(:first-child, [data-kind='actions'])::before {
     content: attr(data-label);
     display: block;
     margin-bottom: 2px;
@@ -43,5 +43,16 @@
 
   .table td:empty {
     display: none;
+  }
+}
+
+/* Without their icons, three buttons fit on one line of a phone. */
+@media (width < 24em) {
+  .table td[data-kind='actions'] [data-position='left'] {
+    display: none;
+  }
+
+  .table td[data-kind='actions'] button {
+    padding-inline: 12px;
   }
 }

@@ -3,6 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import type {Page} from '../../../src/api/types';
 import {useFilters} from '../hooks/useFilters';
+import {t} from '../i18n';
 import classes from './DataTable.module.css';
 import {EmptyState, type EmptyStateProps} from './EmptyState';
 import {QueryView} from './QueryView';
@@ -10,6 +11,8 @@ import {QueryView} from './QueryView';
 export interface Column<Row> {
   title: string;
   align?: 'right';
+  /** On a narrow screen both kinds take the card's full width, and actions have no label. */
+  kind?: 'wide' | 'actions';
   render: (row: Row) => ReactNode;
 }
 
@@ -71,8 +74,12 @@ function Rows<Row extends {id: string}>({
       <Table.Tbody>
         {rows.map(row => (
           <Table.Tr key={row.id}>
-            {columns.map(({title, align, render}) => (
-              <Table.Td key={title} data-label={title} ta={align}>
+            {columns.map(({title, align, kind, render}) => (
+              <Table.Td
+                key={title}
+                data-label={title}
+                data-kind={kind}
+                ta={align}>
                 {render(row)}
               </Table.Td>
             ))}
@@ -91,10 +98,10 @@ function NoRows({empty}: {empty: EmptyStateProps}) {
   return (
     <EmptyState
       icon="search-outline"
-      title="Nothing matches"
-      description="Try another search or filter.">
+      title={t('table.noMatches')}
+      description={t('table.noMatchesHint')}>
       <Button variant="default" onClick={clearFilters}>
-        Clear filters
+        {t('table.clearFilters')}
       </Button>
     </EmptyState>
   );
@@ -106,19 +113,19 @@ function Pager({nextCursor}: {nextCursor: string | null}) {
     return null;
   }
   return (
-    <Group component="nav" aria-label="Pages" justify="flex-end">
+    <Group component="nav" aria-label={t('table.pages')} justify="flex-end">
       <Button
         variant="default"
         disabled={cursors.length === 0}
         onClick={() => setCursors(cursors.slice(0, -1))}>
-        Newer
+        {t('table.newer')}
       </Button>
-      <Text c="dimmed">Page {cursors.length + 1}</Text>
+      <Text c="dimmed">{t('table.page', {number: cursors.length + 1})}</Text>
       <Button
         variant="default"
         disabled={nextCursor === null}
         onClick={() => setCursors([...cursors, nextCursor!])}>
-        Older
+        {t('table.older')}
       </Button>
     </Group>
   );

@@ -19,7 +19,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   return (
-    <Stack align="center" ta="center" gap="md" px="md" py={64}>
+    <Stack align="center" ta="center" gap="md" px="md" py={{base: 24, sm: 64}}>
       <IconBadge name={icon} tone={tone} />
       <Stack gap={4} maw={380}>
         <Title order={2}>{title}</Title>

@@ -2,6 +2,7 @@ import {Button, Group, NativeSelect, TextInput} from '@mantine/core';
 import {useDebouncedCallback} from '@mantine/hooks';
 import {useEffect, useRef, useState} from 'react';
 import {useFilters} from '../hooks/useFilters';
+import {t} from '../i18n';
 import {Icon} from './Icon';
 
 const SEARCH_DELAY_MS = 250;
@@ -24,7 +25,7 @@ export function ChipFilter({
   name,
   label,
   options,
-  defaultLabel = 'All',
+  defaultLabel = t('common.all'),
 }: ChipFilterProps) {
   const {getOption, setFilter} = useFilters();
   const selectedValue = getOption(name, options) ?? '';
@@ -33,11 +34,19 @@ export function ChipFilter({
     ...Object.entries(options),
   ];
   return (
-    <Group role="group" aria-label={label} gap="xs" mr="auto">
+    <Group
+      role="group"
+      aria-label={label}
+      gap="xs"
+      mr="auto"
+      w={{base: '100%', xs: 'auto'}}>
       {choices.map(([value, choice]) => (
         <Button
           key={value}
           radius="xl"
+          // On a phone the chips fill their rows, so a wrapped chip does not stand alone.
+          flex={{base: choices.length > 3 ? '1 0 40%' : 'auto', xs: 'none'}}
+          px={{base: 'sm', xs: 'lg'}}
           variant={value === selectedValue ? 'filled' : 'default'}
           aria-pressed={value === selectedValue}
           onClick={() => setFilter(name, value)}>
@@ -94,7 +103,7 @@ export function SearchFilter({placeholder}: {placeholder: string}) {
     <TextInput
       ref={inputRef}
       type="search"
-      aria-label="Search"
+      aria-label={t('common.search')}
       placeholder={placeholder}
       maxLength={MAX_SEARCH_LENGTH}
       w={{base: '100%', xs: 290}}

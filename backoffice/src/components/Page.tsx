@@ -2,6 +2,7 @@ import {Anchor, Group, Stack, Text, Title} from '@mantine/core';
 import {useDocumentTitle} from '@mantine/hooks';
 import type {ReactNode} from 'react';
 import {Link} from 'react-router';
+import {t} from '../i18n';
 import {Icon} from './Icon';
 
 interface PageProps {
@@ -21,7 +22,7 @@ export function Page({
   actions,
   children,
 }: PageProps) {
-  useDocumentTitle(`${title} · Kyytitori back office`);
+  useDocumentTitle(t('common.documentTitle', {title}));
   return (
     <Stack gap="lg">
       <Group justify="space-between" align="flex-end">

@@ -52,7 +52,9 @@ export function ContactField({
             {contact.email}
           </Anchor>
         )}
-        {contact.phone && <Text c="dimmed">{contact.phone}</Text>}
+        {contact.phone && (
+          <Anchor href={`tel:${contact.phone}`}>{contact.phone}</Anchor>
+        )}
       </Stack>
     </Field>
   );

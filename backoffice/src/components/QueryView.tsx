@@ -1,6 +1,7 @@
 import {Button, Skeleton, Stack} from '@mantine/core';
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
+import {t} from '../i18n';
 import {getErrorMessage} from '../lib/errors';
 import {EmptyState} from './EmptyState';
 
@@ -24,14 +25,14 @@ export function QueryView<Data>({
       <EmptyState
         icon="cloud-offline-outline"
         tone="error"
-        title="This did not load"
+        title={t('errors.loadFailed')}
         description={getErrorMessage(query.error)}>
-        <Button onClick={() => query.refetch()}>Try again</Button>
+        <Button onClick={() => query.refetch()}>{t('errors.retry')}</Button>
       </EmptyState>
     );
   }
   return (
-    <Stack role="progressbar" aria-label="Loading" gap="sm">
+    <Stack role="progressbar" aria-label={t('common.loading')} gap="sm">
       {skeletonHeights.map((height, index) => (
         <Skeleton key={index} height={height} radius="lg" />
       ))}

@@ -1,4 +1,5 @@
 import {Group, Text} from '@mantine/core';
+import {t} from '../i18n';
 import logo from '../logo.svg';
 
 export function Brand() {
@@ -10,7 +11,7 @@ export function Brand() {
           Kyytitori
         </Text>
         <Text size="xs" c="dimmed">
-          Back office
+          {t('common.backOffice')}
         </Text>
       </div>
     </Group>

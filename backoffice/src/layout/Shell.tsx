@@ -3,6 +3,7 @@ import {useDisclosure, useMediaQuery, useNetwork} from '@mantine/hooks';
 import {Outlet, ScrollRestoration} from 'react-router';
 import {Notice} from '../components/Notice';
 import {useSession} from '../context/SessionContext';
+import {t} from '../i18n';
 import {SignInPage} from '../pages/signIn/SignInPage';
 import {getColor} from '../theme';
 import {Brand} from './Brand';
@@ -35,13 +36,13 @@ export function Shell() {
             p={12}
             w={44}
             h={44}
-            aria-label="Menu"
+            aria-label={t('navigation.menu')}
             aria-expanded={isMenuOpen}
           />
         </Group>
       </AppShell.Header>
       <AppShell.Navbar
-        aria-label="Main"
+        aria-label={t('navigation.main')}
         p="md"
         inert={!isWide && !isMenuOpen}
         style={{overflowY: 'auto'}}>
@@ -54,11 +55,7 @@ export function Shell() {
           py={{base: 'lg', md: 'xl'}}
           display="grid"
           style={{gap: 16, gridTemplateColumns: 'minmax(0, 1fr)'}}>
-          {!online && (
-            <Notice tone="error">
-              You are offline. What you see may be out of date.
-            </Notice>
-          )}
+          {!online && <Notice tone="error">{t('common.offline')}</Notice>}
           <Outlet />
         </Container>
       </AppShell.Main>

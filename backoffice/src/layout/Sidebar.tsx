@@ -13,31 +13,38 @@ import {Icon} from '../components/Icon';
 import {Tag} from '../components/Tag';
 import {useSession} from '../context/SessionContext';
 import {useApiQuery} from '../hooks/useApiQuery';
+import {t} from '../i18n';
 import {Brand} from './Brand';
+import {LanguageSelect} from './LanguageSelect';
 import classes from './Sidebar.module.css';
 
 const LINKS = [
-  {to: '/', label: 'Overview', icon: 'grid'},
+  {to: '/', label: t('navigation.overview'), icon: 'grid'},
   {
     to: '/companies',
-    label: 'Companies',
+    label: t('navigation.companies'),
     icon: 'business',
     countKey: 'pendingCompanyCount',
   },
-  {to: '/reports', label: 'Reports', icon: 'flag', countKey: 'openReportCount'},
+  {
+    to: '/reports',
+    label: t('navigation.reports'),
+    icon: 'flag',
+    countKey: 'openReportCount',
+  },
   {
     to: '/deletions',
-    label: 'Deletions',
+    label: t('navigation.deletions'),
     icon: 'trash',
     countKey: 'pendingDeletionCount',
   },
   {
     to: '/statements',
-    label: 'Statements',
+    label: t('navigation.statements'),
     icon: 'receipt',
     countKey: 'overdueStatementCount',
   },
-  {to: '/audit-log', label: 'Audit log', icon: 'time'},
+  {to: '/audit-log', label: t('navigation.auditLog'), icon: 'time'},
 ] as const;
 
 export function Sidebar({
@@ -91,16 +98,17 @@ export function Sidebar({
       <Text size="xs" c="dimmed" px={12} pb={4} truncate>
         {email}
       </Text>
+      <LanguageSelect />
       <UnstyledButton className={classes.link} onClick={toggleColorScheme}>
         <Icon name={isDark ? 'sunny-outline' : 'moon-outline'} />
-        {isDark ? 'Light theme' : 'Dark theme'}
+        {isDark ? t('navigation.lightTheme') : t('navigation.darkTheme')}
       </UnstyledButton>
       <UnstyledButton
         className={classes.link}
         disabled={signOut.isPending}
         onClick={() => signOut.mutate()}>
         <Icon name="log-out-outline" />
-        Sign out
+        {t('navigation.signOut')}
       </UnstyledButton>
     </Stack>
   );

@@ -1,12 +1,13 @@
 import {parsePrice} from '../../../src/lib/price';
 import {countCharacters} from '../../../src/lib/text';
+import {t} from '../i18n';
 import {formatAmount} from './format';
 
 const MAX_NOTE_LENGTH = 1000;
 
 export interface ActionField {
   label: string;
-  rowCount: number;
+  kind: 'note' | 'price';
   /** Returns a message when `text` cannot be sent. */
   validate: (text: string) => string | undefined;
 }
@@ -16,16 +17,14 @@ export function createNoteField(
   {isOptional = false} = {},
 ): ActionField {
   return {
-    label: isOptional ? `${label} (optional)` : label,
-    rowCount: 4,
+    label: isOptional ? t('fields.optional', {label}) : label,
+    kind: 'note',
     validate: text => {
       const length = countCharacters(text);
       if (length > MAX_NOTE_LENGTH) {
-        return `Use at most ${MAX_NOTE_LENGTH} characters. This has ${length}.`;
+        return t('fields.tooLong', {maximum: MAX_NOTE_LENGTH, length});
       }
-      return length === 0 && !isOptional
-        ? 'Write a few words first.'
-        : undefined;
+      return length === 0 && !isOptional ? t('fields.required') : undefined;
     },
   };
 }
@@ -38,13 +37,16 @@ export function readCents(text: string): number {
 
 export function createPriceField(maxCents: number): ActionField {
   return {
-    label: 'Final price in euros',
-    rowCount: 1,
+    label: t('fields.finalPrice'),
+    kind: 'price',
     validate: text => {
       const cents = readCents(text);
       return cents >= 1 && cents <= maxCents
         ? undefined
-        : `Enter a price from €0.01 to ${formatAmount(maxCents)}, with at most two decimals.`;
+        : t('fields.priceRange', {
+            minimum: formatAmount(1),
+            maximum: formatAmount(maxCents),
+          });
     },
   };
 }

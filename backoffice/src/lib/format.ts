@@ -1,4 +1,6 @@
-const LOCALE = 'en-GB';
+import {language, t} from '../i18n';
+
+const LOCALE = {fi: 'fi-FI', sv: 'sv-FI', en: 'en-GB'}[language];
 const TIME_ZONE = 'Europe/Helsinki';
 
 function createDateFormatter(options: Intl.DateTimeFormatOptions) {
@@ -10,16 +12,24 @@ function createDateFormatter(options: Intl.DateTimeFormatOptions) {
 }
 
 export const formatDate = createDateFormatter({dateStyle: 'medium'});
-export const formatDateTime = createDateFormatter({
-  dateStyle: 'medium',
-  timeStyle: 'short',
-});
+const formatTime = createDateFormatter({timeStyle: 'short'});
 export const formatDay = createDateFormatter({day: 'numeric', month: 'short'});
 export const formatMonth = createDateFormatter({
   month: 'long',
   year: 'numeric',
 });
 export const formatCount = new Intl.NumberFormat(LOCALE).format;
+
+export function formatDateTime(instant: string): string {
+  return t('common.dateTime', {
+    date: formatDate(instant),
+    time: formatTime(instant),
+  });
+}
+
+export function formatPercent(percent: number): string {
+  return (percent / 100).toLocaleString(LOCALE, {style: 'percent'});
+}
 
 export function formatAmount(cents: number, fractionDigits = 2): string {
   return (cents / 100).toLocaleString(LOCALE, {
@@ -32,5 +42,5 @@ export function formatAmount(cents: number, fractionDigits = 2): string {
 
 /** A data deletion leaves the name empty. */
 export function formatUserName(name: string): string {
-  return name || 'Deleted user';
+  return name || t('common.deletedUser');
 }

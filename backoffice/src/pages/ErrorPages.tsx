@@ -2,16 +2,17 @@ import {Button} from '@mantine/core';
 import {Link} from 'react-router';
 import {EmptyState} from '../components/EmptyState';
 import {Page} from '../components/Page';
+import {t} from '../i18n';
 
 export function NotFoundPage() {
   return (
-    <Page title="Page not found">
+    <Page title={t('errors.pageNotFound')}>
       <EmptyState
         icon="compass-outline"
-        title="There is nothing at this address"
-        description="Check the link, or start from the overview.">
+        title={t('errors.nothingHere')}
+        description={t('errors.nothingHereHint')}>
         <Button component={Link} to="/">
-          Go to the overview
+          {t('errors.goToOverview')}
         </Button>
       </EmptyState>
     </Page>
@@ -23,9 +24,11 @@ export function CrashPage() {
     <EmptyState
       icon="bug-outline"
       tone="error"
-      title="Something went wrong"
-      description="Reload the page to continue.">
-      <Button onClick={() => window.location.reload()}>Reload</Button>
+      title={t('errors.crash')}
+      description={t('errors.crashHint')}>
+      <Button onClick={() => window.location.reload()}>
+        {t('errors.reload')}
+      </Button>
     </EmptyState>
   );
 }

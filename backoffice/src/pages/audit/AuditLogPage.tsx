@@ -1,4 +1,4 @@
-import {Anchor} from '@mantine/core';
+import {Anchor, Group} from '@mantine/core';
 import {Link} from 'react-router';
 import type {Schemas} from '../../../../src/api/types';
 import {DataTable, TwoLines, type Column} from '../../components/DataTable';
@@ -6,6 +6,7 @@ import {SelectFilter} from '../../components/Filters';
 import {Page} from '../../components/Page';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import {useFilters} from '../../hooks/useFilters';
+import {t} from '../../i18n';
 import {formatDateTime} from '../../lib/format';
 import {AUDIT_ACTIONS} from './auditActions';
 
@@ -16,13 +17,13 @@ function TargetLink({entry}: {entry: AuditRecord}) {
   const shortId = targetId.slice(0, 8);
   const {label, to} = {
     company: {label: companyName, to: `/companies/${targetId}`},
-    report: {label: `Report ${shortId}`, to: `/reports/${targetId}`},
+    report: {label: t('audit.report', {shortId}), to: `/reports/${targetId}`},
     deletion: {
-      label: `Deletion request ${shortId}`,
+      label: t('audit.deletion', {shortId}),
       to: '/deletions?status=done',
     },
     statement: {
-      label: `Statement ${statementNumber}, ${companyName}`,
+      label: t('audit.statement', {statementNumber, companyName}),
       to: `/statements?q=${statementNumber}`,
     },
   }[AUDIT_ACTIONS[entry.action].target];
@@ -35,16 +36,28 @@ function TargetLink({entry}: {entry: AuditRecord}) {
 
 const COLUMNS: Column<AuditRecord>[] = [
   {
-    title: 'Action',
+    title: t('audit.action'),
     render: entry => (
       <TwoLines caption={entry.reason}>
         <strong>{AUDIT_ACTIONS[entry.action].label}</strong>
       </TwoLines>
     ),
   },
-  {title: 'Record', render: entry => <TargetLink entry={entry} />},
-  {title: 'Operator', render: entry => entry.operatorEmail},
-  {title: 'Time', render: entry => formatDateTime(entry.createdAt)},
+  {
+    title: t('audit.record'),
+    kind: 'wide',
+    render: entry => <TargetLink entry={entry} />,
+  },
+  {
+    title: t('audit.operator'),
+    kind: 'wide',
+    render: entry => entry.operatorEmail,
+  },
+  {
+    title: t('audit.time'),
+    kind: 'wide',
+    render: entry => formatDateTime(entry.createdAt),
+  },
 ];
 
 export function AuditLogPage() {
@@ -53,25 +66,22 @@ export function AuditLogPage() {
     query: {cursor, action: getOption('action', AUDIT_ACTIONS)},
   });
   return (
-    <Page
-      title="Audit log"
-      description="Every change that an operator has made."
-      actions={
+    <Page title={t('navigation.auditLog')} description={t('audit.description')}>
+      <Group>
         <SelectFilter
           name="action"
-          label="Action"
+          label={t('audit.action')}
           options={AUDIT_ACTIONS}
-          defaultLabel="All actions"
+          defaultLabel={t('audit.allActions')}
         />
-      }>
+      </Group>
       <DataTable
         query={query}
         columns={COLUMNS}
         empty={{
           icon: 'time-outline',
-          title: 'Nothing has been changed yet',
-          description:
-            'Approvals, suspensions and other actions are recorded here.',
+          title: t('audit.empty'),
+          description: t('audit.emptyHint'),
         }}
       />
     </Page>

@@ -1,4 +1,5 @@
 import type {Schemas} from '../../../../src/api/types';
+import {t} from '../../i18n';
 
 interface AuditAction {
   label: string;
@@ -6,18 +7,27 @@ interface AuditAction {
 }
 
 export const AUDIT_ACTIONS: Record<Schemas['AuditAction'], AuditAction> = {
-  companyApproved: {label: 'Company approved', target: 'company'},
-  companyChangesRequested: {label: 'Changes requested', target: 'company'},
-  companySuspended: {label: 'Company suspended', target: 'company'},
-  companyReinstated: {label: 'Company reinstated', target: 'company'},
-  reviewHidden: {label: 'Review hidden', target: 'report'},
-  tripCompleted: {label: 'Stuck trip completed', target: 'report'},
-  tripCancelled: {label: 'Stuck trip cancelled', target: 'report'},
-  reportResolved: {label: 'Report resolved', target: 'report'},
-  deletionProcessed: {label: 'Personal data deleted', target: 'deletion'},
-  statementMarkedPaid: {label: 'Statement marked as paid', target: 'statement'},
+  companyApproved: {label: t('actions.companyApproved'), target: 'company'},
+  companyChangesRequested: {
+    label: t('actions.companyChangesRequested'),
+    target: 'company',
+  },
+  companySuspended: {label: t('actions.companySuspended'), target: 'company'},
+  companyReinstated: {label: t('actions.companyReinstated'), target: 'company'},
+  reviewHidden: {label: t('actions.reviewHidden'), target: 'report'},
+  tripCompleted: {label: t('actions.tripCompleted'), target: 'report'},
+  tripCancelled: {label: t('actions.tripCancelled'), target: 'report'},
+  reportResolved: {label: t('actions.reportResolved'), target: 'report'},
+  deletionProcessed: {
+    label: t('actions.deletionProcessed'),
+    target: 'deletion',
+  },
+  statementMarkedPaid: {
+    label: t('actions.statementMarkedPaid'),
+    target: 'statement',
+  },
   statementMarkedUnpaid: {
-    label: 'Statement marked as unpaid',
+    label: t('actions.statementMarkedUnpaid'),
     target: 'statement',
   },
 };

@@ -6,12 +6,13 @@ import {ChipFilter, SearchFilter} from '../../components/Filters';
 import {Page} from '../../components/Page';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import {useFilters} from '../../hooks/useFilters';
+import {t} from '../../i18n';
 import {formatDate} from '../../lib/format';
 import {COMPANY_STATUSES, CompanyStatusTag} from './CompanyStatusTag';
 
 const COLUMNS: Column<Schemas['CompanyDetail']>[] = [
   {
-    title: 'Company',
+    title: t('common.company'),
     render: company => (
       <TwoLines caption={company.address}>
         <Anchor component={Link} to={company.id}>
@@ -20,18 +21,28 @@ const COLUMNS: Column<Schemas['CompanyDetail']>[] = [
       </TwoLines>
     ),
   },
-  {title: 'Business ID', render: company => company.businessId},
+  {title: t('companies.businessId'), render: company => company.businessId},
   {
-    title: 'Licence',
+    title: t('companies.license'),
     render: company => (
       <TwoLines
-        caption={company.hasLicenseFile ? 'Document attached' : 'No document'}>
+        caption={
+          company.hasLicenseFile
+            ? t('companies.hasDocument')
+            : t('companies.noDocument')
+        }>
         {company.licenseNumber}
       </TwoLines>
     ),
   },
-  {title: 'Registered', render: company => formatDate(company.createdAt)},
-  {title: 'Status', render: company => <CompanyStatusTag company={company} />},
+  {
+    title: t('companies.registered'),
+    render: company => formatDate(company.createdAt),
+  },
+  {
+    title: t('common.status'),
+    render: company => <CompanyStatusTag company={company} />,
+  },
 ];
 
 export function CompaniesPage() {
@@ -45,20 +56,23 @@ export function CompaniesPage() {
   });
   return (
     <Page
-      title="Companies"
-      description="A company can take rides once you have approved it.">
+      title={t('navigation.companies')}
+      description={t('companies.description')}>
       <Group gap="xs">
-        <ChipFilter name="status" label="Status" options={COMPANY_STATUSES} />
-        <SearchFilter placeholder="Name or business ID" />
+        <ChipFilter
+          name="status"
+          label={t('common.status')}
+          options={COMPANY_STATUSES}
+        />
+        <SearchFilter placeholder={t('companies.searchHint')} />
       </Group>
       <DataTable
         query={query}
         columns={COLUMNS}
         empty={{
           icon: 'business-outline',
-          title: 'No companies yet',
-          description:
-            'A company appears here as soon as it registers in the app.',
+          title: t('companies.empty'),
+          description: t('companies.emptyHint'),
         }}
       />
     </Page>

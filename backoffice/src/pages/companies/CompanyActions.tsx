@@ -1,5 +1,6 @@
 import type {Schemas} from '../../../../src/api/types';
 import {ActionButton} from '../../components/ActionButton';
+import {t} from '../../i18n';
 import {createNoteField} from '../../lib/actionFields';
 
 export function CompanyActions({
@@ -7,19 +8,20 @@ export function CompanyActions({
 }: {
   company: Schemas['OperatorCompanyDetail'];
 }) {
+  const {name} = company;
   const path = {company_id: company.id};
 
   if (company.status === 'approved') {
     return (
       <ActionButton
-        label="Suspend"
+        label={t('companies.suspend')}
         variant="default"
         icon="pause-circle-outline"
         isDestructive
-        title={`Suspend ${company.name}?`}
-        description="Its drivers go unavailable, its offers are withdrawn and its assigned trips are cancelled. The reason is emailed to its admin."
-        field={createNoteField('Reason')}
-        successMessage="Company suspended"
+        title={t('companies.suspendTitle', {name})}
+        description={t('companies.suspendDescription')}
+        field={createNoteField(t('companies.reason'))}
+        successMessage={t('actions.companySuspended')}
         send={(api, reason) =>
           api.post('/operator/companies/{company_id}/suspend', {
             path,
@@ -31,18 +33,18 @@ export function CompanyActions({
   }
 
   const isPending = company.status === 'pending';
-  const label = isPending ? 'Approve' : 'Reinstate';
+  const label = isPending ? t('companies.approve') : t('companies.reinstate');
   return (
     <>
       {isPending && (
         <ActionButton
-          label="Request changes"
+          label={t('companies.requestChanges')}
           variant="default"
           icon="mail-outline"
-          title={`Ask ${company.name} for changes?`}
-          description="Your message is emailed to its admin. The company returns to your queue when it updates its details."
-          field={createNoteField('What is missing or wrong')}
-          successMessage="Changes requested"
+          title={t('companies.requestChangesTitle', {name})}
+          description={t('companies.requestChangesDescription')}
+          field={createNoteField(t('companies.requestChangesField'))}
+          successMessage={t('actions.companyChangesRequested')}
           send={(api, reason) =>
             api.post('/operator/companies/{company_id}/request-changes', {
               path,
@@ -55,12 +57,22 @@ export function CompanyActions({
         label={label}
         icon="checkmark-circle-outline"
         disabled={company.isBusinessIdTaken || company.billingEmail === null}
-        title={`${label} ${company.name}?`}
-        description="Its drivers can go available and send offers at once. Its admin is told by email."
-        field={createNoteField(isPending ? 'Message' : 'Reason', {
-          isOptional: isPending,
-        })}
-        successMessage={isPending ? 'Company approved' : 'Company reinstated'}
+        title={t(
+          isPending ? 'companies.approveTitle' : 'companies.reinstateTitle',
+          {name},
+        )}
+        description={t('companies.approveDescription')}
+        field={createNoteField(
+          isPending ? t('companies.message') : t('companies.reason'),
+          {
+            isOptional: isPending,
+          },
+        )}
+        successMessage={
+          isPending
+            ? t('actions.companyApproved')
+            : t('actions.companyReinstated')
+        }
         send={(api, reason) =>
           api.post('/operator/companies/{company_id}/approve', {
             path,

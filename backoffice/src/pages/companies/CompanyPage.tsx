@@ -7,6 +7,7 @@ import {Page} from '../../components/Page';
 import {ContactField, Field, Panel} from '../../components/Panel';
 import {QueryView} from '../../components/QueryView';
 import {useApiQuery} from '../../hooks/useApiQuery';
+import {t} from '../../i18n';
 import {formatDateTime} from '../../lib/format';
 import {AuditTrail} from '../audit/AuditTrail';
 import {CompanyActions} from './CompanyActions';
@@ -27,8 +28,10 @@ export function CompanyPage() {
         <Page
           title={company.name}
           tag={<CompanyStatusTag company={company} />}
-          description={`Registered ${formatDateTime(company.createdAt)}`}
-          parent={{label: 'Companies', to: '/companies'}}
+          description={t('companies.registeredAt', {
+            time: formatDateTime(company.createdAt),
+          })}
+          parent={{label: t('navigation.companies'), to: '/companies'}}
           actions={<CompanyActions key={company.status} company={company} />}>
           <CompanyNotices company={company} />
           <Grid>
@@ -52,21 +55,18 @@ function CompanyNotices({company}: CompanyProps) {
   return (
     <>
       {company.isBusinessIdTaken && (
-        <Notice tone="error">
-          Another company already has this business ID, so this one cannot be
-          approved.
-        </Notice>
+        <Notice tone="error">{t('companies.businessIdTaken')}</Notice>
       )}
       {company.billingEmail === null && (
-        <Notice tone="neutral">
-          This company was closed when its admin’s data was deleted. Its
-          statements remain.
-        </Notice>
+        <Notice tone="neutral">{t('companies.closed')}</Notice>
       )}
       {company.statusReason && (
         <Notice tone="warning">
           <strong>
-            {company.status === 'pending' ? 'Changes requested' : 'Suspended'}:
+            {company.status === 'pending'
+              ? t('actions.companyChangesRequested')
+              : t('companies.suspended')}
+            :
           </strong>{' '}
           {company.statusReason}
         </Notice>
@@ -78,20 +78,30 @@ function CompanyNotices({company}: CompanyProps) {
 function DetailsPanel({company}: CompanyProps) {
   return (
     <Panel
-      title="Details"
+      title={t('companies.details')}
       aside={
         <Anchor component={Link} to={`/statements?q=${company.businessId}`}>
-          See statements
+          {t('companies.seeStatements')}
         </Anchor>
       }>
       <SimpleGrid cols={{base: 1, xs: 2}}>
-        <Field label="Business ID">{company.businessId}</Field>
-        <Field label="Address">{company.address}</Field>
-        <Field label="Drivers">{String(company.driverCount)}</Field>
-        <Field label="Vehicles">{String(company.vehicleCount)}</Field>
-        <Field label="Billing email">{company.billingEmail}</Field>
+        <Field label={t('companies.businessId')}>{company.businessId}</Field>
+        <Field label={t('companies.address')}>{company.address}</Field>
+        <Field label={t('companies.drivers')}>
+          {String(company.driverCount)}
+        </Field>
+        <Field label={t('companies.vehicles')}>
+          {String(company.vehicleCount)}
+        </Field>
+        <Field label={t('companies.billingEmail')}>
+          {company.billingEmail}
+        </Field>
         {company.admins.map(admin => (
-          <ContactField key={admin.email} label="Admin" contact={admin} />
+          <ContactField
+            key={admin.email}
+            label={t('companies.admin')}
+            contact={admin}
+          />
         ))}
       </SimpleGrid>
     </Panel>
@@ -101,12 +111,14 @@ function DetailsPanel({company}: CompanyProps) {
 function LicensePanel({company}: CompanyProps) {
   const extension = company.licenseContentType?.split('/')[1];
   return (
-    <Panel title="Taxi licence">
+    <Panel title={t('companies.taxiLicense')}>
       <Group justify="space-between">
-        <Field label="Licence number">{company.licenseNumber}</Field>
+        <Field label={t('companies.licenseNumber')}>
+          {company.licenseNumber}
+        </Field>
         {extension ? (
           <DownloadButton
-            label="Download document"
+            label={t('companies.download')}
             fileName={`licence-${company.businessId}.${extension}`}
             fetchFile={(api, options) =>
               api.get('/operator/companies/{company_id}/license', {
@@ -116,7 +128,7 @@ function LicensePanel({company}: CompanyProps) {
             }
           />
         ) : (
-          <Text c="dimmed">No document uploaded</Text>
+          <Text c="dimmed">{t('companies.notUploaded')}</Text>
         )}
       </Group>
     </Panel>

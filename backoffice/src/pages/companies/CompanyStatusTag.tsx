@@ -1,10 +1,11 @@
 import type {Schemas} from '../../../../src/api/types';
 import {Tag, type TagProps} from '../../components/Tag';
+import {t} from '../../i18n';
 
 export const COMPANY_STATUSES: Record<Schemas['CompanyStatus'], TagProps> = {
-  pending: {label: 'Pending', tone: 'warning'},
-  approved: {label: 'Approved', tone: 'success'},
-  suspended: {label: 'Suspended', tone: 'error'},
+  pending: {label: t('common.pending'), tone: 'warning'},
+  approved: {label: t('companies.approved'), tone: 'success'},
+  suspended: {label: t('companies.suspended'), tone: 'error'},
 };
 
 export function CompanyStatusTag({
@@ -13,7 +14,7 @@ export function CompanyStatusTag({
   company: Schemas['CompanyDetail'];
 }) {
   return company.status === 'pending' && company.statusReason ? (
-    <Tag label="Changes requested" tone="neutral" />
+    <Tag label={t('actions.companyChangesRequested')} tone="neutral" />
   ) : (
     <Tag {...COMPANY_STATUSES[company.status]} />
   );

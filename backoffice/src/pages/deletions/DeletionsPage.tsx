@@ -7,54 +7,55 @@ import {Page} from '../../components/Page';
 import {Tag} from '../../components/Tag';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import {useFilters} from '../../hooks/useFilters';
+import {t} from '../../i18n';
 import {formatDate} from '../../lib/format';
 
 type DeletionRequest = Schemas['OperatorDeletionRequest'];
 
 const DAY_MS = 86_400_000;
-const OTHER_STATUSES = {done: {label: 'Done'}};
+const OTHER_STATUSES = {done: {label: t('deletions.done')}};
 const ROLE_LABELS = {
-  rider: 'Rider',
-  driver: 'Driver',
-  companyAdmin: 'Company admin',
+  rider: t('common.rider'),
+  driver: t('common.driver'),
+  companyAdmin: t('deletions.companyAdmin'),
 };
 
 function describeDeadline({deadlineAt, processedAt}: DeletionRequest): string {
   if (processedAt) {
-    return `Processed ${formatDate(processedAt)}`;
+    return t('deletions.processed', {date: formatDate(processedAt)});
   }
   const dayCount = Math.ceil(
     (Date.parse(deadlineAt) - getServerTime()) / DAY_MS,
   );
-  return dayCount > 1 ? `${dayCount} days left` : 'Less than a day left';
+  return dayCount > 1
+    ? t('deletions.daysLeft', {dayCount})
+    : t('deletions.lastDay');
 }
 
 function StatusTag({request}: {request: DeletionRequest}) {
   if (request.status === 'done') {
-    return <Tag label="Done" tone="success" />;
+    return <Tag label={t('deletions.done')} tone="success" />;
   }
   return request.hasUnfinishedTrip ? (
-    <Tag label="Trip unfinished" tone="neutral" />
+    <Tag label={t('deletions.tripUnfinished')} tone="neutral" />
   ) : (
-    <Tag label="Pending" tone="warning" />
+    <Tag label={t('common.pending')} tone="warning" />
   );
 }
 
 function ProcessButton({request}: {request: DeletionRequest}) {
   const companyWarning =
-    request.role === 'companyAdmin'
-      ? ' A company left without an admin is suspended.'
-      : '';
+    request.role === 'companyAdmin' ? ` ${t('deletions.adminWarning')}` : '';
   return (
     <ActionButton
-      label="Delete data"
+      label={t('deletions.delete')}
       variant="default"
       icon="trash-outline"
       isDestructive
       disabled={request.hasUnfinishedTrip}
-      title={`Delete the data of ${request.name || request.email}?`}
-      description={`Their contact details, addresses and texts are erased for good. Amounts and stars stay without a name.${companyWarning}`}
-      successMessage="Personal data deleted"
+      title={t('deletions.deleteTitle', {name: request.name || request.email})}
+      description={t('deletions.deleteDescription') + companyWarning}
+      successMessage={t('actions.deletionProcessed')}
       send={api =>
         api.post('/operator/deletion-requests/{deletion_request_id}/process', {
           path: {deletion_request_id: request.id},
@@ -66,35 +67,46 @@ function ProcessButton({request}: {request: DeletionRequest}) {
 
 const COLUMNS: Column<DeletionRequest>[] = [
   {
-    title: 'User',
+    title: t('deletions.user'),
     render: request => (
-      <TwoLines caption={request.email ?? `Request ${request.id.slice(0, 8)}`}>
+      <TwoLines
+        caption={
+          request.email ??
+          t('deletions.request', {shortId: request.id.slice(0, 8)})
+        }>
         <strong>
           {request.status === 'done'
-            ? 'Deleted user'
-            : request.name || 'No name given'}
+            ? t('common.deletedUser')
+            : request.name || t('deletions.noName')}
         </strong>
       </TwoLines>
     ),
   },
   {
-    title: 'Role',
+    title: t('deletions.role'),
     render: request => (request.role ? ROLE_LABELS[request.role] : '–'),
   },
-  {title: 'Requested', render: request => formatDate(request.createdAt)},
   {
-    title: 'Deadline',
+    title: t('deletions.requested'),
+    render: request => formatDate(request.createdAt),
+  },
+  {
+    title: t('deletions.deadline'),
     render: request => (
       <TwoLines caption={describeDeadline(request)}>
         {formatDate(request.deadlineAt)}
       </TwoLines>
     ),
   },
-  {title: 'Status', render: request => <StatusTag request={request} />},
+  {
+    title: t('common.status'),
+    render: request => <StatusTag request={request} />,
+  },
 ];
 const ACTION_COLUMN: Column<DeletionRequest> = {
-  title: 'Actions',
+  title: t('common.actions'),
   align: 'right',
+  kind: 'actions',
   render: request =>
     request.status === 'pending' && <ProcessButton request={request} />,
 };
@@ -106,14 +118,12 @@ export function DeletionsPage() {
     query: {cursor, status},
   });
   return (
-    <Page
-      title="Deletion requests"
-      description="A request that is still pending at its deadline is processed automatically.">
+    <Page title={t('deletions.title')} description={t('deletions.description')}>
       <ChipFilter
         name="status"
-        label="Status"
+        label={t('common.status')}
         options={OTHER_STATUSES}
-        defaultLabel="Pending"
+        defaultLabel={t('common.pending')}
       />
       <DataTable
         query={query}
@@ -121,9 +131,8 @@ export function DeletionsPage() {
         empty={{
           icon: 'checkmark-done-outline',
           tone: 'success',
-          title: 'No pending requests',
-          description:
-            'Requests from the app and the public deletion page appear here.',
+          title: t('deletions.empty'),
+          description: t('deletions.emptyHint'),
         }}
       />
     </Page>

@@ -4,6 +4,7 @@ import {Grid, Paper, Text} from '@mantine/core';
 import type {Schemas} from '../../../../src/api/types';
 import {EmptyState} from '../../components/EmptyState';
 import {Panel} from '../../components/Panel';
+import {t} from '../../i18n';
 import {formatDay} from '../../lib/format';
 import {getColor} from '../../theme';
 import {METRICS, type Metric} from './metrics';
@@ -18,8 +19,8 @@ export default function MetricCharts({days}: {days: Days}) {
       <Paper withBorder radius="lg">
         <EmptyState
           icon="bar-chart-outline"
-          title="No rides in this period"
-          description="The charts appear a few minutes after the first request."
+          title={t('overview.empty')}
+          description={t('overview.emptyHint')}
         />
       </Paper>
     );

@@ -7,6 +7,7 @@ import {Page} from '../../components/Page';
 import {QueryView} from '../../components/QueryView';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import {useFilters} from '../../hooks/useFilters';
+import {t} from '../../i18n';
 import {formatDateTime} from '../../lib/format';
 import {WorkloadCards} from './WorkloadCards';
 import {METRICS} from './metrics';
@@ -15,7 +16,10 @@ import {METRICS} from './metrics';
 const MetricCharts = lazy(() => import('./MetricCharts'));
 
 const DEFAULT_DAY_COUNT = 30;
-const OTHER_PERIODS = {'60': {label: '60 days'}, '90': {label: '90 days'}};
+const OTHER_PERIODS = {
+  '60': {label: t('overview.days', {dayCount: 60})},
+  '90': {label: t('overview.days', {dayCount: 90})},
+};
 
 export function OverviewPage() {
   const days = Number(
@@ -24,20 +28,20 @@ export function OverviewPage() {
   const query = useApiQuery('/operator/overview', {query: {days}});
   return (
     <Page
-      title="Overview"
-      description="What is waiting for you, and how the marketplace is doing.">
+      title={t('navigation.overview')}
+      description={t('overview.description')}>
       <BillingNotice />
       <WorkloadCards />
       <Group justify="space-between" mt="sm">
         <Title order={2} fz={22} fw={800}>
-          Marketplace
+          {t('overview.marketplace')}
         </Title>
         <div>
           <ChipFilter
             name="days"
-            label="Period"
+            label={t('overview.period')}
             options={OTHER_PERIODS}
-            defaultLabel={`${DEFAULT_DAY_COUNT} days`}
+            defaultLabel={t('overview.days', {dayCount: DEFAULT_DAY_COUNT})}
           />
         </div>
       </Group>
@@ -50,8 +54,9 @@ export function OverviewPage() {
             </Suspense>
             {overview.refreshedAt && (
               <Text size="xs" c="dimmed">
-                Updated {formatDateTime(overview.refreshedAt)}. All times are
-                Finnish time.
+                {t('overview.updated', {
+                  time: formatDateTime(overview.refreshedAt),
+                })}
               </Text>
             )}
           </>
@@ -63,8 +68,8 @@ export function OverviewPage() {
 
 function Totals({total}: {total: Schemas['Metrics']}) {
   return (
-    <Paper className="gradient" radius="lg" p="xl">
-      <SimpleGrid component="dl" cols={{base: 2, sm: 3, lg: 5}} m={0}>
+    <Paper className="gradient" radius="lg" p={{base: 'md', sm: 'xl'}}>
+      <SimpleGrid component="dl" cols={{base: 2, xs: 3, lg: 5}} m={0}>
         {METRICS.map(({key, label, formatValue}) => (
           <div key={key}>
             <Text component="dt">{label}</Text>

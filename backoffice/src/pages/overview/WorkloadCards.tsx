@@ -3,29 +3,30 @@ import {Link} from 'react-router';
 import {IconBadge} from '../../components/Icon';
 import {QueryView} from '../../components/QueryView';
 import {useApiQuery} from '../../hooks/useApiQuery';
+import {t} from '../../i18n';
 
 const CARDS = [
   {
     key: 'pendingCompanyCount',
-    label: 'Companies to review',
+    label: t('overview.pendingCompanies'),
     icon: 'business-outline',
     to: '/companies?status=pending',
   },
   {
     key: 'openReportCount',
-    label: 'Open reports',
+    label: t('overview.openReports'),
     icon: 'flag-outline',
     to: '/reports',
   },
   {
     key: 'pendingDeletionCount',
-    label: 'Pending deletions',
+    label: t('overview.pendingDeletions'),
     icon: 'trash-outline',
     to: '/deletions',
   },
   {
     key: 'overdueStatementCount',
-    label: 'Overdue statements',
+    label: t('overview.overdueStatements'),
     icon: 'receipt-outline',
     to: '/statements?status=overdue',
   },

@@ -1,5 +1,6 @@
 import type {Schemas} from '../../../../src/api/types';
-import {formatAmount, formatCount} from '../../lib/format';
+import {t} from '../../i18n';
+import {formatAmount, formatCount, formatPercent} from '../../lib/format';
 
 export interface Metric {
   key: keyof Schemas['Metrics'];
@@ -12,36 +13,36 @@ export interface Metric {
 export const METRICS: Metric[] = [
   {
     key: 'requestCount',
-    label: 'Requests',
-    caption: 'Per day',
+    label: t('overview.requests'),
+    caption: t('overview.perDay'),
     chart: 'bar',
     formatValue: formatCount,
   },
   {
     key: 'answeredPercent',
-    label: 'Share with an offer',
-    caption: 'Of the day’s requests',
+    label: t('overview.answered'),
+    caption: t('overview.answeredCaption'),
     chart: 'line',
-    formatValue: percent => `${Math.round(percent)}%`,
+    formatValue: formatPercent,
   },
   {
     key: 'firstOfferSeconds',
-    label: 'Time to first offer',
-    caption: 'Average for rides now',
+    label: t('overview.firstOffer'),
+    caption: t('overview.firstOfferCaption'),
     chart: 'line',
     formatValue: seconds => `${Math.round(seconds)} s`,
   },
   {
     key: 'completedTripCount',
-    label: 'Completed trips',
-    caption: 'Per day',
+    label: t('overview.trips'),
+    caption: t('overview.perDay'),
     chart: 'bar',
     formatValue: formatCount,
   },
   {
     key: 'feeCents',
-    label: 'Fees',
-    caption: 'Per day, without VAT',
+    label: t('overview.fees'),
+    caption: t('overview.feesCaption'),
     chart: 'bar',
     formatValue: cents => formatAmount(cents, cents % 100 === 0 ? 0 : 2),
   },

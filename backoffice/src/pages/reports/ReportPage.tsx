@@ -8,6 +8,7 @@ import {Page} from '../../components/Page';
 import {Panel} from '../../components/Panel';
 import {QueryView} from '../../components/QueryView';
 import {useApiQuery} from '../../hooks/useApiQuery';
+import {t} from '../../i18n';
 import {createNoteField} from '../../lib/actionFields';
 import {formatDateTime} from '../../lib/format';
 import {AuditTrail} from '../audit/AuditTrail';
@@ -33,17 +34,17 @@ export function ReportPage() {
           title={REPORT_KINDS[report.kind].label}
           tag={<ReportStatusTag report={report} />}
           description={`${formatReporter(report)} · ${formatDateTime(report.createdAt)}`}
-          parent={{label: 'Reports', to: '/reports'}}
+          parent={{label: t('navigation.reports'), to: '/reports'}}
           actions={<ReportActions report={report} />}>
           {report.resolutionNote && (
             <Notice tone="success">
-              <strong>Resolved:</strong> {report.resolutionNote}
+              <strong>{t('reports.resolved')}:</strong> {report.resolutionNote}
             </Notice>
           )}
           <Grid>
             <Grid.Col span={{base: 12, lg: 8}}>
               <Stack>
-                <Panel title="Report">
+                <Panel title={t('reports.report')}>
                   <Text className="typed-text">{describeReport(report)}</Text>
                 </Panel>
                 {report.review && (
@@ -54,7 +55,7 @@ export function ReportPage() {
             </Grid.Col>
             <Grid.Col span={{base: 12, lg: 4}}>
               <Stack>
-                <Panel title="Trip history">
+                <Panel title={t('trip.history')}>
                   <History
                     events={report.trip.history.map(event => ({
                       title: TRIP_EVENT_LABELS[event.type],
@@ -81,12 +82,12 @@ function ReportActions({report}: {report: Schemas['OperatorReportDetail']}) {
   }
   return (
     <ActionButton
-      label="Resolve"
+      label={t('reports.resolve')}
       icon="checkmark-done-outline"
-      title="Resolve this report?"
-      description="Say what you found and did. Only operators see the note."
-      field={createNoteField('Note')}
-      successMessage="Report resolved"
+      title={t('reports.resolveTitle')}
+      description={t('reports.resolveDescription')}
+      field={createNoteField(t('reports.note'))}
+      successMessage={t('actions.reportResolved')}
       send={(api, note) =>
         api.post('/operator/reports/{report_id}/resolve', {
           path: {report_id: report.id},

@@ -6,6 +6,7 @@ import {ChipFilter, SelectFilter} from '../../components/Filters';
 import {Page} from '../../components/Page';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import {useFilters} from '../../hooks/useFilters';
+import {t} from '../../i18n';
 import {formatDateTime} from '../../lib/format';
 import {
   describeReport,
@@ -14,11 +15,11 @@ import {
   ReportStatusTag,
 } from './reportLabels';
 
-const OTHER_STATUSES = {resolved: {label: 'Resolved'}};
+const OTHER_STATUSES = {resolved: {label: t('reports.resolved')}};
 
 const COLUMNS: Column<Schemas['OperatorReport']>[] = [
   {
-    title: 'Report',
+    title: t('reports.report'),
     render: report => (
       <TwoLines caption={describeReport(report)}>
         <Anchor component={Link} to={report.id}>
@@ -27,10 +28,16 @@ const COLUMNS: Column<Schemas['OperatorReport']>[] = [
       </TwoLines>
     ),
   },
-  {title: 'From', render: formatReporter},
-  {title: 'Company', render: report => report.companyName},
-  {title: 'Received', render: report => formatDateTime(report.createdAt)},
-  {title: 'Status', render: report => <ReportStatusTag report={report} />},
+  {title: t('reports.from'), render: formatReporter},
+  {title: t('common.company'), render: report => report.companyName},
+  {
+    title: t('reports.received'),
+    render: report => formatDateTime(report.createdAt),
+  },
+  {
+    title: t('common.status'),
+    render: report => <ReportStatusTag report={report} />,
+  },
 ];
 
 export function ReportsPage() {
@@ -44,20 +51,20 @@ export function ReportsPage() {
   });
   return (
     <Page
-      title="Reports"
-      description="What riders and drivers have reported, and trips that never ended.">
+      title={t('navigation.reports')}
+      description={t('reports.description')}>
       <Group gap="xs">
         <ChipFilter
           name="status"
-          label="Status"
+          label={t('common.status')}
           options={OTHER_STATUSES}
-          defaultLabel="Open"
+          defaultLabel={t('reports.open')}
         />
         <SelectFilter
           name="kind"
-          label="Kind"
+          label={t('reports.kind')}
           options={REPORT_KINDS}
-          defaultLabel="All kinds"
+          defaultLabel={t('reports.allKinds')}
         />
       </Group>
       <DataTable
@@ -66,8 +73,8 @@ export function ReportsPage() {
         empty={{
           icon: 'checkmark-done-outline',
           tone: 'success',
-          title: 'No open reports',
-          description: 'New reports appear here as they arrive.',
+          title: t('reports.empty'),
+          description: t('reports.emptyHint'),
         }}
       />
     </Page>

@@ -4,6 +4,7 @@ import {ActionButton} from '../../components/ActionButton';
 import {Icon} from '../../components/Icon';
 import {Panel} from '../../components/Panel';
 import {Tag} from '../../components/Tag';
+import {t} from '../../i18n';
 import {getColor} from '../../theme';
 
 interface ReviewPanelProps {
@@ -14,14 +15,16 @@ interface ReviewPanelProps {
 export function ReviewPanel({reportId, review}: ReviewPanelProps) {
   return (
     <Panel
-      title="Review"
+      title={t('review.title')}
       aside={
-        review.commentHidden && <Tag label="Text hidden" tone="neutral" />
+        review.commentHidden && (
+          <Tag label={t('review.hidden')} tone="neutral" />
+        )
       }>
       <Stack align="flex-start" gap="sm">
         <Group
           role="img"
-          aria-label={`${review.stars} of 5 stars`}
+          aria-label={t('review.stars', {stars: review.stars})}
           gap={2}
           c={getColor('star')}>
           {[1, 2, 3, 4, 5].map(star => (
@@ -32,17 +35,17 @@ export function ReviewPanel({reportId, review}: ReviewPanelProps) {
           ))}
         </Group>
         <Text className="typed-text" c={review.comment ? undefined : 'dimmed'}>
-          {review.comment || 'No comment'}
+          {review.comment || t('review.noComment')}
         </Text>
         {review.comment && !review.commentHidden && (
           <ActionButton
-            label="Hide text"
+            label={t('review.hide')}
             variant="default"
             icon="eye-off-outline"
             isDestructive
-            title="Hide this review’s text?"
-            description="Riders and the driver will no longer see the comment. Its stars still count."
-            successMessage="Review hidden"
+            title={t('review.hideTitle')}
+            description={t('review.hideDescription')}
+            successMessage={t('actions.reviewHidden')}
             send={api =>
               api.post('/operator/reports/{report_id}/hide-review', {
                 path: {report_id: reportId},

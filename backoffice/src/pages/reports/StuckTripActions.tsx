@@ -1,6 +1,7 @@
 import type {ApiClient} from '../../../../src/api/client';
 import type {Schemas} from '../../../../src/api/types';
 import {ActionButton} from '../../components/ActionButton';
+import {t} from '../../i18n';
 import {createPriceField, readCents} from '../../lib/actionFields';
 import {formatAmount} from '../../lib/format';
 
@@ -24,22 +25,24 @@ export function StuckTripActions({report}: {report: Report}) {
   return (
     <>
       <ActionButton
-        label="Cancel trip"
+        label={t('trip.cancel')}
         variant="default"
         icon="close-circle-outline"
         isDestructive
-        title="Cancel this trip?"
-        description="Choose this if the ride did not take place. No fee is charged."
-        successMessage="Trip cancelled"
+        title={t('trip.cancelTitle')}
+        description={t('trip.cancelDescription')}
+        successMessage={t('trip.cancelled')}
         send={api => closeTrip(api, null)}
       />
       <ActionButton
-        label="Complete trip"
+        label={t('trip.complete')}
         icon="checkmark-circle-outline"
-        title="Complete this trip?"
-        description={`The offer was ${formatAmount(report.trip.priceCents)}. The company is charged its fee on the final price.`}
+        title={t('trip.completeTitle')}
+        description={t('trip.completeDescription', {
+          price: formatAmount(report.trip.priceCents),
+        })}
         field={createPriceField(report.trip.priceCents)}
-        successMessage="Trip completed"
+        successMessage={t('trip.completed')}
         send={(api, text) => closeTrip(api, readCents(text))}
       />
     </>

@@ -3,26 +3,28 @@ import {Link} from 'react-router';
 import type {Schemas} from '../../../../src/api/types';
 import {ContactField, Field, Panel} from '../../components/Panel';
 import {Tag} from '../../components/Tag';
+import {t} from '../../i18n';
 import {formatAmount, formatDateTime} from '../../lib/format';
 
 export const TRIP_EVENT_LABELS: Record<Schemas['TripEvent']['type'], string> = {
-  requested: 'Requested',
-  offered: 'Offer sent',
-  assigned: 'Offer accepted',
-  confirmed: 'Booking confirmed',
-  arrived: 'Driver arrived',
-  onboard: 'Passenger on board',
-  completed: 'Completed',
-  cancelledByRider: 'Cancelled by the rider',
-  cancelledByDriver: 'Cancelled by the driver or an operator',
-  noShow: 'No-show',
+  requested: t('trip.events.requested'),
+  offered: t('trip.events.offered'),
+  assigned: t('trip.events.assigned'),
+  confirmed: t('trip.events.confirmed'),
+  arrived: t('trip.events.arrived'),
+  onboard: t('trip.events.onboard'),
+  completed: t('trip.events.completed'),
+  cancelledByRider: t('trip.events.cancelledByRider'),
+  cancelledByDriver: t('trip.events.cancelledByDriver'),
+  noShow: t('trip.events.noShow'),
 };
 
 export function TripPanel({report}: {report: Schemas['OperatorReportDetail']}) {
   const {trip} = report;
+  const offered = formatAmount(trip.priceCents);
   return (
     <Panel
-      title="Trip"
+      title={t('trip.title')}
       aside={
         <Tag
           label={TRIP_EVENT_LABELS[trip.status]}
@@ -30,26 +32,31 @@ export function TripPanel({report}: {report: Schemas['OperatorReportDetail']}) {
         />
       }>
       <SimpleGrid cols={{base: 1, xs: 2}}>
-        <Field label="Pickup">{trip.pickupLabel}</Field>
-        <Field label="Destination">{trip.dropLabel}</Field>
-        <Field label="Pickup time">
+        <Field label={t('trip.pickup')}>{trip.pickupLabel}</Field>
+        <Field label={t('trip.destination')}>{trip.dropLabel}</Field>
+        <Field label={t('trip.pickupTime')}>
           {formatDateTime(trip.promisedPickupAt)}
         </Field>
-        <Field label="Price">
-          {formatAmount(trip.priceCents)} offered
-          {trip.finalPriceCents !== null &&
-            `, ${formatAmount(trip.finalPriceCents)} final`}
+        <Field label={t('trip.price')}>
+          {trip.finalPriceCents === null
+            ? t('trip.offeredPrice', {offered})
+            : t('trip.finalPrice', {
+                offered,
+                final: formatAmount(trip.finalPriceCents),
+              })}
         </Field>
-        <Field label="Company">
+        <Field label={t('common.company')}>
           <Anchor component={Link} to={`/companies/${report.companyId}`}>
             {report.companyName}
           </Anchor>
         </Field>
-        <Field label="Vehicle">{trip.plate}</Field>
-        <ContactField label="Rider" contact={trip.rider} />
-        <ContactField label="Driver" contact={trip.driver} />
+        <Field label={t('trip.vehicle')}>{trip.plate}</Field>
+        <ContactField label={t('common.rider')} contact={trip.rider} />
+        <ContactField label={t('common.driver')} contact={trip.driver} />
         {trip.cancellationReason && (
-          <Field label="Reason for cancelling">{trip.cancellationReason}</Field>
+          <Field label={t('trip.cancellationReason')}>
+            {trip.cancellationReason}
+          </Field>
         )}
       </SimpleGrid>
     </Panel>

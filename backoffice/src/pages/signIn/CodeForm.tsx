@@ -3,6 +3,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useSession} from '../../context/SessionContext';
 import {useToast} from '../../context/ToastContext';
+import {language, t} from '../../i18n';
 import {getErrorMessage} from '../../lib/errors';
 import {SignInForm} from './SignInForm';
 
@@ -19,8 +20,9 @@ export function CodeForm({email, onBack}: {email: string; onBack: () => void}) {
     onError: () => setCode(''),
   });
   const resendCode = useMutation({
-    mutationFn: () => api.post('/operator/auth/code', {body: {email}}),
-    onSuccess: () => showToast({message: 'A new code is on its way'}),
+    mutationFn: () =>
+      api.post('/operator/auth/code', {body: {email, language}}),
+    onSuccess: () => showToast({message: t('signIn.resent')}),
     onError: error =>
       showToast({message: getErrorMessage(error), isError: true}),
   });
@@ -39,11 +41,11 @@ export function CodeForm({email, onBack}: {email: string; onBack: () => void}) {
 
   return (
     <SignInForm
-      title="Check your email"
-      description={`If ${email.trim()} belongs to an operator, it has received a six-digit code. The code works for 10 minutes.`}
+      title={t('signIn.codeTitle')}
+      description={t('signIn.codeDescription', {email: email.trim()})}
       onSubmit={() => submitCode(code)}>
       <TextInput
-        label="Code"
+        label={t('signIn.code')}
         inputMode="numeric"
         autoComplete="one-time-code"
         size="md"
@@ -64,13 +66,13 @@ export function CodeForm({email, onBack}: {email: string; onBack: () => void}) {
       />
       <Group grow preventGrowOverflow={false} gap="xs">
         <Button variant="default" onClick={onBack}>
-          Change email
+          {t('signIn.changeEmail')}
         </Button>
         <Button
           variant="default"
           loading={resendCode.isPending}
           onClick={() => resendCode.mutate()}>
-          Send a new code
+          {t('signIn.resend')}
         </Button>
       </Group>
     </SignInForm>

@@ -2,6 +2,7 @@ import {Button, TextInput} from '@mantine/core';
 import {useMutation} from '@tanstack/react-query';
 import {getErrorCode} from '../../../../src/api/ApiError';
 import {useSession} from '../../context/SessionContext';
+import {language, t} from '../../i18n';
 import {getErrorMessage} from '../../lib/errors';
 import {SignInForm} from './SignInForm';
 
@@ -13,23 +14,24 @@ interface EmailFormProps {
 
 function describeError(error: Error): string {
   return getErrorCode(error) === 'validation_failed'
-    ? 'Enter an email address like name@example.com.'
+    ? t('signIn.invalidEmail')
     : getErrorMessage(error);
 }
 
 export function EmailForm({email, onChange, onSent}: EmailFormProps) {
   const {api} = useSession();
   const requestCode = useMutation({
-    mutationFn: () => api.post('/operator/auth/code', {body: {email}}),
+    mutationFn: () =>
+      api.post('/operator/auth/code', {body: {email, language}}),
     onSuccess: onSent,
   });
   return (
     <SignInForm
-      title="Sign in"
-      description="We will email you a one-time code."
+      title={t('signIn.title')}
+      description={t('signIn.description')}
       onSubmit={requestCode.mutate}>
       <TextInput
-        label="Email"
+        label={t('signIn.email')}
         type="email"
         autoComplete="email"
         size="md"
@@ -39,7 +41,7 @@ export function EmailForm({email, onChange, onSent}: EmailFormProps) {
         onChange={event => onChange(event.target.value)}
       />
       <Button type="submit" loading={requestCode.isPending}>
-        Get a code
+        {t('signIn.getCode')}
       </Button>
     </SignInForm>
   );

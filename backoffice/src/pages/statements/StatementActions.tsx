@@ -2,7 +2,21 @@ import {Group} from '@mantine/core';
 import type {Schemas} from '../../../../src/api/types';
 import {ActionButton} from '../../components/ActionButton';
 import {DownloadButton} from '../../components/DownloadButton';
+import {t} from '../../i18n';
 import {formatAmount} from '../../lib/format';
+
+const TEXT_KEYS = {
+  paid: {
+    label: 'statements.markPaid.label',
+    title: 'statements.markPaid.title',
+    success: 'actions.statementMarkedPaid',
+  },
+  unpaid: {
+    label: 'statements.markUnpaid.label',
+    title: 'statements.markUnpaid.title',
+    success: 'actions.statementMarkedUnpaid',
+  },
+} as const;
 
 export function StatementActions({
   statement,
@@ -11,17 +25,21 @@ export function StatementActions({
 }) {
   const path = {statement_id: statement.id};
   const nextStatus = statement.status === 'paid' ? 'unpaid' : 'paid';
+  const texts = TEXT_KEYS[nextStatus];
   return (
     <Group gap={6} display="inline-flex" w={{md: 'max-content'}}>
       <ActionButton
         // A refetch that changes the status must close the dialog, not reverse its action.
         key={nextStatus}
-        label={`Mark ${nextStatus}`}
+        label={t(texts.label)}
         variant="default"
         icon="wallet-outline"
-        title={`Mark statement ${statement.number} as ${nextStatus}?`}
-        description={`${statement.companyName}, ${formatAmount(statement.totalCents)}. The company sees the change in the app.`}
-        successMessage={`Statement marked as ${nextStatus}`}
+        title={t(texts.title, {number: statement.number})}
+        description={t('statements.markDescription', {
+          company: statement.companyName,
+          total: formatAmount(statement.totalCents),
+        })}
+        successMessage={t(texts.success)}
         send={api =>
           api.post(`/operator/statements/{statement_id}/mark-${nextStatus}`, {
             path,

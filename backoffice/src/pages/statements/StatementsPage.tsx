@@ -9,30 +9,28 @@ import {Page} from '../../components/Page';
 import {Tag, type TagProps} from '../../components/Tag';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import {useFilters} from '../../hooks/useFilters';
-import {
-  formatAmount,
-  formatCount,
-  formatDate,
-  formatMonth,
-} from '../../lib/format';
+import {t} from '../../i18n';
+import {formatAmount, formatDate, formatMonth} from '../../lib/format';
 import {StatementActions} from './StatementActions';
 
 type Statement = Schemas['OperatorStatement'];
 
 const SELECTABLE_MONTH_COUNT = 24;
 const STATUSES: Record<Statement['status'], TagProps> = {
-  unpaid: {label: 'Unpaid', tone: 'warning'},
-  overdue: {label: 'Overdue', tone: 'error'},
-  paid: {label: 'Paid', tone: 'success'},
+  unpaid: {label: t('statements.unpaid'), tone: 'warning'},
+  overdue: {label: t('statements.overdue'), tone: 'error'},
+  paid: {label: t('statements.paid'), tone: 'success'},
 };
 
 const COLUMNS: Column<Statement>[] = [
   {
-    title: 'Company',
+    title: t('common.company'),
     render: ({companyId, companyName, number, reference}) => (
       <TwoLines
         caption={
-          reference ? `No. ${number} · reference ${reference}` : `No. ${number}`
+          reference
+            ? t('statements.numberAndReference', {number, reference})
+            : t('statements.number', {number})
         }>
         <Anchor component={Link} to={`/companies/${companyId}`}>
           {companyName}
@@ -41,28 +39,29 @@ const COLUMNS: Column<Statement>[] = [
     ),
   },
   {
-    title: 'Month',
+    title: t('statements.month'),
     render: ({month, tripCount}) => (
-      <TwoLines
-        caption={
-          tripCount === 1 ? '1 trip' : `${formatCount(tripCount)} trips`
-        }>
+      <TwoLines caption={t('statements.tripCount', {count: tripCount})}>
         {formatMonth(month)}
       </TwoLines>
     ),
   },
   {
-    title: 'Total with VAT',
+    title: t('statements.total'),
     align: 'right',
     render: statement => <strong>{formatAmount(statement.totalCents)}</strong>,
   },
-  {title: 'Due', render: statement => formatDate(statement.dueDate)},
   {
-    title: 'Status',
+    title: t('statements.due'),
+    render: statement => formatDate(statement.dueDate),
+  },
+  {
+    title: t('common.status'),
     render: statement => <Tag {...STATUSES[statement.status]} />,
   },
   {
-    title: 'Actions',
+    title: t('common.actions'),
+    kind: 'actions',
     align: 'right',
     render: statement => <StatementActions statement={statement} />,
   },
@@ -94,27 +93,30 @@ export function StatementsPage() {
   });
   return (
     <Page
-      title="Statements"
-      description="Issued and emailed on the 1st. Mark a statement as paid when its money arrives.">
+      title={t('navigation.statements')}
+      description={t('statements.description')}>
       <BillingNotice />
       <Group gap="xs">
-        <ChipFilter name="status" label="Status" options={STATUSES} />
+        <ChipFilter
+          name="status"
+          label={t('common.status')}
+          options={STATUSES}
+        />
         <SelectFilter
           name="month"
-          label="Month"
+          label={t('statements.month')}
           options={months}
-          defaultLabel="All months"
+          defaultLabel={t('statements.allMonths')}
         />
-        <SearchFilter placeholder="Company, number or reference" />
+        <SearchFilter placeholder={t('statements.searchHint')} />
       </Group>
       <DataTable
         query={query}
         columns={COLUMNS}
         empty={{
           icon: 'receipt-outline',
-          title: 'No statements yet',
-          description:
-            'The first ones are issued on the 1st of the month after a completed trip.',
+          title: t('statements.empty'),
+          description: t('statements.emptyHint'),
         }}
       />
     </Page>
