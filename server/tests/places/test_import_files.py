@@ -4,7 +4,7 @@ import pytest
 
 from kyytitori.core.errors.places import PlaceImportError
 from kyytitori.services.place_import import import_places
-from kyytitori.services.place_import.parsing import InvalidRowError, parse_coordinate, parse_integer
+from kyytitori.services.place_import.parsing import InvalidRowError, parse_integer, parse_metres
 from tests.places.support import (
     PLACE_HEADER,
     Address,
@@ -64,7 +64,12 @@ def test_formatted_integer_is_parsed(value):
 
 @pytest.mark.parametrize("value", ["6673000,5", "6 673 000,5", "6,673,000.5", "6.673.000,500"])
 def test_formatted_coordinate_is_parsed(value):
-    assert parse_coordinate(value) == 6673000.5
+    assert parse_metres(value) == 6673000.5
+
+
+@pytest.mark.parametrize("value", ["6673001", "6 673 001", "6,673,001", "6.673.001"])
+def test_last_separator_of_whole_metres_is_not_a_decimal_separator(value):
+    assert parse_metres(value) == 6673001
 
 
 @pytest.mark.parametrize("value", ["12,5", "-1", "many", "100000"])

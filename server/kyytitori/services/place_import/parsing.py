@@ -28,6 +28,8 @@ OPTIONAL_PLACE_COLUMNS = ("name_sv", "name_en", "population")
 REQUIRED_COLUMNS = frozenset({*ADDRESS_COLUMNS, *PLACE_COLUMNS})
 
 ADDRESS_SRID = 3067
+# Finland's eastings start above this, and its northings far above.
+MIN_COORDINATE_METRES = 10_000
 MAX_SRID = 999_999
 # With a house number and a municipality, a name still fits the 200 characters of a label.
 MAX_NAME_LENGTH = 150
@@ -76,6 +78,12 @@ def parse_coordinate(value: str) -> float:
     if not isfinite(coordinate):
         raise InvalidRowError("missing or non-numeric coordinate")
     return coordinate
+
+
+def parse_metres(value: str) -> float:
+    """Read "358,546" as 358546: with a decimal separator it would be outside Finland."""
+    metres = parse_coordinate(value)
+    return round(metres * 1000) if 0 < metres < MIN_COORDINATE_METRES else metres
 
 
 @lru_cache(maxsize=VALUE_CACHE_SIZE)
@@ -128,7 +136,7 @@ def parse_address_row(fields: tuple[str, ...]) -> AddressRow:
     street = parse_street(name_fi, name_sv, municipality_code)
     if parse_integer(srid, column="location_srid", maximum=MAX_SRID) not in (None, ADDRESS_SRID):
         raise InvalidRowError(f"location_srid is not {ADDRESS_SRID}")
-    lng, lat = get_address_transformer().transform(parse_coordinate(x), parse_coordinate(y))
+    lng, lat = get_address_transformer().transform(parse_metres(x), parse_metres(y))
     letter = letter.strip().lower()
     return AddressRow(
         *street,
