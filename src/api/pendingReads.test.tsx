@@ -28,8 +28,7 @@ async function startSlowRead(server, path, getItems) {
 test('a slow read does not reopen a request that closed meanwhile', async () => {
   const {server} = await renderOffers();
   await pressControl('Back');
-  const getOpenRequestCard = () =>
-    screen.queryByText('Helsinki Airport, Vantaa');
+  const getOpenRequestCard = () => screen.queryByText('Your request is open');
   expect(getOpenRequestCard()).toBeOnTheScreen();
   await startSlowRead(server, '/requests', () => server.rider.requests);
 
