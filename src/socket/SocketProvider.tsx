@@ -90,8 +90,11 @@ export function SocketProvider({children}: PropsWithChildren) {
     }
 
     const handleTrip = (trip: Trip) => storeTrip(queryClient, trip);
-    // It can change the user's role, and with it every screen.
-    const handleCompanyChange = () => void queryClient.invalidateQueries();
+
+    function handleCompanyChange(): void {
+      // The change can affect the user's role, and with it every screen.
+      void queryClient.invalidateQueries();
+    }
 
     socket.on('connect', handleConnect);
     socket.on('connect_error', handleDrop);
