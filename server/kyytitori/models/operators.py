@@ -14,6 +14,8 @@ class Operator(Base):
     id: Mapped[UuidPrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[datetime]
+    # A removed operator's row stays, because the audit entries name it.
+    removed_at: Mapped[datetime | None]
 
 
 class AuditAction(StrEnum):

@@ -62,7 +62,12 @@ async def sign_out(uow: UnitOfWork, auth_session_id: UUID) -> None:
 
 
 async def find_operator_id(uow: UnitOfWork, email: str) -> UUID | None:
-    return await uow.session.scalar(select(Operator.id).where(Operator.email == email))
+    # remove_operator waits for this lock, so it also deletes a session that is being created.
+    return await uow.session.scalar(
+        select(Operator.id)
+        .where(Operator.email == email, Operator.removed_at.is_(None))
+        .with_for_update(read=True)
+    )
 
 
 async def create_operator_code(

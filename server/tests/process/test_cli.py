@@ -98,6 +98,18 @@ async def test_operator_is_added_once(database, environment):
     assert second.stdout == "The operator already exists.\n"
 
 
+async def test_operator_is_removed(operator, environment):
+    result = await run_command(f"operators remove {operator.email.upper()}", environment)
+
+    assert result.stdout == "Removed the operator.\n"
+
+
+async def test_removal_of_an_unknown_operator_fails(database, environment):
+    result = await run_command("operators remove olli@example.com", environment)
+
+    assert result.stderr == "error: 'olli@example.com' is not an operator\n"
+
+
 async def test_malformed_operator_email_is_refused(database, environment):
     result = await run_command("operators add olli", environment)
 
