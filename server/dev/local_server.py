@@ -11,10 +11,6 @@ from kyytitori.core.logging import configure_logging
 from kyytitori.core.settings import Settings
 from kyytitori.main import build_uvicorn_options
 
-# uvicorn's default equals Node's idle timeout of 5 s, so it could close a connection that a test
-# was just reusing.
-KEEP_ALIVE_SECONDS = 600
-
 
 def build_local_settings(
     *, database_url: str, port: int, mail_sink: MailSink, jwt_secret: str, storage_directory: Path
@@ -53,5 +49,4 @@ def create_local_server(
     )
     configure_logging("WARNING")
     options = build_uvicorn_options(settings)
-    options["timeout_keep_alive"] = KEEP_ALIVE_SECONDS
     return uvicorn.Server(uvicorn.Config(app, host=host, port=port, **options))

@@ -34,6 +34,8 @@ logger = logging.getLogger(__name__)
 
 SHUTDOWN_TIMEOUT_SECONDS = 15
 WORKER_TIMEOUT_SECONDS = 60
+# Longer than the usual 60 s of a proxy, which must not reuse a connection that is being closed.
+KEEP_ALIVE_SECONDS = 75
 # Without it, connections to a vanished database host would block their pools and jobs for good.
 STATEMENT_TIMEOUT_SECONDS = 60
 
@@ -120,5 +122,6 @@ def build_uvicorn_options(settings: Settings) -> dict[str, Any]:
         "log_config": None,
         # With the default of 5 s, a busy machine kills each new worker during its imports.
         "timeout_worker_healthcheck": WORKER_TIMEOUT_SECONDS,
+        "timeout_keep_alive": KEEP_ALIVE_SECONDS,
         "timeout_graceful_shutdown": SHUTDOWN_TIMEOUT_SECONDS,
     }
