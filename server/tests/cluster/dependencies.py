@@ -12,10 +12,10 @@ from uuid import uuid4
 from aiosmtpd.controller import Controller
 from redis.asyncio import Redis
 
-from dev.mail_sink import MailSink
+from dev.mail_sink import MailSink, find_free_port
 from kyytitori.gateways.redis_manager import CHANNEL
 from tests.cluster.processes import ServerProcess, run_command
-from tests.support.servers import WAIT_TIMEOUT_SECONDS, find_free_port, wait_until
+from tests.support.servers import WAIT_TIMEOUT_SECONDS, wait_until
 
 # PostgreSQL refuses to run as root.
 POSTGRES_USER = "nobody" if os.geteuid() == 0 else None

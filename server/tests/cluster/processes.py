@@ -10,7 +10,8 @@ from subprocess import PIPE, STDOUT
 
 import psutil
 
-from tests.support.servers import SocketEndpoint, find_free_port, wait_until
+from dev.mail_sink import find_free_port
+from tests.support.servers import SocketEndpoint, wait_until
 
 STARTUP_TIMEOUT_SECONDS = 120
 # `poetry -C server install` gives scripts a shebang that works only in server/.

@@ -15,11 +15,6 @@ from tests.support.factory import Factory
 WAIT_TIMEOUT_SECONDS = 20
 
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
 async def wait_until(condition, *, timeout_seconds=WAIT_TIMEOUT_SECONDS):
     """Poll `condition`, which may be async, and return its first truthy result."""
     async with asyncio.timeout(timeout_seconds):
