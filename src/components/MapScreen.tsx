@@ -2,6 +2,7 @@ import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {
   useContext,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -14,10 +15,8 @@ import {createStyleHook} from '../theme/ThemeContext';
 import {floatingShadow, radii, sizes, spacing} from '../theme/tokens';
 import {ConnectionBanner} from './ConnectionBanner';
 import {BackButton} from './Header';
-import {Column} from './Layout';
 
 const COLLAPSED_HEIGHT = 120;
-const SNAP_POINTS = [COLLAPSED_HEIGHT];
 const HANDLE_HEIGHT = 24;
 const MIN_VISIBLE_MAP_HEIGHT = sizes.touchTarget + spacing.lg;
 
@@ -47,74 +46,76 @@ export function MapScreen({
   const [contentHeight, setContentHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [controlsHeight, setControlsHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  const collapsedHeight = COLLAPSED_HEIGHT + footerHeight;
+  const snapPoints = useMemo(() => [collapsedHeight], [collapsedHeight]);
   const topPadding =
     insets.top + Math.max(MIN_VISIBLE_MAP_HEIGHT, controlsHeight + spacing.sm);
   const maxSheetHeight = Math.max(0, screenHeight - topPadding);
   const sheetHeight = isCollapsed
-    ? COLLAPSED_HEIGHT
+    ? collapsedHeight
     : Math.min(contentHeight + HANDLE_HEIGHT, maxSheetHeight);
-
-  const bottomInsetStyle = !isAboveTabBar && {
-    paddingBottom: insets.bottom + spacing.md,
-  };
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <Column fill>
+    <View
+      style={styles.screen}
+      onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}>
+      {renderMap({top: topPadding, bottom: sheetHeight})}
       <View
-        style={styles.mapArea}
-        onLayout={event => setScreenHeight(event.nativeEvent.layout.height)}>
-        {renderMap({top: topPadding, bottom: sheetHeight})}
-        <View
-          style={[styles.top, {top: insets.top}]}
-          onLayout={event =>
-            setControlsHeight(event.nativeEvent.layout.height)
-          }>
-          <ConnectionBanner />
-          {hasBackButton && (
-            <View style={styles.backButton}>
-              <BackButton variant="floating" />
-            </View>
-          )}
-        </View>
-        {mapButton && sheetHeight < maxSheetHeight && (
-          <View style={[styles.mapButton, {bottom: sheetHeight + spacing.lg}]}>
-            {mapButton}
+        style={[styles.top, {top: insets.top}]}
+        onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}>
+        <ConnectionBanner />
+        {hasBackButton && (
+          <View style={styles.backButton}>
+            <BackButton variant="floating" />
           </View>
         )}
-        <BottomSheet
-          index={1}
-          snapPoints={SNAP_POINTS}
-          topInset={topPadding}
-          // The library ignores a move to position 0, which would leave a full sheet off the screen.
-          maxDynamicContentSize={
-            maxSheetHeight > 0 ? maxSheetHeight - 1 : undefined
-          }
-          animateOnMount={false}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={t('common.detailsSheet')}
-          backgroundStyle={styles.sheet}
-          handleIndicatorStyle={styles.handle}
-          onChange={index => setIsCollapsed(index === 0)}>
-          <BottomSheetScrollView
-            onContentSizeChange={(_, height) => setContentHeight(height)}
-            contentContainerStyle={[
-              styles.content,
-              !footer && bottomInsetStyle,
-            ]}>
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
       </View>
-      {footer && (
-        <View style={[styles.footer, bottomInsetStyle]}>{footer}</View>
+      {mapButton && sheetHeight < maxSheetHeight && (
+        <View style={[styles.mapButton, {bottom: sheetHeight + spacing.lg}]}>
+          {mapButton}
+        </View>
       )}
-    </Column>
+      <BottomSheet
+        index={1}
+        snapPoints={snapPoints}
+        topInset={topPadding}
+        // The library ignores a move to position 0, which would leave a full sheet off the screen.
+        maxDynamicContentSize={
+          maxSheetHeight > 0 ? maxSheetHeight - 1 : undefined
+        }
+        animateOnMount={false}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={t('common.detailsSheet')}
+        backgroundStyle={styles.sheet}
+        handleIndicatorStyle={styles.handle}
+        onChange={index => setIsCollapsed(index === 0)}>
+        <BottomSheetScrollView
+          onContentSizeChange={(_, height) => setContentHeight(height)}
+          contentContainerStyle={styles.content}>
+          {children}
+          <View style={{height: footerHeight || bottomInset}} />
+        </BottomSheetScrollView>
+      </BottomSheet>
+      {/* It covers the sheet instead of resizing its container, which can leave the sheet misplaced. */}
+      {footer && (
+        <View
+          style={[styles.footer, {paddingBottom: bottomInset + spacing.md}]}
+          onLayout={event =>
+            setMeasuredFooterHeight(event.nativeEvent.layout.height)
+          }>
+          {footer}
+        </View>
+      )}
+    </View>
   );
 }
 
 const useStyles = createStyleHook(colors => ({
-  mapArea: {flex: 1, overflow: 'hidden', backgroundColor: colors.inset},
+  screen: {flex: 1, backgroundColor: colors.inset},
   top: {position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none'},
   backButton: {
     alignSelf: 'flex-start',
@@ -134,12 +135,15 @@ const useStyles = createStyleHook(colors => ({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.md,
   },
   footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.card,
