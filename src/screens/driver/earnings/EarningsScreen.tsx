@@ -10,15 +10,30 @@ import {Chip, ChipGroup} from '../../../components/Chip';
 import {CompletedTripRow} from '../../../components/CompletedTripRow';
 import {EmptyState} from '../../../components/EmptyState';
 import {TabHeader} from '../../../components/Header';
+import {IconButton} from '../../../components/IconButton';
 import {Column} from '../../../components/Layout';
 import {ErrorNotice} from '../../../components/Notice';
 import {PagedList} from '../../../components/PagedList';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
 import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {EarningsCard} from './EarningsCard';
 
 const PERIODS: EarningsPeriod[] = ['day', 'week', 'month'];
+
+function ReviewsButton() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const Control = useIsNarrowScreen() ? IconButton : Chip;
+  return (
+    <Control
+      icon="star-outline"
+      label={t('driver.reviews.open')}
+      onPress={() => navigation.navigate('DriverReviews')}
+    />
+  );
+}
 
 export function EarningsScreen() {
   const {t} = useTranslation();
@@ -53,13 +68,7 @@ export function EarningsScreen() {
       header={
         <TabHeader
           title={t('common.tabs.Earnings')}
-          trailing={
-            <Chip
-              icon="star-outline"
-              label={t('driver.reviews.open')}
-              onPress={() => navigation.navigate('DriverReviews')}
-            />
-          }
+          trailing={<ReviewsButton />}
         />
       }>
       <PagedList
