@@ -96,8 +96,6 @@ test('a removed driver returns to the role choice', async ({
   await admin.getButton('Remove Mikko Laine').click();
   await admin.getButton('Remove').click();
   await expect(admin.getText('No drivers yet')).toBeVisible();
-  await driver.getTab('Earnings').click();
-  await driver.getTab('Home').click();
 
   await expect(driver.getText('How will you use Kyytitori?')).toBeVisible();
 });
