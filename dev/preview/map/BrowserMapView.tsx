@@ -13,7 +13,12 @@ import {buildMapStyle} from './mapStyle';
 
 const DEFAULT_ZOOM = 14.5;
 const FIT_MARGIN = 56;
-const MAP_STYLE = {position: 'absolute', inset: 0} as const;
+// Headless Chromium crops the top of a canvas whose bottom is covered. A blur disables that culling.
+const MAP_STYLE = {
+  position: 'absolute',
+  inset: 0,
+  filter: 'blur(0.01px)',
+} as const;
 
 function convertToLngLat({lat, lng}: Coordinates): [number, number] {
   return [lng, lat];
