@@ -20,6 +20,12 @@ const APP_CREDITS = [
     subtitle: 'SIL Open Font License 1.1',
   },
   {icon: 'shapes-outline', title: 'Ionicons', subtitle: 'MIT License'},
+  {
+    icon: 'language-outline',
+    title: 'hyph-utf8',
+    subtitle:
+      '© Kauko Saarinen, © Jan Michael Rynning (LPPL 1.2), © Gerard D.C. Kuiken',
+  },
 ] as const;
 
 export function CreditsScreen() {
