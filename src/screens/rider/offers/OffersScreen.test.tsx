@@ -121,10 +121,19 @@ describe('the later time proposed when nobody is near', () => {
     ).toBeOnTheScreen();
   });
 
-  test('is absent for a pickup five days ahead', async () => {
+  test('is an hour after a pickup five days ahead', async () => {
     await renderNobodyNear({
       pickupTime: '2027-01-20T02:30:00Z',
       expiresAt: '2027-01-20T02:00:00Z',
+    });
+
+    expect(screen.getByText(/^Request for 05:30/)).toBeOnTheScreen();
+  });
+
+  test('is absent when it would be over seven days ahead', async () => {
+    await renderNobodyNear({
+      pickupTime: '2027-01-22T09:30:00Z',
+      expiresAt: '2027-01-22T09:00:00Z',
     });
 
     expect(screen.queryByText(/^Request for /)).not.toBeOnTheScreen();

@@ -7,15 +7,12 @@ import {ErrorNotice, Notice} from '../../../components/Notice';
 import {NotificationPrompt} from '../../../components/NotificationPrompt';
 import {Text} from '../../../components/Text';
 import {useFormatter} from '../../../hooks/useFormatter';
-import {suggestPickupTime} from '../../../lib/pickupTime';
+import {findLeadTimeError, suggestPickupTime} from '../../../lib/pickupTime';
 import {getServerTime} from '../../../lib/serverClock';
 import {useIsOnline} from '../../../socket/SocketProvider';
 import {spacing} from '../../../theme/tokens';
 import {Radar} from './Radar';
 import type {Postponement} from './usePostponeRequest';
-
-/** A request that stays open longer than this gains nothing from a pickup an hour later. */
-const MAX_TIME_LEFT_FOR_PROPOSAL_MS = 12 * 60 * 60_000;
 
 interface WaitingForOffersProps {
   request: RiderRequest;
@@ -29,6 +26,9 @@ function LaterTimeProposal({request, postponement}: WaitingForOffersProps) {
   const pickupTime = suggestPickupTime(
     request.pickupTime ? Date.parse(request.pickupTime) : getServerTime(),
   );
+  if (findLeadTimeError(pickupTime, getServerTime())) {
+    return null;
+  }
   return (
     <Column gap="sm">
       <Button
@@ -53,8 +53,6 @@ export function WaitingForOffers({
 }: WaitingForOffersProps) {
   const {t} = useTranslation();
   const count = request.reachedDriverCount;
-  const timeLeftMs = Date.parse(request.expiresAt) - getServerTime();
-  const hasProposal = count === 0 && timeLeftMs < MAX_TIME_LEFT_FOR_PROPOSAL_MS;
   return (
     <Column gap="lg" justify="center" style={styles.container}>
       <Column gap="md" align="center">
@@ -74,7 +72,7 @@ export function WaitingForOffers({
           </Text>
         </Column>
       </Column>
-      {hasProposal && (
+      {count === 0 && (
         <LaterTimeProposal request={request} postponement={postponement} />
       )}
       {request.pickupTime && (
