@@ -62,7 +62,7 @@ def build_gateways(settings: Settings) -> ServerGateways:
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Create the HTTP routes. They serve requests once `app.state.runtime` is set."""
-    app = FastAPI(title="Kyytitori", version="1.0.0", lifespan=lifespan, openapi_url=None)
+    app = FastAPI(title="Kyytitori", version="1.1.0", lifespan=lifespan, openapi_url=None)
     for router in collect_routers():
         app.include_router(router)
     add_error_handlers(app)
