@@ -5,6 +5,7 @@ from typing import Annotated, Literal, Self
 
 from pydantic import (
     AfterValidator,
+    EmailStr,
     Field,
     HttpUrl,
     PostgresDsn,
@@ -54,6 +55,7 @@ class Settings(DatabaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     mail_from: Annotated[str, AfterValidator(validate_sender)]
+    support_email: EmailStr | None = None
     storage_directory: Path
     redis_url: RedisDsn | None = None
     trusted_proxies: Annotated[str, AfterValidator(validate_networks)] = "127.0.0.1"

@@ -44,6 +44,20 @@ async def test_reason_is_emailed_to_the_admin(
     assert "Lupa <b>2027</b> 🚕" in mail.text.splitlines()
 
 
+@pytest.mark.parametrize("language", ["fi", "sv", "en"])
+async def test_suspension_email_gives_the_support_address(
+    factory, runtime, settings, operator, language
+):
+    settings.support_email = "tuki@example.com"
+    company = await factory.create_company()
+    await factory.create_admin(company.id, language=language)
+
+    await post_decision(operator, company.id, "suspend")
+
+    [mail] = await deliver_mail(runtime)
+    assert "tuki@example.com" in mail.text
+
+
 @pytest.mark.parametrize(("status", "decision", "action"), DECISIONS)
 async def test_decision_is_audited(factory, operator, status, decision, action):
     company = await factory.create_company(status=status)

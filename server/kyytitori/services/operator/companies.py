@@ -62,7 +62,11 @@ async def announce_decision(
                 recipient=admin.email,
                 language=admin.language,
                 template=MAIL_TEMPLATES[action],
-                context={"company_name": company.name, "reason": reason},
+                context={
+                    "company_name": company.name,
+                    "reason": reason,
+                    "support_email": uow.settings.support_email,
+                },
                 user_id=admin.id,
             )
     return build_company_detail(company)
