@@ -1,4 +1,5 @@
 import {execFileSync} from 'node:child_process';
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 
 const PREVIEW_PORT = 8091;
@@ -20,7 +21,8 @@ export default defineConfig({
   testMatch: '*.spec.ts',
   outputDir: '../test-results',
   fullyParallel: true,
-  workers: 2,
+  // Each worker runs a browser and a server, so one core is left over.
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
