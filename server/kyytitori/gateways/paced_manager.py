@@ -10,7 +10,7 @@ logger = logging.getLogger(__name__)
 CLOSURE_EVENTS = {"request:closed", "request:expired"}
 # These can have a thousand recipients.
 BULK_EVENTS = {"request:new", *CLOSURE_EVENTS}
-SOCKETS_PER_BATCH = 8
+PACKETS_PER_BATCH = 8
 MAX_CLOSURE_DELAY_SECONDS = 1
 
 # The encoded packets that wait for each socket, oldest first, by Engine.IO session ID.
@@ -18,7 +18,7 @@ Outboxes = dict[str, list[str]]
 
 
 class PacedManager(socketio.AsyncManager):  # type: ignore[misc]
-    """Sends bulk events in the background, a few sockets at a time, and other events at once.
+    """Sends bulk events in the background, a few packets at a time, and other events at once.
 
     AsyncManager.emit starts a task for every recipient and waits for all of them. That stalls
     the worker's offers behind a large request, and the Redis subscription behind every event.
@@ -43,7 +43,7 @@ class PacedManager(socketio.AsyncManager):  # type: ignore[misc]
         outboxes = {eio_sid: self._outboxes.setdefault(eio_sid, []) for eio_sid in eio_sids}
         for outbox in outboxes.values():
             outbox.append(packet)
-        if event in CLOSURE_EVENTS and len(outboxes) > SOCKETS_PER_BATCH:
+        if event in CLOSURE_EVENTS and len(outboxes) > PACKETS_PER_BATCH:
             # Waking a socket's writer costs more than a packet does, and in a busy area the next
             # request wakes it within the delay anyway.
             asyncio.get_running_loop().call_later(
@@ -53,15 +53,16 @@ class PacedManager(socketio.AsyncManager):  # type: ignore[misc]
             self._due_outboxes.put_nowait(outboxes)
 
     async def send_bulk_events(self) -> None:
-        socket_count = 0
+        packet_count = 0
         while True:
             for eio_sid, outbox in (await self._due_outboxes.get()).items():
                 # An outbox that was sent for another event is no longer in self._outboxes.
                 if self._outboxes.get(eio_sid) is outbox:
                     await self._send_packets(eio_sid, self._outboxes.pop(eio_sid))
-                    socket_count += 1
-                    if socket_count % SOCKETS_PER_BATCH == 0:
-                        await asyncio.sleep(0)
+                    packet_count += len(outbox)
+                while packet_count >= PACKETS_PER_BATCH:
+                    packet_count -= PACKETS_PER_BATCH
+                    await asyncio.sleep(0)
 
     async def _send_packets(self, eio_sid: str, packets: list[str]) -> None:
         try:

@@ -3,7 +3,7 @@ from unittest.mock import DEFAULT, AsyncMock
 import pytest
 
 from kyytitori.gateways import paced_manager
-from kyytitori.gateways.paced_manager import SOCKETS_PER_BATCH
+from kyytitori.gateways.paced_manager import PACKETS_PER_BATCH
 from kyytitori.schemas.positions import PositionReport
 from tests.support.rides import create_request
 from tests.support.servers import wait_until
@@ -14,7 +14,7 @@ PAYLOAD = PositionReport(lat=0, lng=0)
 @pytest.fixture
 async def many_clients(server, driver):
     """More sockets of `driver` than one batch holds."""
-    return [await server.connect(driver) for _ in range(SOCKETS_PER_BATCH + 1)]
+    return [await server.connect(driver) for _ in range(PACKETS_PER_BATCH + 1)]
 
 
 @pytest.fixture
