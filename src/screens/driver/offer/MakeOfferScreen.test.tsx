@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 import {NETWORK_FAILURE, Refusal} from '../../../../dev/fakeServer/fakeRouter';
 import {
   buildDriverOffer,
@@ -294,5 +295,19 @@ describe('outcome', () => {
     );
 
     expect(screen.getByText('Offer accepted')).toBeOnTheScreen();
+  });
+});
+
+describe('with enlarged text on a small phone', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() =>
+    Dimensions.set({window: {width: 320, height: 568, scale: 2, fontScale: 2}}),
+  );
+  afterAll(() => Dimensions.set({window: defaultWindow}));
+
+  test('the price is repeated above the button', async () => {
+    await openRequest(TARIFF);
+
+    expect(screen.getByText('€40')).toBeOnTheScreen();
   });
 });

@@ -9,7 +9,10 @@ import {Button} from '../../../components/Button';
 import {Column} from '../../../components/Layout';
 import {ErrorNotice} from '../../../components/Notice';
 import {Screen} from '../../../components/Screen';
+import {Text} from '../../../components/Text';
 import {useServices} from '../../../context/ServicesContext';
+import {useFormatter} from '../../../hooks/useFormatter';
+import {useIsNarrowScreen} from '../../../hooks/useScreenSize';
 import {LIMITS} from '../../../lib/limits';
 import {parseEta, readCents} from '../../../lib/offerInput';
 import {useIsOnline} from '../../../socket/SocketProvider';
@@ -36,6 +39,8 @@ export function OfferEditor({
   const {t} = useTranslation();
   const {haptics} = useServices();
   const isOnline = useIsOnline();
+  const isNarrowScreen = useIsNarrowScreen();
+  const {formatPrice} = useFormatter();
   const {data: settings} = useDriverSettings();
   const {request, suitableVehicleIds, suggestedPriceCents} = form;
   const offer = useSendOffer(request.id);
@@ -89,6 +94,12 @@ export function OfferEditor({
             error={offer.error}
             onRetry={isOnline ? submitOffer : undefined}
           />
+          {/* Enlarged text pushes the prefilled price out of view. */}
+          {isNarrowScreen && priceCents !== undefined && (
+            <Text variant="heading" align="center" maxFontSizeMultiplier={1.2}>
+              {formatPrice(priceCents)}
+            </Text>
+          )}
           <Button
             label={t('driver.offer.send')}
             disabled={!isOnline || !vehicle}
