@@ -126,3 +126,48 @@ test("an operator's decisions", async ({accounts, openPhone, t}) => {
   await expect(getText(t('company.status.suspended'))).toBeVisible();
   await capture(page, 'company/11-suspended');
 });
+
+test('an invite code that is revoked', async ({accounts, openPhone, t}) => {
+  const admin = await accounts.createAdmin();
+  const {code} = await admin.api.post('/companies/{company_id}/invite-codes', {
+    path: {company_id: admin.companyId},
+  });
+  const {page, getButton, getText} = await openPhone({account: admin});
+
+  await getText(t('company.drivers.title')).click();
+  await getButton(t('company.invites.revokeLabel', {code})).click();
+  await capture(page, 'company/04-invite-revocation');
+});
+
+test('overdue and paid statements', async ({
+  server,
+  accounts,
+  openPhone,
+  t,
+}) => {
+  await server.loadDemoData();
+  await server.advanceClock(20 * 24 * 60);
+  const {page, getButton, getTab, getText} = await openPhone({
+    account: await accounts.signIn('admin@example.com'),
+  });
+
+  async function openStatement(status: string) {
+    await getTab(t('common.tabs.FeesTab')).click();
+    await getButton(new RegExp(status)).first().click();
+    await expect(getText(t('company.statement.total'))).toBeVisible();
+  }
+
+  await openStatement(t('company.statement.status.overdue'));
+  await capture(page, 'company/08-statement-overdue');
+
+  const {api} = await accounts.getOperator();
+  const {items} = await api.get('/operator/statements');
+  for (const {id} of items) {
+    await api.post('/operator/statements/{statement_id}/mark-paid', {
+      path: {statement_id: id},
+    });
+  }
+  await page.reload();
+  await openStatement(t('company.statement.status.paid'));
+  await capture(page, 'company/08-statement-paid');
+});

@@ -121,3 +121,15 @@ test('driver cancels offline', async ({accounts, openPhone, t}) => {
   await expect(phone.getText(t('driver.queue.rejected'))).toBeVisible();
   await capture(page, 'driverTrip/17-update-refused');
 });
+
+test('a no-show', async ({server, accounts, openPhone, t}) => {
+  const driver = await accounts.createDriver();
+  await createTrip(await accounts.createRider(), driver, 'arrived');
+  await server.advanceClock(15);
+  const {page, getButton, getText} = await openPhone({account: driver});
+
+  await getButton(t('driver.noShow.button')).click();
+  await getButton(t('driver.noShow.confirm')).click();
+  await expect(getText(t('driver.ended.noFee'))).toBeVisible();
+  await capture(page, 'driverTrip/18-no-show-ended');
+});
