@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures';
-import {createTrip} from '../support/rides';
+import {cancelTripAsRider, createTrip} from '../support/rides';
 
 test('a driver confirms a booking once reminded', async ({
   server,
@@ -67,14 +67,7 @@ test('taps on a trip that the rider cancelled meanwhile are refused', async ({
 
   await phone.updateDevice({isConnected: false});
   await phone.getButton('Arrived').click();
-  await rider.api.post('/trips/{trip_id}/status', {
-    path: {trip_id: id},
-    body: {
-      status: 'cancelledByRider',
-      expectedStatus: 'assigned',
-      reason: 'My plans changed',
-    },
-  });
+  await cancelTripAsRider(rider, id, 'My plans changed');
   await phone.updateDevice({isConnected: true});
 
   await expect(phone.getText('The rider cancelled')).toBeVisible();

@@ -1,7 +1,7 @@
 import {POSITIONS} from '../../dev/standIns/positions';
 import {capture} from '../support/capture';
 import {expect, test} from '../support/fixtures';
-import {createTrip} from '../support/rides';
+import {cancelTripAsRider, createTrip} from '../support/rides';
 
 test('driver trip', async ({server, accounts, openPhone, t}) => {
   const driver = await accounts.createDriver();
@@ -77,14 +77,7 @@ test('driver booking', async ({accounts, openPhone, t}) => {
   await phone.getButton(t('driver.booking.confirm')).click();
   await capture(page, 'driverTrip/13-booking-confirmed');
 
-  await rider.api.post('/trips/{trip_id}/status', {
-    path: {trip_id: id},
-    body: {
-      status: 'cancelledByRider',
-      expectedStatus: 'assigned',
-      reason: 'My plans changed',
-    },
-  });
+  await cancelTripAsRider(rider, id, 'My plans changed');
   await expect(
     phone.getText(t('driver.ended.title.cancelledByRider')),
   ).toBeVisible();
@@ -109,14 +102,7 @@ test('driver cancels offline', async ({accounts, openPhone, t}) => {
   await pressButton(t('trips.cancel.confirm'));
   await capture(page, 'driverTrip/16-cancellation-pending');
 
-  await rider.api.post('/trips/{trip_id}/status', {
-    path: {trip_id: id},
-    body: {
-      status: 'cancelledByRider',
-      expectedStatus: 'assigned',
-      reason: 'The driver is late',
-    },
-  });
+  await cancelTripAsRider(rider, id, 'The driver is late');
   await phone.updateDevice({isConnected: true});
   await expect(phone.getText(t('driver.queue.rejected'))).toBeVisible();
   await capture(page, 'driverTrip/17-update-refused');

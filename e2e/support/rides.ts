@@ -72,3 +72,15 @@ export async function createTrip(
   });
   return advanceTrip(driver, trip.id, status);
 }
+
+/** Cancels a trip whose status is `assigned`. */
+export function cancelTripAsRider(
+  rider: Account,
+  tripId: string,
+  reason: string,
+) {
+  return rider.api.post('/trips/{trip_id}/status', {
+    path: {trip_id: tripId},
+    body: {status: 'cancelledByRider', expectedStatus: 'assigned', reason},
+  });
+}
