@@ -58,7 +58,7 @@ function ActiveHeading({trip}: {trip: RiderTrip}) {
 export function UnfinishedTrip({trip}: {trip: RiderTrip}) {
   const {t} = useTranslation();
   const {formatPrice} = useFormatter();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const isActive = useHasPassed(trip.activeFrom) || trip.status !== 'assigned';
   useAnnouncement(t(`common.tripStatus.${isActive ? trip.status : 'booked'}`));
 
@@ -87,7 +87,7 @@ export function UnfinishedTrip({trip}: {trip: RiderTrip}) {
       />
       <Card variant="inset">
         <Row gap="md">
-          {!isNarrow && <Icon name="wallet-outline" color="accent" />}
+          {!isNarrowScreen && <Icon name="wallet-outline" color="accent" />}
           <Column fill>
             <Text>{t('rider.trip.payInCar')}</Text>
           </Column>

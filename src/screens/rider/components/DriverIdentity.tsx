@@ -23,13 +23,13 @@ export function DriverIdentity({
   trailing,
 }: DriverIdentityProps) {
   const {fontScale} = useWindowDimensions();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
-    <Row wrap justify={isNarrow ? 'flex-start' : 'flex-end'}>
+    <Row wrap justify={isNarrowScreen ? 'flex-start' : 'flex-end'}>
       <Row
         gap="md"
         style={[styles.identity, {flexBasis: MIN_IDENTITY_WIDTH * fontScale}]}>
-        {!isNarrow && <Avatar name={driver.firstName} />}
+        {!isNarrowScreen && <Avatar name={driver.firstName} />}
         <Column fill>
           <Row wrap style={styles.name}>
             <Text variant="heading">{driver.firstName}</Text>

@@ -22,10 +22,10 @@ import {AcceptOfferBar} from './AcceptOfferBar';
 
 function DriverHeading({profile}: {profile: DriverProfile}) {
   const {t} = useTranslation();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <Row gap="lg">
-      {!isNarrow && <Avatar name={profile.firstName} size={72} />}
+      {!isNarrowScreen && <Avatar name={profile.firstName} size={72} />}
       <Column fill align="flex-start" gap="xs">
         <Column>
           <Text variant="title" maxFontSizeMultiplier={1.4}>

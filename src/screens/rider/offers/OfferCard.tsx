@@ -32,7 +32,7 @@ export const OfferCard = memo(function OfferCardContent({
   const {t} = useTranslation();
   const {formatPrice} = useFormatter();
   const arrival = useArrivalText(offer.etaMin, pickupTime);
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const {driver} = offer;
 
   return (
@@ -50,12 +50,14 @@ export const OfferCard = memo(function OfferCardContent({
         <Divider />
         <Row wrap>
           <Row gap="xs" style={styles.details}>
-            {!isNarrow && <Icon name="time-outline" size={16} color="accent" />}
+            {!isNarrowScreen && (
+              <Icon name="time-outline" size={16} color="accent" />
+            )}
             <Text color="secondary">
               <Text variant="label">{arrival.short}</Text>
               <Text
                 variant="caption"
-                color="secondary">{`${isNarrow ? '\n' : ' · '}${offer.vehicle.model}`}</Text>
+                color="secondary">{`${isNarrowScreen ? '\n' : ' · '}${offer.vehicle.model}`}</Text>
             </Text>
           </Row>
           {isCheapest && (
@@ -67,7 +69,7 @@ export const OfferCard = memo(function OfferCardContent({
           <Row wrap>
             {driver.onTimePercent !== null && (
               <Row gap="xs" style={styles.details}>
-                {!isNarrow && (
+                {!isNarrowScreen && (
                   <Icon name="checkmark-done" size={16} color="success" />
                 )}
                 <Text variant="caption" color="secondary">

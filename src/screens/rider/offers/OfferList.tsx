@@ -30,7 +30,7 @@ interface OfferListProps {
 export function OfferList({request, offers, empty}: OfferListProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const [sort, setSort] = useState<OfferSort>('price');
   const cheapestOffer = findBestOffer(offers, 'price');
   // Every offer on a scheduled request promises the same pickup time.
@@ -53,7 +53,7 @@ export function OfferList({request, offers, empty}: OfferListProps) {
   const summary = <RequestSummary request={request} />;
   const header = (
     <Column gap="md" style={styles.header}>
-      {isNarrow ? (
+      {isNarrowScreen ? (
         <Row>
           <Countdown deadline={request.expiresAt} />
         </Row>
@@ -85,7 +85,7 @@ export function OfferList({request, offers, empty}: OfferListProps) {
           {t('rider.offers.moreMayArrive')}
         </Text>
       )}
-      {isNarrow && summary}
+      {isNarrowScreen && summary}
     </Column>
   );
 

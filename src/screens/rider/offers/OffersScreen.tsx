@@ -26,7 +26,7 @@ function RequestOffers({request}: {request: RiderRequest}) {
   const offersQuery = useOffers(request.id);
   const hasExpired = useHasPassed(request.expiresAt);
   const postponement = usePostponeRequest(request);
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const sentOffers = (offersQuery.data ?? []).filter(
     offer => offer.status === 'sent',
   );
@@ -55,7 +55,9 @@ function RequestOffers({request}: {request: RiderRequest}) {
       header={
         <Header
           title={countText ?? t('rider.offers.title')}
-          trailing={!isNarrow && <Countdown deadline={request.expiresAt} />}
+          trailing={
+            !isNarrowScreen && <Countdown deadline={request.expiresAt} />
+          }
         />
       }
       footer={<CancelRequestButton request={request} />}>

@@ -34,7 +34,7 @@ export function StopOnMapScreen({route}: ScreenProps<'StopOnMap'>) {
   const [center, setCenter] = useState(start);
   const camera = useMapCamera(start, undefined, NO_PADDING);
   const {data: place, error, isFetching, refetch} = useNamedPoint(center);
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const Pin = PINS[stop];
 
   return (
@@ -49,7 +49,7 @@ export function StopOnMapScreen({route}: ScreenProps<'StopOnMap'>) {
             <ListRow
               icon="location-outline"
               title={place?.label ?? t('places.findingAddress')}
-              subtitle={isNarrow ? undefined : t('places.moveMap')}
+              subtitle={isNarrowScreen ? undefined : t('places.moveMap')}
             />
           )}
           <Button

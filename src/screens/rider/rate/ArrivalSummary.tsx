@@ -17,7 +17,7 @@ export function ArrivalSummary({trip}: {trip: RiderTrip}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatPrice, formatDayAndTime} = useFormatter();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const finalPriceCents = trip.finalPriceCents ?? trip.priceCents;
   const savingCents = trip.priceCents - finalPriceCents;
   const isEarlierTrip =
@@ -26,7 +26,7 @@ export function ArrivalSummary({trip}: {trip: RiderTrip}) {
 
   return (
     <Column gap="xs" align="center">
-      {!isNarrow && (
+      {!isNarrowScreen && (
         <Animated.View entering={ZoomIn} style={styles.halo}>
           <View style={styles.badge}>
             <Icon name="checkmark" size={32} color="onFill" />

@@ -39,7 +39,7 @@ function RatingForm({trip}: {trip: RiderTrip}) {
   const navigation = useNavigation();
   const {haptics, system} = useServices();
   const showToast = useToast();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrowScreen = useIsNarrowScreen();
   const {storePromptDate} = useRatingPromptDate();
   const rating = useRateTrip(trip.id);
   const {control, handleSubmit} = useForm<RatingValues>({
@@ -101,7 +101,7 @@ function RatingForm({trip}: {trip: RiderTrip}) {
       }>
       <ArrivalSummary trip={trip} />
       <Card style={styles.card}>
-        {!isNarrow && <Avatar name={trip.driver.firstName} size={56} />}
+        {!isNarrowScreen && <Avatar name={trip.driver.firstName} size={56} />}
         <Text variant="header" align="center" maxFontSizeMultiplier={1.4}>
           {t('rider.rate.question', {name: trip.driver.firstName})}
         </Text>
